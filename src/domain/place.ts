@@ -1,0 +1,13 @@
+import { z } from 'zod';
+import { pointSchema } from './geo';
+
+export const MAX_PLACE_NAME = 100;
+export const MAX_ADDRESS = 200;
+
+export const placeSchema = pointSchema.extend({
+  name: z.string().min(1).max(MAX_PLACE_NAME),
+  nameEn: z.string().max(MAX_PLACE_NAME).optional(),
+  address: z.string().max(MAX_ADDRESS),
+  addressEn: z.string().max(MAX_ADDRESS).optional(),
+});
+export type Place = z.infer<typeof placeSchema>;
