@@ -96,9 +96,9 @@ const senderSchema = z.object({ fromId: z.string(), fromName: z.string() });
 export const noticeDocSchema = z.discriminatedUnion('kind', [
   senderSchema.extend({ kind: z.enum(['friendRequest', 'friendAccepted']) }),
   senderSchema.extend({
-    kind: z.enum(['invited', 'changed', 'cancelled']),
+    kind: z.enum(['invited', 'changed', 'cancelled', 'ended']),
     appointmentId: z.string(),
-    /** The original date, when it concerns one occurrence of a series. */
+    /** The original date of the one occurrence it concerns. For `ended`, the series' new last day. */
     day: daySchema.nullable(),
     changes: z.array(z.enum(['time', 'place'])),
     /** As they now stand. */

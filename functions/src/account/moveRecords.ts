@@ -1,0 +1,152 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import {
+  friendshipDocSchema,
+  paths,
+  type FriendshipDoc,
+  type ParticipantDoc,
+} from '@/api/schemas/documents';
+import {
+  endedFriendship,
+  friendshipsOf,
+  readBlocked,
+  readFriendship,
+  writeBlock,
+  writeFriendship,
+} from '../social/friendships';
+import {
+  appointmentsOwnedBy,
+  readParticipant,
+  REMOVED_GUEST,
+  sharedAppointmentIds,
+  writeParticipant,
+} from '../social/members';
+import { readProfile } from '../social/profiles';
+import { db, forEachOf, FRIEND_CODES, stamped } from '../store';
+
+interface Move {
+  fromId: string;
+  intoId: string;
+  /** The account's display name. */
+  name: string;
+}
+
+/** The account keeps its own name and code, and takes the anonymous user's only if it has none. */
+async function moveProfile(
+  transaction: Transaction,
+  fromId: string,
+  intoId: string,
+): Promise<string> {
+  const kept = await readProfile(transaction, intoId);
+  const moved = await readProfile(transaction, fromId);
+  if (!kept && moved) {
+    transaction.set(db().doc(paths.profile(intoId)), stamped(moved));
+    transaction.set(db().collection(FRIEND_CODES).doc(moved.friendCode), { uid: intoId });
+  }
+  return (kept ?? moved)?.displayName ?? '';
+}
+
+/** The account's own friendships and blocks stand. Otherwise a block on either side follows the move. */
+async function moveFriendship(
+  transaction: Transaction,
+  { fromId, intoId, name }: Move,
+  moved: FriendshipDoc,
+): Promise<void> {
+  const otherId = moved.memberIds.find((id) => id !== fromId);
+  if (!otherId || otherId === intoId) return;
+  const [kept, byOther, byAnonymous, byAccount] = await Promise.all([
+    readFriendship(transaction, intoId, otherId),
+    readBlocked(transaction, otherId),
+    readBlocked(transaction, fromId),
+    readBlocked(transaction, intoId),
+  ]);
+  if (kept?.state === 'accepted' || byOther.has(intoId) || byAccount.has(otherId)) return;
+
+  const memberIds = [intoId, otherId];
+  if (moved.state === 'ended') {
+    const [myName, theirName] = [byOther.get(fromId), byAnonymous.get(otherId)];
+    if (myName) writeBlock(transaction, otherId, intoId, myName);
+    if (theirName) writeBlock(transaction, intoId, otherId, theirName);
+    if (myName || theirName) writeFriendship(transaction, endedFriendship(memberIds));
+    return;
+  }
+  const requestedBy = moved.requestedBy === fromId ? intoId : otherId;
+  const bothAsked = kept?.state === 'pending' && kept.requestedBy !== requestedBy;
+  writeFriendship(transaction, {
+    memberIds,
+    names: { [intoId]: name, [otherId]: moved.names[otherId] },
+    state: bothAsked ? 'accepted' : moved.state,
+    requestedBy,
+  });
+}
+
+const ANSWERS_WEAKEST_FIRST: ParticipantDoc['invite'][] = [
+  'removed',
+  'declined',
+  'pending',
+  'accepted',
+];
+
+function standing(participant: ParticipantDoc | undefined): number {
+  if (!participant) return -1;
+  return participant.role === 'owner'
+    ? Infinity
+    : ANSWERS_WEAKEST_FIRST.indexOf(participant.invite);
+}
+
+async function moveAppointment(
+  transaction: Transaction,
+  { fromId, intoId, name }: Move,
+  id: string,
+): Promise<void> {
+  const [appointment, moved, kept] = await Promise.all([
+    transaction.get(db().doc(paths.appointment(id))),
+    readParticipant(transaction, id, fromId),
+    readParticipant(transaction, id, intoId),
+  ]);
+  const ownerId: string = appointment.get('ownerId');
+  const isWelcome =
+    ownerId === fromId ||
+    (await readFriendship(transaction, intoId, ownerId))?.state === 'accepted';
+
+  if (ownerId === fromId) transaction.update(appointment.ref, stamped({ ownerId: intoId }));
+  if (!moved) return;
+  writeParticipant(transaction, id, fromId, null);
+  const arriving = isWelcome
+    ? { ...moved, name: moved.name && name }
+    : { ...moved, ...REMOVED_GUEST };
+  if (standing(arriving) > standing(kept)) writeParticipant(transaction, id, intoId, arriving);
+}
+
+async function copyUnlessPresent(
+  transaction: Transaction,
+  from: string,
+  to: string,
+): Promise<void> {
+  const [moved, kept] = await transaction.getAll(db().doc(from), db().doc(to));
+  if (moved.exists && !kept.exists) transaction.create(kept.ref, stamped({ ...moved.data() }));
+}
+
+/** Gives an account what an anonymous user had, without duplicates. Safe to repeat from any point. */
+export async function moveRecords(fromId: string, intoId: string): Promise<void> {
+  const each = <T>(
+    items: T[],
+    work: (transaction: Transaction, item: T) => Promise<void>,
+  ): Promise<void> =>
+    forEachOf(items, (item) => db().runTransaction((transaction) => work(transaction, item)));
+
+  const name = await db().runTransaction((transaction) => moveProfile(transaction, fromId, intoId));
+  const move = { fromId, intoId, name };
+
+  await each((await friendshipsOf(fromId).get()).docs, (transaction, friendship) =>
+    moveFriendship(transaction, move, friendshipDocSchema.parse(friendship.data())),
+  );
+
+  const owned = (await appointmentsOwnedBy(fromId).select().get()).docs.map(({ id }) => id);
+  const ids = new Set([...owned, ...(await sharedAppointmentIds(fromId))]);
+  await each([...ids], (transaction, id) => moveAppointment(transaction, move, id));
+
+  const plans = await db().collection(paths.plans(fromId)).select().get();
+  const copies = plans.docs.map(({ id }) => [paths.plan(fromId, id), paths.plan(intoId, id)]);
+  copies.push([paths.settings(fromId), paths.settings(intoId)]);
+  await each(copies, (transaction, [from, to]) => copyUnlessPresent(transaction, from, to));
+}
