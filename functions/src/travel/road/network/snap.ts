@@ -1,0 +1,76 @@
+import type { Point } from '@/domain/geo';
+import {
+  eastScaleAt,
+  LONGEST_DOOR_ARC_METERS,
+  METERS_PER_DEGREE,
+  rowOf,
+  UNITS_PER_DEGREE,
+  type Network,
+} from './network';
+
+/** Where a point joins the network. */
+export interface Snap {
+  arc: number;
+  tail: number;
+  /** How far along the arc, from 0 to 1. */
+  along: number;
+  gapMeters: number;
+}
+
+const METERS_PER_UNIT = METERS_PER_DEGREE / UNITS_PER_DEGREE;
+const FIRST_RADIUS_METERS = 40;
+/** A building's door may face any street that is about as near as the nearest. */
+const SLACK_METERS = 20;
+
+function firstNodeFrom({ lat, lng }: Network, row: number, west: number): number {
+  let low = 0;
+  let high = lat.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if ((rowOf(lat[middle]) - row || lng[middle] - west) < 0) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+function snapWithin(network: Network, point: Point, radiusMeters: number): Snap[] {
+  const { lat, lng, firstArc, head, hasDoors } = network;
+  const y = point.lat * UNITS_PER_DEGREE;
+  const x = point.lng * UNITS_PER_DEGREE;
+  const eastScale = eastScaleAt(point.lat);
+  const reach = (radiusMeters + SLACK_METERS + LONGEST_DOOR_ARC_METERS) / METERS_PER_UNIT;
+  const east = x + reach / eastScale;
+  const snaps: Snap[] = [];
+  let nearest = Infinity;
+
+  for (let row = rowOf(y - reach); row <= rowOf(y + reach); row++) {
+    let tail = firstNodeFrom(network, row, x - reach / eastScale);
+    for (; tail < lat.length && rowOf(lat[tail]) === row && lng[tail] <= east; tail++) {
+      const pointX = (x - lng[tail]) * eastScale;
+      const pointY = y - lat[tail];
+      for (let arc = firstArc[tail]; arc < firstArc[tail + 1]; arc++) {
+        if (!hasDoors[arc]) continue;
+        const arcX = (lng[head[arc]] - lng[tail]) * eastScale;
+        const arcY = lat[head[arc]] - lat[tail];
+        const projected = (pointX * arcX + pointY * arcY) / (arcX * arcX + arcY * arcY || 1);
+        const along = Math.max(0, Math.min(1, projected));
+        const gapX = pointX - along * arcX;
+        const gapY = pointY - along * arcY;
+        const gapMeters = Math.sqrt(gapX * gapX + gapY * gapY) * METERS_PER_UNIT;
+        if (gapMeters > Math.min(nearest, radiusMeters) + SLACK_METERS) continue;
+        nearest = Math.min(nearest, gapMeters);
+        snaps.push({ arc, tail, along, gapMeters });
+      }
+    }
+  }
+  if (nearest > radiusMeters) return [];
+  return snaps.filter(({ gapMeters }) => gapMeters <= nearest + SLACK_METERS);
+}
+
+/** The arcs that a trip from or to this point may use. None when it is off the map. */
+export function snap(network: Network, point: Point, maxMeters: number): Snap[] {
+  for (let radius = FIRST_RADIUS_METERS; ; radius *= 4) {
+    const snaps = snapWithin(network, point, Math.min(radius, maxMeters));
+    if (snaps.length > 0 || radius >= maxMeters) return snaps;
+  }
+}

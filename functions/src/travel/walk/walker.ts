@@ -1,0 +1,90 @@
+import { metersBetween, type Point } from '@/domain/geo';
+import type { Dataset } from '@/domain/travel';
+import {
+  eastScaleAt,
+  METERS_PER_DEGREE,
+  UNITS_PER_DEGREE,
+  type Network,
+} from '../road/network/network';
+import { outline } from '../road/network/path';
+import { Search, type Paces, type Remaining } from '../road/network/search';
+import { snap, type Snap } from '../road/network/snap';
+import { paceOf } from '../road/speeds';
+import type { Walk, Walker } from '../types';
+import { FOOT_KMH, type WalkPack } from './pack';
+
+export interface CreditedWalker extends Walker {
+  datasets: Dataset[];
+}
+
+const FARTHEST_FROM_PATH_METERS = 500;
+/** How much longer than the straight line a walk through a town is. */
+const DETOUR = 1.3;
+const BEST_PACE = paceOf(FOOT_KMH.path);
+const PACES: Paces = {
+  byProfile: Float32Array.from(Object.values(FOOT_KMH), paceOf),
+  gap: BEST_PACE * DETOUR,
+};
+/** Beyond this, an exact search would cover half the city to save a minute in an hour. */
+const EXACT_WITHIN_METERS = 5000;
+const FAR_GREED = 1.25;
+
+function byDistance(from: Point, to: Point): Walk {
+  const meters = metersBetween(from, to) * DETOUR;
+  return { seconds: Math.round(meters * BEST_PACE), meters: Math.round(meters), approximate: true };
+}
+
+function secondsByDistance(from: Point, to: Point, maxSeconds: number): number {
+  const { seconds } = byDistance(from, to);
+  return seconds <= maxSeconds ? seconds : Infinity;
+}
+
+function straightLineTo({ lat, lng }: Network, goal: Point): Remaining {
+  const eastScale = eastScaleAt(goal.lat);
+  return (node) => {
+    const north = lat[node] / UNITS_PER_DEGREE - goal.lat;
+    const east = (lng[node] / UNITS_PER_DEGREE - goal.lng) * eastScale;
+    const meters = Math.sqrt(north * north + east * east) * METERS_PER_DEGREE;
+    return (meters + Math.max(0, meters - EXACT_WITHIN_METERS) * (FAR_GREED - 1)) * BEST_PACE;
+  };
+}
+
+const DISTANCE_WALKER: CreditedWalker = {
+  datasets: [],
+  between: byDistance,
+  secondsToEach: (from, targets, maxSeconds) =>
+    targets.map((target) => secondsByDistance(from, target, maxSeconds)),
+};
+
+export function createWalker(pack: WalkPack | undefined): CreditedWalker {
+  if (!pack) return DISTANCE_WALKER;
+  const network = pack.arrays;
+  const search = new Search(network);
+  const join = (point: Point): Snap[] => snap(network, point, FARTHEST_FROM_PATH_METERS);
+
+  return {
+    datasets: pack.meta.datasets,
+
+    between(from, to) {
+      const [starts, goals] = [join(from), join(to)];
+      const isMapped = starts.length > 0 && goals.length > 0;
+      const path = isMapped && search.quickest(starts, goals, PACES, straightLineTo(network, to));
+      if (!path) return byDistance(from, to);
+      const seconds = Math.round(path.seconds);
+      return { seconds, ...outline(network, path, from, to), approximate: false };
+    },
+
+    secondsToEach(from, targets, maxSeconds) {
+      const starts = join(from);
+      if (starts.length === 0) return DISTANCE_WALKER.secondsToEach(from, targets, maxSeconds);
+      const goals = targets.map(join);
+      return search
+        .secondsToEach(starts, goals, PACES, maxSeconds)
+        .map((seconds, i) =>
+          goals[i].length > 0
+            ? Math.round(seconds)
+            : secondsByDistance(from, targets[i], maxSeconds),
+        );
+    },
+  };
+}
