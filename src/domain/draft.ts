@@ -1,0 +1,74 @@
+import {
+  choicesSchema,
+  eventSchema,
+  MAX_DURATION_MINUTES,
+  type Choices,
+  type EventFields,
+} from './appointment';
+import { firstRepeatDay, type Occurrence } from './occurrences';
+import type { Place } from './place';
+import { defaultChoices, type Settings } from './settings';
+import { dayOf, HOUR, minuteOfDay, type Day, type Instant } from './time';
+
+/** What the editor holds. Any of it may be unfinished. */
+export interface Draft extends Omit<EventFields, 'place'> {
+  place: Place | null;
+  choices: Choices;
+}
+
+export interface CheckedDraft {
+  event: EventFields;
+  choices: Choices;
+}
+
+export interface DraftErrors {
+  title?: 'titleMissing' | 'titleTooLong';
+  place?: 'placeMissing';
+  time?: 'endNotAfterStart' | 'tooLong';
+  weekdays?: 'weekdayMissing';
+  until?: 'untilTooEarly';
+  prep?: 'prepOutOfRange';
+  travel?: 'travelOutOfRange';
+}
+
+const NOON = 12 * 60;
+/** A new appointment today starts late enough to get ready and travel. */
+const HEAD_START = 3 * HOUR;
+
+export function blankDraft(day: Day, settings: Settings, now: Instant, zone: string): Draft {
+  const soon = now + HEAD_START;
+  const isToday = day === dayOf(now, zone);
+  const soonHour = dayOf(soon, zone) === day ? Math.floor(minuteOfDay(soon, zone) / 60) : 23;
+  return {
+    title: '',
+    place: null,
+    when: { day, startMinute: isToday ? soonHour * 60 : NOON, durationMinutes: 60, zone },
+    repeat: null,
+    choices: defaultChoices(settings),
+  };
+}
+
+export function draftOf({ title, place, when, choices, appointment }: Occurrence): Draft {
+  return { title, place, when, choices, repeat: appointment.event.repeat };
+}
+
+export function draftErrors({ title, place, when, repeat, choices }: Draft): DraftErrors {
+  const errors: DraftErrors = {};
+  if (title.trim() === '') errors.title = 'titleMissing';
+  else if (!eventSchema.shape.title.safeParse(title).success) errors.title = 'titleTooLong';
+  if (!place) errors.place = 'placeMissing';
+  if (when.durationMinutes <= 0) errors.time = 'endNotAfterStart';
+  if (when.durationMinutes > MAX_DURATION_MINUTES) errors.time = 'tooLong';
+  if (repeat?.rule === 'weekly' && repeat.weekdays.length === 0) errors.weekdays = 'weekdayMissing';
+  else if (repeat && !firstRepeatDay(repeat, when.day)) errors.until = 'untilTooEarly';
+  const { prepMinutes, typedTravel } = choicesSchema.shape;
+  if (!prepMinutes.safeParse(choices.prepMinutes).success) errors.prep = 'prepOutOfRange';
+  if (!typedTravel.safeParse(choices.typedTravel).success) errors.travel = 'travelOutOfRange';
+  return errors;
+}
+
+export function checkDraft(draft: Draft): CheckedDraft | undefined {
+  const { choices, place, title, when, repeat } = draft;
+  if (!place || Object.keys(draftErrors(draft)).length > 0) return undefined;
+  return { event: { title: title.trim(), place, when, repeat }, choices };
+}

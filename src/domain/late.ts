@@ -1,0 +1,93 @@
+import type { Answers, TripQuery } from './answers';
+import { LEVELS, type Level } from './appointment';
+import type { Plan } from './plan';
+import type { Settings } from './settings';
+import { floorToMinute, MINUTE, type Instant } from './time';
+import { MODES, straightLineMinutes, type Mode, type Route } from './travel';
+
+/** Counts as the two clock faces would, ignoring seconds. */
+export function minutesBetween(from: Instant, to: Instant): number {
+  return (floorToMinute(to) - floorToMinute(from)) / MINUTE;
+}
+
+/** The most thorough level that fits in the minutes left. */
+export function levelThatFits(
+  levelMinutes: Settings['levelMinutes'],
+  minutesLeft: number,
+): Level | undefined {
+  return LEVELS.filter((level) => levelMinutes[level] <= minutesLeft).sort(
+    (a, b) => levelMinutes[b] - levelMinutes[a],
+  )[0];
+}
+
+/** What to ask the server about leaving at `time`. Typed minutes need no asking. */
+export function leavingAt(
+  plan: Plan,
+  time: Instant,
+  mode = plan.occurrence.choices.mode,
+): TripQuery | null {
+  const { origin, occurrence, source } = plan;
+  if (source === 'samePlace' || (source === 'typed' && mode === occurrence.choices.mode))
+    return null;
+  return {
+    origin,
+    destination: occurrence.place,
+    mode,
+    anchor: 'departAt',
+    time: floorToMinute(time),
+  };
+}
+
+/** The planned trip, moved to start now. */
+export function arrivalIfLeaving(plan: Plan, now: Instant): Instant {
+  return floorToMinute(now) + plan.arriveAt - plan.leaveAt;
+}
+
+export interface Departure {
+  mode: Mode;
+  arriveAt: Instant;
+  minutesLate: number;
+  /** Absent when the arrival is an estimate. */
+  route?: Route;
+}
+
+export function departureNow(
+  plan: Plan,
+  answers: Answers,
+  now: Instant,
+  mode = plan.occurrence.choices.mode,
+): Departure {
+  const { origin, occurrence } = plan;
+  const trip = leavingAt(plan, now, mode);
+  const route = trip ? answers.exact(trip)?.route : undefined;
+  const estimate = (): Instant => {
+    if (!trip || mode === occurrence.choices.mode) return arrivalIfLeaving(plan, now);
+    const known = answers.nearest(trip) ?? answers.nearest({ ...trip, anchor: 'arriveBy' });
+    const minutes =
+      known?.route.travelMinutes ?? straightLineMinutes(origin, occurrence.place, mode);
+    return trip.time + minutes * MINUTE;
+  };
+  const arriveAt = route ? Date.parse(route.arriveAt) : estimate();
+  return {
+    mode,
+    route,
+    arriveAt,
+    minutesLate: Math.max(0, minutesBetween(occurrence.start, arriveAt)),
+  };
+}
+
+const WORTH_SWITCHING_MINUTES = 5;
+
+/** Another mode that would make it, or at least be clearly less late. */
+export function fasterDeparture(plan: Plan, answers: Answers, now: Instant): Departure | undefined {
+  const own = departureNow(plan, answers, now);
+  if (own.minutesLate === 0) return undefined;
+  const [best] = MODES.filter((mode) => mode !== own.mode)
+    .map((mode) => departureNow(plan, answers, now, mode))
+    .filter(({ route }) => route?.caveat !== 'noService' && route?.caveat !== 'noRoad')
+    .sort((a, b) => a.arriveAt - b.arriveAt);
+  const helps =
+    best &&
+    (best.minutesLate === 0 || own.minutesLate - best.minutesLate >= WORTH_SWITCHING_MINUTES);
+  return helps ? best : undefined;
+}

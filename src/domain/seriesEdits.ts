@@ -1,0 +1,141 @@
+import equal from 'fast-deep-equal';
+import type { Appointment, Choices, EventFields, When } from './appointment';
+import type { CheckedDraft } from './draft';
+import { firstRepeatDay, type Occurrence } from './occurrences';
+import { daysBetween, shiftDay, type Day } from './time';
+
+export const SCOPES = ['this', 'following', 'all'] as const;
+export type Scope = (typeof SCOPES)[number];
+
+/** Only what the user changed, so that an edit keeps what another phone changed meanwhile. */
+export interface Edit {
+  event: Partial<EventFields>;
+  choices: Partial<Choices>;
+}
+
+function keep<T extends object>(record: T, wanted: (key: keyof T & string) => boolean): T {
+  const entries = Object.entries(record).filter(([key]) => wanted(key as keyof T & string));
+  return Object.fromEntries(entries) as T;
+}
+
+function changedFields<T extends object>(before: T, after: T): Partial<T> {
+  return keep(after, (field) => !equal(before[field], after[field]));
+}
+
+export function editBetween(occurrence: Occurrence, draft: CheckedDraft): Edit {
+  const { title, place, when, choices, appointment } = occurrence;
+  return {
+    event: changedFields({ title, place, when, repeat: appointment.event.repeat }, draft.event),
+    choices: changedFields(choices, draft.choices),
+  };
+}
+
+function isFirstDate({ event }: Appointment, day: Day): boolean {
+  return !event.repeat || firstRepeatDay(event.repeat, event.when.day) === day;
+}
+
+/** The choices worth offering. A guest cannot split a series, and one date has no repeat. */
+export function scopesFor({ appointment }: Occurrence, edit?: Edit): Scope[] {
+  if (!appointment.event.repeat) return ['all'];
+  if (appointment.invite) return ['this', 'all'];
+  return edit && 'repeat' in edit.event ? ['following', 'all'] : [...SCOPES];
+}
+
+function withEntry<T extends object>(map: Record<Day, T>, day: Day, entry: T): Record<Day, T> {
+  const others = keep(map, (key) => key !== day);
+  return Object.keys(entry).length > 0 ? { ...others, [day]: entry } : others;
+}
+
+function editOneDate(appointment: Appointment, day: Day, edit: Edit): Appointment {
+  const { exceptions, dayChoices } = appointment;
+  const { repeat, ...fields } = edit.event;
+  return {
+    ...appointment,
+    exceptions: withEntry(exceptions, day, { ...exceptions[day], ...fields }),
+    dayChoices: withEntry(dayChoices, day, { ...dayChoices[day], ...edit.choices }),
+  };
+}
+
+function movedWhen({ event }: Appointment, occurrence: Occurrence, edit: Edit): When {
+  const edited = edit.event.when ?? occurrence.when;
+  if (!event.repeat || edit.event.repeat === null) return edited;
+  const day = shiftDay(event.when.day, daysBetween(occurrence.when.day, edited.day));
+  return { ...event.when, ...changedFields(occurrence.when, edited), day };
+}
+
+/** Other dates keep their own exceptions. The edited date gives up those that were just changed. */
+function editEveryDate(appointment: Appointment, occurrence: Occurrence, edit: Edit): Appointment {
+  const { event, choices, exceptions, dayChoices } = appointment;
+  const day = occurrence.originalDay;
+  const except = <T extends object>(map: Record<Day, T>, changed: object): Record<Day, T> =>
+    map[day]
+      ? withEntry(
+          map,
+          day,
+          keep(map[day], (field) => !(field in changed)),
+        )
+      : map;
+  return {
+    ...appointment,
+    event: { ...event, ...edit.event, when: movedWhen(appointment, occurrence, edit) },
+    choices: { ...choices, ...edit.choices },
+    exceptions: except(exceptions, edit.event),
+    dayChoices: except(dayChoices, edit.choices),
+  };
+}
+
+function endedBefore(appointment: Appointment, day: Day): Appointment {
+  const { event } = appointment;
+  const repeat = event.repeat && { ...event.repeat, until: shiftDay(day, -1) };
+  return { ...appointment, event: { ...event, repeat } };
+}
+
+function continuedFrom(appointment: Appointment, day: Day, id: string): Appointment {
+  const { event, exceptions, skipped, dayChoices } = appointment;
+  const isLater = (date: Day): boolean => date >= day;
+  return {
+    ...appointment,
+    id,
+    splitFrom: appointment.id,
+    event: { ...event, when: { ...event.when, day } },
+    exceptions: keep(exceptions, isLater),
+    skipped: keep(skipped, isLater),
+    dayChoices: keep(dayChoices, isLater),
+  };
+}
+
+/** The records to store. The first holds the edited date. */
+export function applyEdit(
+  appointment: Appointment,
+  occurrence: Occurrence,
+  edit: Edit,
+  scope: Scope,
+  newId: string,
+): Appointment[] {
+  const day = occurrence.originalDay;
+  if (scope === 'this' && appointment.event.repeat) return [editOneDate(appointment, day, edit)];
+  if (scope === 'all' || isFirstDate(appointment, day)) {
+    return [editEveryDate(appointment, occurrence, edit)];
+  }
+  const rest = continuedFrom(appointment, day, newId);
+  return [editEveryDate(rest, occurrence, edit), endedBefore(appointment, day)];
+}
+
+export function applyDelete(appointment: Appointment, day: Day, scope: Scope): Appointment {
+  if (scope === 'this' && appointment.event.repeat) {
+    return { ...appointment, skipped: { ...appointment.skipped, [day]: true } };
+  }
+  return scope === 'all' || isFirstDate(appointment, day)
+    ? { ...appointment, deleted: true }
+    : endedBefore(appointment, day);
+}
+
+/** Takes back one delete, and nothing that has changed since. */
+export function undoDelete(current: Appointment, before: Appointment, day: Day): Appointment {
+  return {
+    ...current,
+    deleted: false,
+    skipped: keep(current.skipped, (date) => date !== day),
+    event: { ...current.event, repeat: before.event.repeat },
+  };
+}

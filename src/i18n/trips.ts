@@ -1,0 +1,47 @@
+import { firstRide, isEstimate, type Plan } from '@/domain/plan';
+import type { Leg } from '@/domain/travel';
+import type { Words } from './words';
+
+export function originText({ fromHome, origin }: Plan, words: Words): string {
+  return fromHome ? words.t('common.homeInSentence') : words.name(origin);
+}
+
+export function lineText({ kind, line = '', lineEn, express }: Leg, words: Words): string {
+  const name = words.name({ name: line, nameEn: lineEn });
+  if (kind === 'bus') return words.t('common.busLine', { name });
+  return express ? words.t('common.expressLine', { name }) : name;
+}
+
+/** A headway or an old timetable gives no exact departure. */
+export function departureText({ departAt, approximate }: Leg, { t, clock }: Words): string {
+  const time = clock(Date.parse(departAt));
+  return approximate ? t('common.about', { value: time }) : time;
+}
+
+/** `Line 2 from Sillim, 14:36` */
+export function rideText(ride: Leg, words: Words): string {
+  return words.t('common.ride', {
+    line: lineText(ride, words),
+    stop: words.name(ride.from),
+    time: departureText(ride, words),
+  });
+}
+
+/** The train to catch, or else the mode and its minutes. */
+export function wayText(plan: Plan, words: Words): string {
+  const { t } = words;
+  const ride = firstRide(plan.route);
+  if (ride) return rideText(ride, words);
+  const minutes = words.duration(plan.travelMinutes);
+  return `${modeText(plan, words)} ${isEstimate(plan) ? t('common.about', { value: minutes }) : minutes}`;
+}
+
+/** A transit trip can turn out to be a walk or a taxi ride. */
+export function modeText(
+  { route, occurrence }: Pick<Plan, 'route' | 'occurrence'>,
+  { t }: Words,
+): string {
+  if (route?.caveat === 'noService') return t('common.noTrain');
+  const isWalk = !!route?.legs.length && route.legs.every(({ kind }) => kind === 'walk');
+  return t(`common.mode.${isWalk ? 'walk' : occurrence.choices.mode}`);
+}

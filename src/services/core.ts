@@ -1,0 +1,72 @@
+import { createLinkStore, type LinkStore } from '@/stores/links';
+import { createAlerts } from './alerts/alerts';
+import { createResponder } from './alerts/responses';
+import { createTray, type Tray } from './alerts/tray';
+import { createAppointments, type Appointments } from './appointments/appointments';
+import { createRecentPlaces, type RecentPlaces } from './appointments/recentPlaces';
+import { createStatuses, type Statuses } from './appointments/statuses';
+import { createBase, type Base } from './base';
+import { connectLifecycle } from './lifecycle';
+import { createGeofences } from './location/geofences';
+import { createPermissions, type Permissions } from './permissions';
+import { createPlanner, type Planner } from './planner/planner';
+import { createPlans, type Plans } from './planner/plans';
+import { createRoutes, type Routes } from './planner/routes';
+import type { Platform } from './platform';
+import { createWidget } from './widget/widget';
+
+/** The whole app without its screens. */
+export interface Core extends Base {
+  appointments: Appointments;
+  recentPlaces: RecentPlaces;
+  statuses: Statuses;
+  routes: Routes;
+  plans: Plans;
+  planner: Planner;
+  permissions: Permissions;
+  tray: Tray;
+  links: LinkStore;
+  /** Draws the widget from what is stored, then recomputes near trips and draws it again. */
+  refreshWidget(): Promise<void>;
+}
+
+/** Call it at module scope: a phone looks for its background tasks before any screen mounts. */
+export function createCore(platform: Platform): Core {
+  const base = createBase(platform);
+  const links = createLinkStore(base);
+  const appointments = createAppointments(base);
+  const recentPlaces = createRecentPlaces(base);
+  const routes = createRoutes(base);
+  const plans = createPlans(base, appointments, routes);
+  const statuses = createStatuses(base, plans, routes);
+
+  const tray = createTray(base);
+  const permissions = createPermissions(base, tray);
+  const alerts = createAlerts(base, tray, statuses);
+  const widget = createWidget(base, statuses);
+  const geofences = createGeofences(base, plans, statuses);
+  const mirrors = [widget.show, geofences.watch];
+  const planner = createPlanner(base, { appointments, routes, plans, statuses, alerts, mirrors });
+
+  const openLink = (waiting: string): void => links.setState({ waiting });
+  const respond = createResponder(base, { plans, statuses, openLink });
+  const exchange = async (): Promise<void> => {};
+  const wake = connectLifecycle(base, { planner, permissions, geofences, respond, exchange });
+
+  return {
+    ...base,
+    appointments,
+    recentPlaces,
+    statuses,
+    routes,
+    plans,
+    planner,
+    permissions,
+    tray,
+    links,
+    refreshWidget() {
+      widget.invalidate();
+      return wake(() => planner.run({ refresh: true }));
+    },
+  };
+}

@@ -1,0 +1,82 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { AlertWindow } from '@/domain/alerts';
+import { plansBetween, type Plan } from '@/domain/plan';
+import { DAY, HOUR } from '@/domain/time';
+import type { Alerts } from '../alerts/alerts';
+import type { Appointments } from '../appointments/appointments';
+import type { Statuses } from '../appointments/statuses';
+import type { Base } from '../base';
+import { coalesce } from '../serial';
+import type { Plans } from './plans';
+import { refine, tripsOf } from './refine';
+import type { Routes } from './routes';
+
+export interface Planner {
+  /** The plans in the alert window, in order of start. Null until the first run. */
+  window: StoreApi<{ plans: Plan[] | null }>;
+  /** Makes the phone hold what the records call for, without the network. */
+  apply(): Promise<void>;
+  /** Applies, then asks the server for what is missing or due. `refresh` also asks about near trips. */
+  run(options?: { refresh: boolean }): Promise<void>;
+}
+
+interface Parts {
+  appointments: Appointments;
+  routes: Routes;
+  plans: Plans;
+  statuses: Statuses;
+  alerts: Alerts;
+  /** The widget and the geofences. */
+  mirrors: ((window: AlertWindow) => Promise<void>)[];
+}
+
+/** The window widens until it fills the phone, so a lone appointment months away gets its alerts. */
+const WINDOW_DAYS = [1, 5, 30, 400];
+/** A night summary lists the whole of the next day. */
+const SUMMARY_REACH = 27 * HOUR;
+/** The last train can go hours after its appointment ends. */
+const LOOK_BACK = 9 * HOUR;
+
+export function createPlanner(base: Base, parts: Parts): Planner {
+  const { appointments, routes, plans, statuses, alerts, mirrors } = parts;
+  const window = createStore<{ plans: Plan[] | null }>(() => ({ plans: null }));
+
+  const apply = coalesce(async () => {
+    for (const days of WINDOW_DAYS) {
+      const now = base.platform.clock.now();
+      const horizon = now + days * DAY;
+      const span = [now - LOOK_BACK, horizon + SUMMARY_REACH] as const;
+      await Promise.all([plans.load(...span), statuses.table.loadBetween(now - 7 * DAY, span[1])]);
+      const planned = plansBetween(plans.inputs.getState(), ...span);
+      const decision = alerts.decide(planned, horizon);
+      if (!decision.isFull && days !== WINDOW_DAYS.at(-1)) continue;
+
+      window.setState({ plans: decision.plans });
+      await alerts.apply(decision);
+      await Promise.all(mirrors.map((mirror) => base.track(mirror(decision))));
+      return;
+    }
+  });
+
+  async function run({ refresh } = { refresh: false }): Promise<void> {
+    const applied = async (): Promise<Plan[]> => {
+      await apply();
+      return window.getState().plans ?? [];
+    };
+    const planned = await refine(base, { routes, statuses, applied, refresh });
+    await Promise.all([routes.prune(planned.flatMap(tripsOf)), appointments.purge()]);
+  }
+
+  // Loading at start-up changes every store, and the first run follows it anyway.
+  const whenOpen = (step: () => Promise<void>) => (): void => {
+    if (base.db.state.getState().phase === 'open') void base.track(step());
+  };
+  statuses.table.store.subscribe(
+    (next, before) => next.values !== before.values && whenOpen(run)(),
+  );
+  plans.inputs.subscribe((next, before) =>
+    whenOpen(next.answers === before.answers ? run : apply)(),
+  );
+
+  return { window, apply, run };
+}
