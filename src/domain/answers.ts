@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { pointKey, type Point } from './geo';
 import { DAY, HOUR, MINUTE, type Instant } from './time';
-import { routeSchema, type Mode } from './travel';
+import { routeSchema, type Mode, type Route } from './travel';
 
 const anchorSchema = z.enum(['arriveBy', 'departAt', 'lastTrain']);
 
