@@ -37,6 +37,8 @@ export interface Platform extends SignInPlatform, ImportPlatform {
   clock: Clock;
   /** The phone's language, `ko`. */
   languageCode(): string;
+  /** The phone's text size, 1 by default. */
+  fontScale(): number;
   crypto: Pick<typeof Crypto, 'randomUUID'>;
   storage: Pick<AsyncStorageStatic, 'getAllKeys' | 'multiGet' | 'multiSet' | 'multiRemove'>;
   network: Pick<typeof NetInfo, 'addEventListener'>;

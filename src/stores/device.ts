@@ -7,6 +7,7 @@ export interface DeviceState {
   now: Instant;
   zone: string;
   languageCode: string;
+  fontScale: number;
   online: boolean;
   /** The app is on screen. */
   active: boolean;
@@ -16,10 +17,11 @@ export interface DeviceState {
 
 export function createDeviceStore(platform: Platform): StoreApi<DeviceState> {
   const { clock, appState, network } = platform;
-  const surroundings = (): Pick<DeviceState, 'now' | 'zone' | 'languageCode'> => ({
+  const surroundings = (): Pick<DeviceState, 'now' | 'zone' | 'languageCode' | 'fontScale'> => ({
     now: clock.now(),
     zone: clock.zone(),
     languageCode: platform.languageCode(),
+    fontScale: platform.fontScale(),
   });
   const store = createStore<DeviceState>((set) => ({
     ...surroundings(),

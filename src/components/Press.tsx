@@ -1,0 +1,57 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+
+interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
+  onPress(): unknown;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+const SpringyPressable = Animated.createAnimatedComponent(Pressable);
+const SPRING = { damping: 30, stiffness: 600, mass: 1 };
+
+function withHaptic(onPress: () => unknown): () => void {
+  return () => {
+    // Some phones have no motor.
+    impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
+    onPress();
+  };
+}
+
+/** A button or tile that springs to 96% under the thumb. */
+export function Press({ onPress, style, ...props }: Props): ReactNode {
+  const scale = useSharedValue(1);
+  const scaled = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  return (
+    <SpringyPressable
+      role="button"
+      onPress={withHaptic(onPress)}
+      onPressIn={() => scale.set(withSpring(0.96, SPRING))}
+      onPressOut={() => scale.set(withSpring(1, SPRING))}
+      style={[style, scaled, props.disabled && styles.dimmed]}
+      {...props}
+    />
+  );
+}
+
+/** A row or grid cell that dims under the thumb. Cheap enough to draw by the dozen. */
+export function Tap({ onPress, style, ...props }: Props): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      onPress={withHaptic(onPress)}
+      style={({ pressed }) => [style, (pressed || props.disabled) && styles.dimmed]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ dimmed: { opacity: 0.45 } });

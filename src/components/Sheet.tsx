@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWords } from '@/stores/hooks';
+import { usePalette } from '@/theme/ThemeProvider';
+import { space } from '@/theme/tokens';
+import { IconButton } from './Button';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  text?: string;
+  onClose(): void;
+  children?: ReactNode;
+}
+
+/** A question or a picker at the bottom of the screen. It shows for as long as it is mounted. */
+export function Sheet({ title, text, onClose, children }: Props): ReactNode {
+  const { t } = useWords();
+  const { scrim, surface } = usePalette();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: scrim }]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[styles.fill, { minHeight: top + space.lg }]}
+        />
+        <View style={[styles.sheet, { backgroundColor: surface }]}>
+          <View style={styles.head}>
+            <Text variant="heading" role="heading" style={styles.fill}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: Math.max(bottom, space.lg) }]}
+          >
+            {!!text && (
+              <Text muted style={styles.text}>
+                {text}
+              </Text>
+            )}
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sheet: { flexShrink: 1, borderTopLeftRadius: 28, borderTopRightRadius: 28 },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: space.md,
+    paddingLeft: 20,
+    paddingRight: space.sm,
+  },
+  content: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.xs },
+  text: { paddingHorizontal: space.xs, marginBottom: space.sm },
+});

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+const SWIPE_DISTANCE = 40;
+
+/** Turns to the next page (1) or the one before (-1), and leaves vertical scrolling alone. */
+export function Swipe({
+  onTurn,
+  children,
+}: {
+  onTurn(step: 1 | -1): void;
+  children: ReactNode;
+}): ReactNode {
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-SWIPE_DISTANCE / 2, SWIPE_DISTANCE / 2])
+    .failOffsetY([-SWIPE_DISTANCE / 2, SWIPE_DISTANCE / 2])
+    .onEnd(({ translationX }) => {
+      if (Math.abs(translationX) >= SWIPE_DISTANCE) onTurn(translationX < 0 ? 1 : -1);
+    });
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View collapsable={false}>{children}</View>
+    </GestureDetector>
+  );
+}

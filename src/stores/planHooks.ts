@@ -1,0 +1,74 @@
+import { useQueries } from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { tripKey, type TripQuery } from '@/domain/answers';
+import { nextStep, type NextStep } from '@/domain/nextStep';
+import { splitOccurrenceId } from '@/domain/occurrences';
+import { planFor, plansBetween, type Plan, type PlanInputs } from '@/domain/plan';
+import { currentStatus, type Status } from '@/domain/status';
+import type { Instant } from '@/domain/time';
+import { useCore, useNow, useOnline } from './hooks';
+
+export const usePlanInputs = (): PlanInputs => useStore(useCore().plans.inputs);
+
+/** Reads the stored months around a span, for as long as a screen shows it. */
+export function useLoadedSpan(from: Instant, to: Instant): void {
+  const { plans, track } = useCore();
+  useEffect(() => void track(plans.load(from, to)), [plans, track, from, to]);
+}
+
+export function usePlansBetween(from: Instant, to: Instant): Plan[] {
+  const inputs = usePlanInputs();
+  useLoadedSpan(from, to);
+  return useMemo(() => plansBetween(inputs, from, to), [inputs, from, to]);
+}
+
+export function usePlan(occurrenceId: string): Plan | undefined {
+  const { plans, track } = useCore();
+  const inputs = usePlanInputs();
+  useEffect(() => void track(plans.find(occurrenceId)), [plans, track, occurrenceId]);
+  return useMemo(() => {
+    const { appointmentId, originalDay } = splitOccurrenceId(occurrenceId);
+    const appointment = inputs.appointments.find(({ id }) => id === appointmentId);
+    return appointment && planFor(inputs, appointment, originalDay);
+  }, [inputs, occurrenceId]);
+}
+
+/** Asks the server about each trip that has no answer yet, and says which are still waiting. */
+export function useAnswersFor(
+  trips: (TripQuery | null | undefined)[],
+): (trip: TripQuery | null) => boolean {
+  const { routes } = useCore();
+  const answers = useStore(routes.answers);
+  const online = useOnline();
+  const unanswered = trips.filter(
+    (trip): trip is TripQuery => online && !!trip && !answers.exact(trip),
+  );
+  const missing = [...new Map(unanswered.map((trip) => [tripKey(trip), trip]))];
+  const results = useQueries({
+    queries: missing.map(([key, trip]) => ({
+      queryKey: ['route', key],
+      queryFn: () => routes.fetch(trip),
+      gcTime: 0,
+    })),
+  });
+  return (trip) =>
+    !!trip && missing.some(([key], index) => key === tripKey(trip) && results[index].isPending);
+}
+
+export function useStatusOf(): (plan: Plan) => Status {
+  const rows = useStore(useCore().statuses.table.store, (state) => state.rows);
+  const now = useNow();
+  return useCallback(
+    ({ occurrence }) => currentStatus(rows.get(occurrence.id)?.value, occurrence, now),
+    [rows, now],
+  );
+}
+
+/** Null until the planner's first run. */
+export function useNextStep(): NextStep | undefined | null {
+  const plans = useStore(useCore().planner.window, (state) => state.plans);
+  const statusOf = useStatusOf();
+  const now = useNow();
+  return useMemo(() => plans && nextStep(plans, statusOf, now), [plans, statusOf, now]);
+}
