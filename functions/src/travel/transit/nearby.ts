@@ -1,0 +1,22 @@
+import KDBush from 'kdbush';
+import { metersBetween, type Point } from '@/domain/geo';
+
+const METERS_PER_DEGREE = 111_000;
+
+/** Finds the items within a distance of a point, nearest first. */
+export function nearbyFinder<T extends Point>(items: T[]): (center: Point, meters: number) => T[] {
+  const index = new KDBush(items.length);
+  for (const { lng, lat } of items) index.add(lng, lat);
+  index.finish();
+
+  return (center, meters) => {
+    const north = meters / METERS_PER_DEGREE;
+    const east = north / Math.cos((center.lat * Math.PI) / 180);
+    return index
+      .range(center.lng - east, center.lat - north, center.lng + east, center.lat + north)
+      .map((at) => ({ item: items[at], distance: metersBetween(center, items[at]) }))
+      .filter(({ distance }) => distance <= meters)
+      .sort((a, b) => a.distance - b.distance)
+      .map(({ item }) => item);
+  };
+}

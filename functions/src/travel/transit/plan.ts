@@ -1,0 +1,95 @@
+import { metersBetween } from '@/domain/geo';
+import type { Route } from '@/domain/travel';
+import type { Trip, Walker } from '../types';
+import { planWalk } from '../walk/plan';
+import { createAccess } from './access';
+import { bestJourney, lastJourney, lastTrainJourney, queryFor } from './choice';
+import { describeJourney, type Ends } from './itinerary';
+import type { TransitPack } from './pack';
+import { createRouter } from './router';
+import type { LiveDays } from './timeline';
+import { planUncovered } from './uncovered';
+
+/** Nobody waits for a bus to save a walk this short. */
+const ALWAYS_WALK_MINUTES = 15;
+/** When nothing runs, a walk up to this long is a better answer than a taxi. */
+const RATHER_WALK_MINUTES = 30;
+const WALKABLE_METERS = 3000;
+
+export type TransitPlanner = (trip: Trip, lastTrain?: boolean) => Promise<Route>;
+
+interface Dependencies {
+  walker: Walker;
+  planCar(trip: Trip): Promise<Route>;
+  liveDays?(): Promise<LiveDays | undefined>;
+}
+
+function isNoWorse({ anchor }: Trip, route: Route, other: Route): boolean {
+  return anchor === 'arriveBy' ? route.leaveAt >= other.leaveAt : route.arriveAt <= other.arriveAt;
+}
+
+/** Whether reaching and leaving the stations is as far as going straight there. */
+function isDetour({ origin, destination }: Trip, { legs }: Route): boolean {
+  const unmapped = legs.filter((leg) => leg.kind === 'bus' && !leg.line);
+  const meters = unmapped.reduce((sum, leg) => sum + metersBetween(leg.from, leg.to), 0);
+  return meters >= metersBetween(origin, destination);
+}
+
+function createRider(
+  pack: TransitPack,
+  { walker, planCar, liveDays }: Dependencies,
+): TransitPlanner {
+  const router = createRouter(pack);
+  const accessAt = createAccess(pack, walker);
+
+  function ride(
+    trip: Trip,
+    ends: Ends,
+    choose: typeof bestJourney,
+    live?: LiveDays,
+  ): Route | undefined {
+    const journey = choose(router, queryFor(trip, ends, live));
+    if (!journey) return undefined;
+    const route = describeJourney({ pack, walker, live, ...ends }, trip, journey);
+    if (!live || route.basis === 'realtime' || route.basis === 'distance') return route;
+
+    // The feed also bears on an answer that it has steered away from a late or cancelled train.
+    const usual = choose(router, queryFor(trip, ends));
+    const steered = usual?.leave !== journey.leave || usual.arrive !== journey.arrive;
+    return steered ? { ...route, basis: 'realtime' } : route;
+  }
+
+  return async (trip, lastTrain) => {
+    const choose = lastTrain ? lastTrainJourney : bestJourney;
+    const live = await liveDays?.();
+    const [from, to] = [trip.origin, trip.destination].map((end) => accessAt(end, trip.time));
+    let ends = { origins: from.nearest, destinations: to.nearest };
+    let route = ride(trip, ends, choose, live);
+    if (!route) {
+      ends = { origins: from.wider(), destinations: to.wider() };
+      const widened = ends.origins !== from.nearest || ends.destinations !== to.nearest;
+      if (widened) route = ride(trip, ends, choose, live);
+    }
+    const atAnyHour = route ?? ride(trip, ends, lastJourney);
+    if (!atAnyHour || isDetour(trip, atAnyHour)) return planUncovered(trip);
+    return route ?? { ...(await planCar(trip)), caveat: 'noService' };
+  };
+}
+
+export function createTransitPlanner(
+  pack: TransitPack | undefined,
+  dependencies: Dependencies,
+): TransitPlanner {
+  const ride = pack ? createRider(pack, dependencies) : planUncovered;
+
+  return async (trip, lastTrain) => {
+    if (metersBetween(trip.origin, trip.destination) > WALKABLE_METERS)
+      return ride(trip, lastTrain);
+    const walk = planWalk(trip, dependencies.walker);
+    if (walk.travelMinutes <= ALWAYS_WALK_MINUTES) return walk;
+
+    const route = await ride(trip, lastTrain);
+    if (route.caveat) return walk.travelMinutes <= RATHER_WALK_MINUTES ? walk : route;
+    return !lastTrain && isNoWorse(trip, walk, route) ? walk : route;
+  };
+}

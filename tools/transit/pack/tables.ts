@@ -1,0 +1,41 @@
+/** Numbers things in the order in which they are first seen. */
+export class Numbering<T> {
+  readonly items: T[] = [];
+  private readonly numbers = new Map<unknown, number>();
+
+  constructor(private readonly keyOf: (item: T) => unknown = JSON.stringify) {}
+
+  of(item: T): number {
+    const key = this.keyOf(item);
+    let number = this.numbers.get(key);
+    if (number === undefined) this.numbers.set(key, (number = this.items.push(item) - 1));
+    return number;
+  }
+}
+
+export function indexById(items: { id: string }[], kind: string): (id: string) => number {
+  const indexes = new Map(items.map(({ id }, index) => [id, index]));
+  return (id) => {
+    const index = indexes.get(id);
+    if (index === undefined) throw new Error(`The timetable has no ${kind} ${JSON.stringify(id)}`);
+    return index;
+  };
+}
+
+export function column<T>(rows: T[], value: (row: T, index: number) => number): Int32Array {
+  return Int32Array.from(rows.map(value));
+}
+
+/** Where each group starts once they are laid end to end, and where the last one ends. */
+export function starts(groups: unknown[][]): Int32Array {
+  const offsets = new Int32Array(groups.length + 1);
+  groups.forEach((group, index) => (offsets[index + 1] = offsets[index] + group.length));
+  return offsets;
+}
+
+/** For each key from 0 up to `count`, the indexes at which it occurs. */
+export function occurrences(keys: Iterable<number>, count: number): number[][] {
+  const groups = Array.from({ length: count }, (): number[] => []);
+  [...keys].forEach((key, index) => groups[key].push(index));
+  return groups;
+}
