@@ -1,0 +1,64 @@
+import type { Gazetteer } from './gazetteer';
+import { KNOWN_WIDELY, NO_PLACE } from './pack';
+import { patternOf, unfinishedPatterns } from './pattern';
+
+/** How well a place fits some words, from 0 (not at all) to 1. */
+export type Fit = (place: number) => number;
+
+const IN_NAME = 0.85;
+const IN_ADDRESS = 0.6;
+const SURROUNDINGS_METERS = 2000;
+const MAX_NAMESAKES = 12;
+
+function surroundingsOf(places: Gazetteer, text: string): Fit {
+  const centres = places.index
+    .named(text)
+    .filter((place) => places.arrays.prominences[place] >= KNOWN_WIDELY)
+    .sort((a, b) => a - b)
+    .slice(0, MAX_NAMESAKES)
+    .map((place) => places.point(place));
+  return (place) => {
+    let meters = SURROUNDINGS_METERS;
+    for (const centre of centres) meters = Math.min(meters, places.metersFrom(place, centre));
+    return 1 - meters / SURROUNDINGS_METERS;
+  };
+}
+
+function wordFit(places: Gazetteer, word: string): Fit {
+  const { parents, dongs } = places.arrays;
+  const patterns = [patternOf(word), ...(word.length > 1 ? unfinishedPatterns(word) : [])];
+  const closeness = surroundingsOf(places, word);
+  const mentions = (place: number): boolean =>
+    patterns.some((pattern) => places.index.mentions(place, pattern));
+
+  const knownAreas = new Map([[NO_PLACE, false]]);
+  function isInAddress(area: number): boolean {
+    let answer = knownAreas.get(area);
+    if (answer === undefined) {
+      answer = places.index.mentions(area, patterns[0]) || isInAddress(parents[area]);
+      knownAreas.set(area, answer);
+    }
+    return answer;
+  }
+
+  return (place) => {
+    if (mentions(place)) return IN_NAME + (1 - IN_NAME) * closeness(place);
+    const floor = isInAddress(dongs[place]) || isInAddress(parents[place]) ? IN_ADDRESS : 0;
+    return Math.max(floor, closeness(place));
+  };
+}
+
+/**
+ * Words that narrow a name down, such as the 강남 of `스타벅스 강남`. Each must be in the place's
+ * name or address, or name somewhere well known close by.
+ */
+export function localityFit(places: Gazetteer, words: string[]): Fit {
+  const fits = words.map((word) => wordFit(places, word));
+  if (fits.length === 1) return fits[0];
+  const together = surroundingsOf(places, words.join(''));
+  return (place) => {
+    let worst = 1;
+    for (let i = 0; i < fits.length && worst > 0; i++) worst = Math.min(worst, fits[i](place));
+    return Math.max(worst, together(place));
+  };
+}

@@ -1,0 +1,135 @@
+import type { FoundPlace } from '@/api/schemas/places';
+import type { Point } from '@/domain/geo';
+import { locateHouse, placesAt, readAddress } from './addresses';
+import type { Gazetteer } from './gazetteer';
+import { localityFit, type Fit } from './locality';
+import { KNOWN_LOCALLY, KNOWN_WIDELY } from './pack';
+import { misspeltPatterns, patternOf, unfinishedPatterns, type Pattern } from './pattern';
+import { distancePenalty, PENALTY, Shortlist, WHOLE_NAME } from './ranking';
+
+interface Terms {
+  penalty?: number;
+  minProminence?: number;
+  /** Words that the place has to fit besides. */
+  locality?: string[];
+}
+
+/** Half the country lives around here, so it settles ties for a caller who gives no position. */
+const SEOUL_CITY_HALL: Point = { lat: 37.5663, lng: 126.9779 };
+const ASSUMED_POSITION_WEIGHT = 0.3;
+/** Text that is in more names than this says too little to be worth narrowing down. */
+const MAX_CANDIDATES = 20_000;
+/** A road and a number leave no doubt, so they outrank any name. */
+const ADDRESS_SCORE = { building: 3 * WHOLE_NAME, nearby: 2.5 * WHOLE_NAME, tenant: WHOLE_NAME };
+
+/** One search: each way of reading the query offers its places to the same shortlist. */
+export class Lookup {
+  private readonly shortlist = new Shortlist<number | FoundPlace>();
+
+  constructor(
+    private readonly places: Gazetteer,
+    private readonly near: Point | undefined,
+  ) {}
+
+  get foundNothing(): boolean {
+    return this.shortlist.isEmpty;
+  }
+
+  get results(): FoundPlace[] {
+    return this.shortlist.items.map((item) =>
+      typeof item === 'number' ? this.places.describe(item) : item,
+    );
+  }
+
+  asAddress(query: string): void {
+    const { places, shortlist } = this;
+    const address = readAddress(places, query);
+    if (!address) return;
+    const fitOf = localityFit(places, address.locality);
+    for (const road of address.roads) {
+      const fit = fitOf(road);
+      if (fit === 0) continue;
+      const penalty = this.distancePenalty(road) + (1 - fit) * PENALTY.looseFit;
+      const house = locateHouse(places, road, address.house);
+      if (!house) {
+        shortlist.offer(road, WHOLE_NAME - penalty);
+        continue;
+      }
+      shortlist.offer(house.place, ADDRESS_SCORE[house.isKnown ? 'building' : 'nearby'] - penalty);
+      for (const place of house.isKnown ? placesAt(places, road, address.house) : []) {
+        shortlist.offer(place, ADDRESS_SCORE.tenant + places.arrays.prominences[place] - penalty);
+      }
+    }
+  }
+
+  /** As one name, then as a name with its whereabouts before or after it. */
+  asName(words: string[], terms: Terms = {}): void {
+    const { penalty = 0 } = terms;
+    const text = words.join('');
+    this.offer(patternOf(text), terms);
+    this.offerUnfinished(text, terms);
+
+    const narrowed = { ...terms, penalty: penalty + PENALTY.split };
+    for (const [first, second] of splitsOf(words)) {
+      this.offer(patternOf(first.join('')), { ...narrowed, locality: second });
+      this.offer(patternOf(second.join('')), { ...narrowed, locality: first });
+      this.offerUnfinished(second.join(''), { ...narrowed, locality: first });
+    }
+  }
+
+  /** Only a well-known name is worth guessing at. */
+  asMisspelling(words: string[]): void {
+    for (const pattern of misspeltPatterns(words.join(''))) {
+      this.offer(pattern, { minProminence: KNOWN_LOCALLY });
+    }
+  }
+
+  /** `은마아파트 3동 101호` is at 은마아파트, and an unknown shop in 해운대 is at least in 해운대. */
+  withFewerWords(words: string[]): void {
+    for (let kept = words.length - 1; kept > 0 && this.foundNothing; kept--) {
+      this.asName(words.slice(0, kept));
+      this.asName(words.slice(-kept), { minProminence: KNOWN_WIDELY });
+    }
+  }
+
+  private distancePenalty(place: number): number {
+    const penalty = distancePenalty(this.places.metersFrom(place, this.near ?? SEOUL_CITY_HALL));
+    return this.near ? penalty : penalty * ASSUMED_POSITION_WEIGHT;
+  }
+
+  private offerUnfinished(text: string, terms: Terms): void {
+    const penalty = (terms.penalty ?? 0) + PENALTY.unfinished;
+    for (const pattern of unfinishedPatterns(text)) this.offer(pattern, { ...terms, penalty });
+  }
+
+  private offer(pattern: Pattern, { penalty = 0, minProminence = 0, locality }: Terms): void {
+    const { places, shortlist } = this;
+    const { prominences } = places.arrays;
+    if (locality && (pattern.length < 2 || places.index.countMatches(pattern) > MAX_CANDIDATES)) {
+      return;
+    }
+    let fitOf: Fit | undefined;
+    places.index.eachMatch(pattern, (place, match) => {
+      let score = match + prominences[place] - penalty;
+      if (score <= shortlist.threshold || prominences[place] < minProminence) return;
+      score -= this.distancePenalty(place);
+      if (locality && score > shortlist.threshold) {
+        fitOf ??= localityFit(places, locality);
+        const fit = fitOf(place);
+        if (fit === 0) return;
+        score -= (1 - fit) * PENALTY.looseFit;
+      }
+      shortlist.offer(place, score);
+    });
+  }
+}
+
+/** Each way to cut a query in two: at its spaces, or anywhere in Korean typed without any. */
+function splitsOf(words: string[]): [string[], string[]][] {
+  if (words.length > 1) {
+    return words.slice(1).map((_, i) => [words.slice(0, i + 1), words.slice(i + 1)]);
+  }
+  const [word = ''] = words;
+  const cuts = word.matchAll(/(?<=..)((?<=[가-힣])|(?=[가-힣]))(?=..)/g);
+  return [...cuts].map(({ index }) => [[word.slice(0, index)], [word.slice(index)]]);
+}

@@ -1,0 +1,42 @@
+import type { FoundPlace, PlacesRequest } from '@/api/schemas/places';
+import { Gazetteer } from './gazetteer';
+import { Lookup } from './lookup';
+import type { PlacesPack } from './pack';
+import { positionNamer } from './position';
+import { PENALTY } from './ranking';
+import { spelledOut } from './shorthand';
+import { koreanLayoutReadings, wordsOf } from './text';
+
+/** The work grows with the square of the words, and those past this many add nothing. */
+const MAX_WORDS = 8;
+
+const queryWords = (query: string): string[] => wordsOf(query).slice(0, MAX_WORDS);
+
+/** Answers with the best places first. An empty query with `near` names that position. */
+export function createPlaceSearch(
+  pack: PlacesPack | undefined,
+): (request: PlacesRequest) => FoundPlace[] {
+  if (!pack) return () => [];
+  const places = new Gazetteer(pack);
+  const namePosition = positionNamer(places);
+
+  return ({ query, near }) => {
+    if (query.trim() === '') {
+      const here = near && namePosition(near);
+      return here ? [here] : [];
+    }
+    const words = queryWords(query);
+    const inFull = spelledOut(words);
+    const lookup = new Lookup(places, near);
+    lookup.asAddress(query);
+    lookup.asName(words);
+    if (inFull.join() !== words.join()) lookup.asName(inFull);
+    for (const reading of koreanLayoutReadings(query)) {
+      lookup.asAddress(reading);
+      lookup.asName(spelledOut(queryWords(reading)), { penalty: PENALTY.otherLayout });
+    }
+    if (lookup.foundNothing) lookup.asMisspelling(words);
+    if (lookup.foundNothing) lookup.withFewerWords(inFull);
+    return lookup.results;
+  };
+}

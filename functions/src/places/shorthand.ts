@@ -1,0 +1,19 @@
+/** What people call chains and landmarks, and the word that their names hold. */
+const SHORTHAND = new Map(
+  Object.entries({
+    스벅: '스타벅스',
+    맥날: '맥도날드',
+    올영: '올리브영',
+    배라: '배스킨라빈스',
+    베라: '배스킨라빈스',
+    파바: '파리바게뜨',
+    메가커피: '메가mgc커피',
+    롯백: '롯데백화점',
+    현백: '현대백화점',
+    국중박: '국립중앙박물관',
+    동사무소: '주민센터',
+  }),
+);
+
+export const spelledOut = (words: string[]): string[] =>
+  words.map((word) => SHORTHAND.get(word) ?? word);

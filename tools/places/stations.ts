@@ -1,0 +1,60 @@
+import { metersBetween, type Point } from '@/domain/geo';
+import type { Station } from '../transit/stations/readStations';
+import type { Entry } from './entry';
+import { romanizeAddressPart, spell } from './romanize';
+import { nearestTo } from './shapes';
+import { parseStreetAddress } from './streetAddress';
+
+export interface Exit extends Point {
+  /** `3` or `2-1`. */
+  number: string;
+}
+
+const PROMINENCE = { station: 48, perLine: 2, exit: 4 };
+const MAX_EXIT_METERS = 450;
+
+const NICKNAMES: Partial<Record<string, string[]>> = {
+  가산디지털단지: ['가디'],
+  건대입구: ['Kondae', 'Geondae'],
+  고려대: ['고대'],
+  고속터미널: ['고터'],
+  구로디지털단지: ['구디'],
+  동대문역사문화공원: ['동역사', '동대문운동장'],
+  디지털미디어시티: ['DMC', '디엠씨'],
+  서울대입구: ['설입'],
+};
+
+/** 강남 as people look for it: 강남역, Gangnam Station. */
+export function stationEntry(station: Omit<Station, 'id'>): Entry {
+  const { name, nameEn, lat, lng, lines } = station;
+  const withSuffix = (bare: string): string =>
+    /[a-z]$/.test(bare) ? bare.replace(/( station)?$/i, ' Station') : bare.replace(/역?$/, '역');
+  const colloquial = name.replace(/(?<=..)(입구|앞|역)$/, '');
+  const otherNames = [...station.aliases, ...(NICKNAMES[name] ?? []), colloquial];
+  const sounds = [name, colloquial].filter((text) => !text.endsWith('역')).map(spell);
+  return {
+    name: withSuffix(name),
+    nameEn: (nameEn ?? romanizeAddressPart(name)).replace(/( station)?$/i, ' Station'),
+    aliases: [...otherNames, ...sounds].map(withSuffix),
+    context: ['지하철역', 'subway', ...lines.flatMap((line) => [line.name, line.nameEn ?? ''])],
+    kind: 'station',
+    prominence: PROMINENCE.station + PROMINENCE.perLine * new Set(lines).size,
+    lat,
+    lng,
+    lines,
+    street: parseStreetAddress(station.address),
+  };
+}
+
+/** People meet at exits. The map numbers them, and each is taken to be the nearest station's. */
+export function exitEntries(exits: Exit[], stations: Entry[]): Entry[] {
+  if (stations.length === 0) return [];
+  return exits.flatMap(({ number, lat, lng }): Entry[] => {
+    const station = nearestTo({ lat, lng }, stations);
+    if (metersBetween(station, { lat, lng }) > MAX_EXIT_METERS) return [];
+    const name = `${station.name} ${number}번 출구`;
+    const nameEn = `${station.nameEn} Exit ${number}`;
+    const { lines } = station;
+    return [{ name, nameEn, kind: 'station', prominence: PROMINENCE.exit, lat, lng, lines }];
+  });
+}
