@@ -1,6 +1,7 @@
-import { existsSync, readdirSync } from 'node:fs';
-import { basename, dirname, join } from 'node:path';
+import { readdirSync, statSync } from 'node:fs';
+import { basename, dirname, join, parse } from 'node:path';
 import type { Day } from '@/domain/time';
+import type { ImportLog } from '../importLog';
 import { DataError } from './dataError';
 import { parseDay } from './values';
 
@@ -13,10 +14,22 @@ export interface DataFile {
 
 const DATE_IN_NAME = /(?<!\d)20\d\d[-_.]?\d\d[-_.]?\d\d(?!\d)/;
 
+export function dataFile(path: string): DataFile {
+  const name = basename(path);
+  return { path, name, date: parseDay(DATE_IN_NAME.exec(name)?.[0] ?? '') };
+}
+
+/** What stays the same from one edition to the next: `jeju` for `jeju-20260901.zip`. */
+export function seriesOf({ name }: DataFile): string {
+  return parse(name)
+    .name.replace(DATE_IN_NAME, '')
+    .replace(/^[-_ ]+|[-_ ]+$/g, '');
+}
+
 /** The files that match a pattern such as `rail/kric-timetable-*.xlsx`, oldest first. */
 export function findFiles(folder: string, pattern: string): DataFile[] {
   const directory = join(folder, dirname(pattern));
-  if (!existsSync(directory)) return [];
+  if (!statSync(directory, { throwIfNoEntry: false })?.isDirectory()) return [];
   const wanted = new RegExp(
     `^(?![.~])${basename(pattern).replaceAll('.', '\\.').replaceAll('*', '.*')}$`,
     'i',
@@ -24,11 +37,7 @@ export function findFiles(folder: string, pattern: string): DataFile[] {
   return readdirSync(directory)
     .filter((name) => wanted.test(name))
     .sort()
-    .map((name) => ({
-      path: join(directory, name),
-      name,
-      date: parseDay(DATE_IN_NAME.exec(name)?.[0] ?? ''),
-    }))
+    .map((name) => dataFile(join(directory, name)))
     .sort((a, b) => (a.date ?? '').localeCompare(b.date ?? ''));
 }
 
@@ -40,4 +49,12 @@ export function findNewest(folder: string, pattern: string): DataFile | undefine
 export function dateInName(file: DataFile): Day {
   if (file.date) return file.date;
   throw new DataError(file.name, "its name must end in the data's date, as in -20260901");
+}
+
+/** The newest file of a source that the packs can do without. The log says which it was. */
+export function findSource(folder: string, pattern: string, log: ImportLog): DataFile | undefined {
+  const file = findNewest(folder, pattern);
+  if (file) log.progress(`Reading ${file.name}`);
+  else log.covered(`Skipped: no ${pattern}`);
+  return file;
 }

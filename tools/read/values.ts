@@ -1,5 +1,7 @@
 import { isExists } from 'date-fns';
+import { pointSchema, type Point } from '@/domain/geo';
 import type { Day } from '@/domain/time';
+import { DataError } from './dataError';
 
 const DAY_TEXT = /^(\d{4})(?:(\d\d)(\d\d)|[-_./년]\s*(\d\d?)[-_./월]\s*(\d\d?))(?!\d)/;
 const CLOCK_TEXT = /^(\d{1,3}):([0-5]\d)(?::([0-5]\d))?$/;
@@ -19,7 +21,22 @@ export function parseClock(text: string): number | undefined {
   return Number(match[1]) * 3600 + Number(match[2]) * 60 + Number(match[3] ?? 0);
 }
 
+/** A cell that holds a time or nothing. Anything else is a fault in the file. */
+export function clockCell(file: string, text: string): number | undefined {
+  const seconds = parseClock(text);
+  if (seconds === undefined && /[\p{L}\d]/u.test(text)) {
+    throw new DataError(file, `"${text}" is not a time such as 17:05 or 17:05:30`);
+  }
+  return seconds;
+}
+
 /** Unlike `Number`, this does not take an empty cell for zero. */
 export function parseNumber(text: string): number | undefined {
   return NUMBER_TEXT.test(text) ? Number(text) : undefined;
+}
+
+/** Files write 0, 0 for a position that nobody has surveyed. */
+export function parsePoint(latText: string, lngText: string): Point | undefined {
+  const { data } = pointSchema.safeParse({ lat: parseNumber(latText), lng: parseNumber(lngText) });
+  return data?.lat || data?.lng ? data : undefined;
 }

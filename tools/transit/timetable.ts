@@ -37,6 +37,10 @@ export interface Call {
   stopId: string;
   arrival: number;
   departure: number;
+  /** GTFS's stop_sequence, by which a realtime feed may name the call. */
+  sequence?: number;
+  /** Set where passengers may only get on, or only get off. */
+  only?: 'on' | 'off';
 }
 
 /** One train or bus. It lists only the stops at which it opens its doors. */
@@ -60,6 +64,8 @@ export interface HeadwayRoute {
   offsets: number[];
   /** Departures from the first stop, in seconds. */
   periods: Partial<Record<DayType, { first: number; last: number; headway: number }>>;
+  /** Limits the periods to the days of a GTFS calendar. */
+  service?: Service;
 }
 
 /** A published walk between platforms, which may hold for one pair of directions only. */

@@ -1,0 +1,40 @@
+import { readFile } from 'node:fs/promises';
+import { parseCsv } from '../../read/csv';
+import { DataError } from '../../read/dataError';
+import type { DataFile } from '../../read/files';
+import { clockCell } from '../../read/values';
+import type { UndatedTrain } from './trains';
+
+/** Only a file's data set number says which line and days it is for. */
+const DATA_SETS = [
+  { number: /1505120[34]/, line: '인천 1호선', days: '평일' },
+  { number: /1505120[56]/, line: '인천 1호선', days: '토요일+휴일' },
+  { number: /150512(08|10)/, line: '인천 2호선', days: '평일' },
+  { number: /1505120[79]/, line: '인천 2호선', days: '토요일+휴일' },
+];
+const NOT_A_STATION = /^(시발역|종착역|열차번호|순번|비고|)$/;
+
+/** A row per train, and a column of departures per station in running order. */
+export async function readIncheonTrains(files: DataFile[]): Promise<UndatedTrain[]> {
+  const trains: UndatedTrain[] = [];
+  for (const { name: file, path } of files) {
+    const dataSet = DATA_SETS.find(({ number }) => number.test(file));
+    if (!dataSet) {
+      throw new DataError(file, 'its name must hold its data set number, 15051203 to 15051210');
+    }
+    const { rows, header, cells } = parseCsv(file, await readFile(path), {
+      columns: ['시발역', '종착역'],
+      optional: ['열차번호', '순번'],
+    });
+    rows.forEach((row, i) => {
+      const calls = header.flatMap((station, column) =>
+        NOT_A_STATION.test(station)
+          ? []
+          : { station, departure: clockCell(file, cells[i][column] ?? '') },
+      );
+      const number = row.열차번호 || `${row.종착역}-${row.순번}`;
+      trains.push({ file, number, line: dataSet.line, days: dataSet.days, calls });
+    });
+  }
+  return trains;
+}
