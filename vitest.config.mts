@@ -3,6 +3,13 @@ import { defineConfig } from 'vitest/config';
 
 const MINUTE = 60_000;
 
+/** A cold function on a busy two-core machine can take many seconds to answer. */
+const patience = {
+  testTimeout: 3 * MINUTE,
+  hookTimeout: 2 * MINUTE,
+  expect: { poll: { timeout: MINUTE / 2 } },
+};
+
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
   test: {
@@ -13,6 +20,26 @@ export default defineConfig({
           name: 'unit',
           include: ['{src,functions/src,tools,dev}/**/*.test.ts', 'test/simulation/**/*.test.ts'],
           testTimeout: 2 * MINUTE,
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'emulator',
+          include: ['test/emulator/**/*.test.ts'],
+          globalSetup: ['test/support/startStack.ts'],
+          setupFiles: ['test/support/emulatorHosts.ts'],
+          ...patience,
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'browser',
+          include: ['test/browser/**/*.test.ts'],
+          globalSetup: ['test/support/startStack.ts', 'test/browser/support/exportPage.ts'],
+          setupFiles: ['test/support/emulatorHosts.ts', 'test/browser/support/eachTest.ts'],
+          ...patience,
         },
       },
       {

@@ -6,6 +6,7 @@ import { locationCalls } from './location';
 import { notificationCalls } from './notifications';
 import type { SimulatedPhone } from './phone';
 import type { AppProcess } from './process';
+import { webBrowserCalls } from './signIn';
 
 const DEVICES = {
   ios: { manufacturer: 'Simulated', modelName: 'iPhone', osVersion: '26.0' },
@@ -66,6 +67,8 @@ export function createPlatform(phone: SimulatedPhone, process: AppProcess): Plat
     device: DEVICES[phone.state.os],
     clock: { now: () => phone.clock.now(), zone: () => phone.state.zone, onTick: process.ticks.on },
     languageCode: () => phone.state.language,
+    fontScale: () => phone.state.fontScale,
+    appVersion: 'development',
     crypto: { randomUUID: () => crypto.randomUUID() },
     storage: process.whileAlive(phone.disk),
     network: networkCalls(phone, process),
@@ -94,6 +97,7 @@ export function createPlatform(phone: SimulatedPhone, process: AppProcess): Plat
     backgroundTask: process.whileAlive(backgroundTaskCalls(phone)),
     calendar: process.whileAlive(calendarCalls(phone)),
     files: { pick: () => phone.user.picksFile(), share: (file) => phone.user.savesFile(file) },
+    webBrowser: process.whileAlive(webBrowserCalls(phone)),
     widget: process.whileAlive<Platform['widget']>({
       show: async (widget) => phone.change({ widget }),
     }),

@@ -27,6 +27,7 @@ export interface PhoneAlert {
 export interface PhoneState {
   os: Platform['os'];
   language: string;
+  fontScale: number;
   zone: string;
   position: Point;
   airplane: boolean;
@@ -61,6 +62,7 @@ export function newPhoneState(setup: PhoneSetup = {}): PhoneState {
   return {
     os: 'ios',
     language: 'en',
+    fontScale: 1,
     zone: SEOUL,
     position: NEAR_SILLIM_STATION,
     airplane: false,

@@ -8,6 +8,8 @@ export interface PhoneUser {
   seesSettings(): void;
   seesShareSheet(text: string): void;
   seesOtherApp(url: string): void;
+  /** A login's id. Null refuses consent, and undefined closes the page. */
+  signsIn(site: string): Promise<string | null | undefined>;
   picksFile: Platform['files']['pick'];
   savesFile: Platform['files']['share'];
 }
@@ -17,6 +19,7 @@ export const AGREEABLE_USER: PhoneUser = {
   seesSettings: () => {},
   seesShareSheet: () => {},
   seesOtherApp: () => {},
+  signsIn: async () => undefined,
   picksFile: async () => undefined,
   savesFile: async () => {},
 };
