@@ -16,7 +16,7 @@ export interface PhoneEvent extends Pick<
   | 'originalStartDate'
 > {
   status: `${ExpoCalendarEvent['status']}`;
-  recurrenceRule: object | null;
+  recurrenceRule: { frequency?: string; interval?: number | null } | null;
 }
 
 type CalendarPermission = Pick<PermissionResponse, 'granted' | 'canAskAgain'>;

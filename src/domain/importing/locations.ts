@@ -1,0 +1,90 @@
+import { metersBetween, type Point } from '../geo';
+import { MAX_ADDRESS, MAX_PLACE_NAME, placeSchema, type Place } from '../place';
+import { clipText } from './text';
+
+/** Two places this near each other are one destination. */
+export const SAME_PLACE_METERS = 500;
+const MAX_QUERIES = 3;
+
+const LINK = /(?:https?:\/\/|www\.)\S+|\S*(?:zoom\.us|meet\.google\.com)\S*/gi;
+const ONLINE =
+  /^(?:zoom|줌|(?:microsoft|ms)?teams|googlemeet|구글밋|webex|skype|discord|디스코드|facetime|online|온라인|비대면|화상|전화|phone)?(?:meeting|call|모임|회의|미팅|수업|강의)?$/;
+const ROOM =
+  /\s(?:(?:지하\s?|[a-z]-?)?\d+(?:-\d+)?\s?(?:호|층|f\b|번\s?출구)|(?:room|rm\.?|floor|exit)\s?\w?\d).*/i;
+const SEPARATOR = /[\n,;()]/;
+
+/** A name without its case, spacing and punctuation. */
+export function plainName(name: string): string {
+  return name.toLowerCase().replace(/[\s.,;:·'"()[\]]|-(?!\d)/g, '');
+}
+
+export function isOnline(location: string): boolean {
+  return location !== '' && ONLINE.test(plainName(location.replace(LINK, '')));
+}
+
+/** Keeps a location's lines apart, since calendars put the name on one and the address on the next. */
+export function tidyLocation(location: string): string {
+  return clipText(location.trim().replace(/[\r\n]+/g, ', '), MAX_PLACE_NAME + MAX_ADDRESS + 2);
+}
+
+/** What to search for: the location's name, then its address, without rooms or links. */
+export function locationQueries(location: string): string[] {
+  if (isOnline(location)) return [];
+  const parts = location
+    .replace(LINK, ',')
+    .split(SEPARATOR)
+    .map((part) =>
+      ` ${part}`
+        .replace(ROOM, '')
+        .trim()
+        .replace(/^대한민국 /, ''),
+    )
+    .filter((part) => part.length > 1 && part.length <= MAX_PLACE_NAME);
+  // After the name, only a street address is as exact. "Seoul" alone would match a station.
+  return parts.filter((part, index) => index === 0 || /\D\s\d/.test(part)).slice(0, MAX_QUERIES);
+}
+
+export function placeAt(location: string, point: Point): Place {
+  const [name, ...address] = location.split(',');
+  return {
+    ...point,
+    name: clipText(name, MAX_PLACE_NAME) || clipText(location, MAX_PLACE_NAME),
+    address: clipText(address.join(), MAX_ADDRESS),
+  };
+}
+
+type Candidate = Place & { kind?: string };
+
+/** Kinds of place whose names are given out once. Any two cafés can share theirs. */
+const UNIQUELY_NAMED = ['station', 'school', 'landmark', 'address'];
+const shortRegions = (address: string): string =>
+  plainName(address.replace(/특별시|광역시|특별자치[시도]|(?<=^경기)도|(?<=^서울)시/, ''));
+
+export function isNamed(place: Candidate, query: string): boolean {
+  const wanted = plainName(query);
+  const names = [place.name, place.nameEn ?? ''].map(plainName);
+  return [wanted, `${wanted}역`, `${wanted}station`, `${wanted}학교`].some(
+    (name) => name !== '' && names.includes(name),
+  );
+}
+
+/** The one place that `query` can mean. A wrong place makes someone late, so any doubt gives none. */
+export function confidentMatch(query: string, found: readonly Candidate[]): Place | undefined {
+  const hasAddress = (place: Candidate): boolean =>
+    /\d$/.test(query) && shortRegions(place.address) === shortRegions(query);
+  const spots = found.filter(({ kind }) => kind !== 'area');
+  const matches = spots.filter((place) => isNamed(place, query) || hasAddress(place));
+  const [best] = matches;
+  if (!best) return undefined;
+  const isUnique = UNIQUELY_NAMED.includes(best.kind ?? '');
+  // A shop named after a station is no rival to it, but a chain's other branches are to a shop.
+  const rivals = isUnique
+    ? matches.filter(({ kind }) => kind === best.kind)
+    : spots.filter(
+        (place) =>
+          matches.includes(place) || plainName(place.name).startsWith(plainName(best.name)),
+      );
+  return rivals.every((place) => metersBetween(place, best) <= SAME_PLACE_METERS)
+    ? placeSchema.parse(best)
+    : undefined;
+}
