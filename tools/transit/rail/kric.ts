@@ -76,10 +76,8 @@ export async function readKricTrains(file: DataFile, log: ImportLog): Promise<Tr
   const rows = await readXlsx(file.path, { columns: COLUMNS });
   return [...groupBy(rows, (row) => row.노선명)].flatMap(([line, ofLine]) => {
     if (SECOND_LISTINGS.has(line)) return [];
-    if (ofLine.some((row) => /운행[간시]격/.test(row.정가장출발시각))) {
-      log.dropped(file.name, `${line} gives headways in place of times`, ofLine.length);
-      return [];
-    }
+    // Such a line times only its first and last trains, which would pass for its whole service.
+    const givesHeadways = ofLine.some((row) => /운행[간시]격/.test(row.정가장출발시각));
     const dates = [...new Set(ofLine.map((row) => row.데이터기준일자))];
     const [oldest] = dates.flatMap((text) => parseDay(text) ?? []).sort();
     const dataset = lineDataset(line, oldest ?? dateInName(file), '국가철도공단');
@@ -101,7 +99,7 @@ export async function readKricTrains(file: DataFile, log: ImportLog): Promise<Tr
         line,
         days: first.요일구분,
         express,
-        calls,
+        calls: givesHeadways ? [] : calls,
       };
     });
   });
