@@ -47,6 +47,7 @@ export default defineConfig({
         test: {
           name: 'real-data',
           include: ['test/real-data/**/*.test.ts'],
+          globalSetup: ['test/real-data/setup.ts'],
           testTimeout: 10 * MINUTE,
           hookTimeout: 10 * MINUTE,
         },
