@@ -1,18 +1,11 @@
-import type { Dataset } from '@/domain/travel';
 import type { RoadPack } from '../../functions/src/travel/road/pack';
 import { silentLog } from '../../tools/importLog';
 import { buildRoadPack } from '../../tools/road/buildRoadPack';
 import { weekOf, type Speeds } from '../../tools/road/speedTable';
 import type { MappedWay } from '../../tools/road/streetCollector';
+import { SAMPLE_DATASET } from './dataset';
 import { JUNCTIONS } from './roadsJunctions';
 import { BRIDGES, EXPRESSWAYS, STREETS } from './roadsRoutes';
-
-const DATASET: Dataset = {
-  name: '샘플 도로망',
-  nameEn: 'Sample roads',
-  date: '2027-01-01',
-  sample: true,
-};
 
 // A little under real speeds, because these roads run straight from junction to junction.
 const KINDS = [
@@ -43,7 +36,7 @@ export function sampleRoadPack(): RoadPack {
       speeds.links.set(name, week);
     }
   }
-  const pack = buildRoadPack({ ways, restrictions: [] }, speeds, DATASET, silentLog);
+  const pack = buildRoadPack({ ways, restrictions: [] }, speeds, SAMPLE_DATASET, silentLog);
   if (!pack) throw new Error('The sample region has no roads');
   return pack;
 }

@@ -8,12 +8,17 @@ export interface DriveTime {
   badDay: number;
 }
 
+/** Fitted to reference trips by `npm run bench car`. */
 export const ROAD_FIT = {
-  overheadSeconds: 120,
-  daytimeFactor: 1.2,
-  badDaySpreads: 2.5,
+  /** Pulling out and pulling in. */
+  overheadSeconds: 60,
+  /** Queues to turn and merge, which the speeds of through traffic leave out. */
+  daytimeFactor: 1.18,
+  /** A bad day, in multiples of the gap between the route's usual time and its slow one. */
+  badDaySpreads: 1.5,
 };
 
+/** From this much traffic on, the daytime factor applies in full. */
 const DAYTIME_TRAFFIC = 0.7;
 
 export function calibrate(
@@ -23,5 +28,6 @@ export function calibrate(
 ): DriveTime {
   const daytime = Math.min(1, trafficAt(leaveAt + (usualSeconds * 1000) / 2) / DAYTIME_TRAFFIC);
   const expected = fit.overheadSeconds + usualSeconds * mix(1, fit.daytimeFactor, daytime);
-  return { expected, badDay: expected + fit.badDaySpreads * (slowSeconds - usualSeconds) };
+  const spread = usualSeconds && slowSeconds / usualSeconds - 1;
+  return { expected, badDay: expected * (1 + fit.badDaySpreads * spread) };
 }

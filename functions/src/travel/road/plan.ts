@@ -1,3 +1,4 @@
+import { metersBetween } from '@/domain/geo';
 import { MINUTE, seoulIso, type Instant } from '@/domain/time';
 import type { Leg, Route } from '@/domain/travel';
 import { leaveTime, toRoute, tripEnds } from '../answer';
@@ -6,7 +7,7 @@ import type { Feed, Trip } from '../types';
 import { calibrate, type DriveTime } from './calibration';
 import { estimateDrive } from './estimate';
 import { bearingOn, liveTraffic, parseRoadSpeeds, type LiveTraffic } from './liveSpeeds';
-import { outline } from './network/path';
+import { gapMeters, outline } from './network/path';
 import type { RoadPack } from './pack';
 import { Roads } from './roads';
 import { seaLiesBetween } from './sea';
@@ -44,7 +45,7 @@ function scheduleByDistance(trip: Trip): Times {
   return schedule(trip, (leaveAt) => estimateDrive(trip.origin, trip.destination, leaveAt));
 }
 
-function planByDistance(trip: Trip, caveat: Route['caveat']): Route {
+function planByDistance(trip: Trip, caveat?: Route['caveat']): Route {
   const times = scheduleByDistance(trip);
   const { meters } = estimateDrive(trip.origin, trip.destination, times.leaveAt);
   const legs = [{ ...driveLeg(trip, times), meters, approximate: true }];
@@ -56,6 +57,8 @@ function planOnRoads(trip: Trip, roads: Roads, traffic?: LiveTraffic): Route | u
   const halfway = (rough.leaveAt + rough.arriveAt) / 2;
   const path = roads.route(roads.snap(trip.origin), roads.snap(trip.destination), halfway, traffic);
   if (!path) return undefined;
+  // Places nearer to each other than to the mapped roads have no need of them.
+  if (gapMeters(path) >= metersBetween(trip.origin, trip.destination)) return planByDistance(trip);
 
   const drive = (leaveAt: Instant, live?: LiveTraffic): DriveTime =>
     calibrate(roads.time(path, leaveAt, live), leaveAt);

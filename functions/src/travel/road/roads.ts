@@ -5,12 +5,12 @@ import { isBusy, landmarkBound, quickestPaces } from './landmarks';
 import { slowdownAt, type LiveTraffic } from './liveSpeeds';
 import { gapMeters, metersByArc } from './network/path';
 import { Search, type Path } from './network/search';
-import { snap, type Snap } from './network/snap';
+import { snap, type Reach, type Snap } from './network/snap';
 import type { RoadPack } from './pack';
 import { paceAt, paceOf, pacesAt } from './speeds';
 import { momentAt } from './week';
 
-const FARTHEST_FROM_ROAD_METERS = 2000;
+const REACH: Reach = { maxMeters: 2000, slackMeters: 20 };
 /** Over unmapped lanes, as the crow flies. */
 const GAP_PACE = paceOf(15);
 
@@ -34,7 +34,7 @@ export class Roads {
   }
 
   snap(point: Point): Snap[] {
-    return snap(this.pack.arrays, point, FARTHEST_FROM_ROAD_METERS);
+    return snap(this.pack.arrays, point, REACH);
   }
 
   /** The quickest route at the speeds of one instant. */

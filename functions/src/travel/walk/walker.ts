@@ -8,7 +8,7 @@ import {
 } from '../road/network/network';
 import { outline } from '../road/network/path';
 import { Search, type Paces, type Remaining } from '../road/network/search';
-import { snap, type Snap } from '../road/network/snap';
+import { snap, type Reach, type Snap } from '../road/network/snap';
 import { paceOf } from '../road/speeds';
 import type { Walk, Walker } from '../types';
 import { FOOT_KMH, type WalkPack } from './pack';
@@ -17,7 +17,7 @@ export interface CreditedWalker extends Walker {
   datasets: Dataset[];
 }
 
-const FARTHEST_FROM_PATH_METERS = 500;
+const REACH: Reach = { maxMeters: 500, slackMeters: 20 };
 /** How much longer than the straight line a walk through a town is. */
 const DETOUR = 1.3;
 const BEST_PACE = paceOf(FOOT_KMH.path);
@@ -56,35 +56,47 @@ const DISTANCE_WALKER: CreditedWalker = {
     targets.map((target) => secondsByDistance(from, target, maxSeconds)),
 };
 
+const nearestGap = (snaps: Snap[]): number =>
+  snaps.reduce((nearest, { gapMeters }) => Math.min(nearest, gapMeters), Infinity);
+
+/** Not when either place is off the map, or they are nearer to each other than to its paths. */
+function needsPaths(from: Point, starts: Snap[], to: Point, goals: Snap[]): boolean {
+  return nearestGap(starts) + nearestGap(goals) < metersBetween(from, to);
+}
+
 export function createWalker(pack: WalkPack | undefined): CreditedWalker {
   if (!pack) return DISTANCE_WALKER;
   const network = pack.arrays;
   const search = new Search(network);
-  const join = (point: Point): Snap[] => snap(network, point, FARTHEST_FROM_PATH_METERS);
+  const join = (point: Point): Snap[] => snap(network, point, REACH);
 
   return {
     datasets: pack.meta.datasets,
 
     between(from, to) {
       const [starts, goals] = [join(from), join(to)];
-      const isMapped = starts.length > 0 && goals.length > 0;
-      const path = isMapped && search.quickest(starts, goals, PACES, straightLineTo(network, to));
-      if (!path) return byDistance(from, to);
-      const seconds = Math.round(path.seconds);
-      return { seconds, ...outline(network, path, from, to), approximate: false };
+      const approximate = starts.length === 0 || goals.length === 0;
+      const path =
+        needsPaths(from, starts, to, goals) &&
+        search.quickest(starts, goals, PACES, straightLineTo(network, to));
+      if (!path) return { ...byDistance(from, to), approximate };
+      return {
+        seconds: Math.round(path.seconds),
+        ...outline(network, path, from, to),
+        approximate,
+      };
     },
 
     secondsToEach(from, targets, maxSeconds) {
       const starts = join(from);
       if (starts.length === 0) return DISTANCE_WALKER.secondsToEach(from, targets, maxSeconds);
       const goals = targets.map(join);
-      return search
-        .secondsToEach(starts, goals, PACES, maxSeconds)
-        .map((seconds, i) =>
-          goals[i].length > 0
-            ? Math.round(seconds)
-            : secondsByDistance(from, targets[i], maxSeconds),
-        );
+      const seconds = search.secondsToEach(starts, goals, PACES, maxSeconds);
+      return targets.map((target, i) =>
+        needsPaths(from, starts, target, goals[i])
+          ? Math.round(seconds[i])
+          : secondsByDistance(from, target, maxSeconds),
+      );
     },
   };
 }

@@ -17,10 +17,15 @@ export interface Snap {
   gapMeters: number;
 }
 
+export interface Reach {
+  /** A point farther than this from any arc is off the map. */
+  maxMeters: number;
+  /** A building's door may face any street that is within this much of the nearest. */
+  slackMeters: number;
+}
+
 const METERS_PER_UNIT = METERS_PER_DEGREE / UNITS_PER_DEGREE;
 const FIRST_RADIUS_METERS = 40;
-/** A building's door may face any street that is about as near as the nearest. */
-const SLACK_METERS = 20;
 
 function firstNodeFrom({ lat, lng }: Network, row: number, west: number): number {
   let low = 0;
@@ -33,12 +38,12 @@ function firstNodeFrom({ lat, lng }: Network, row: number, west: number): number
   return low;
 }
 
-function snapWithin(network: Network, point: Point, radiusMeters: number): Snap[] {
+function snapWithin(network: Network, point: Point, { maxMeters, slackMeters }: Reach): Snap[] {
   const { lat, lng, firstArc, head, hasDoors } = network;
   const y = point.lat * UNITS_PER_DEGREE;
   const x = point.lng * UNITS_PER_DEGREE;
   const eastScale = eastScaleAt(point.lat);
-  const reach = (radiusMeters + SLACK_METERS + LONGEST_DOOR_ARC_METERS) / METERS_PER_UNIT;
+  const reach = (maxMeters + slackMeters + LONGEST_DOOR_ARC_METERS) / METERS_PER_UNIT;
   const east = x + reach / eastScale;
   const snaps: Snap[] = [];
   let nearest = Infinity;
@@ -57,20 +62,23 @@ function snapWithin(network: Network, point: Point, radiusMeters: number): Snap[
         const gapX = pointX - along * arcX;
         const gapY = pointY - along * arcY;
         const gapMeters = Math.sqrt(gapX * gapX + gapY * gapY) * METERS_PER_UNIT;
-        if (gapMeters > Math.min(nearest, radiusMeters) + SLACK_METERS) continue;
+        if (gapMeters > Math.min(nearest, maxMeters) + slackMeters) continue;
         nearest = Math.min(nearest, gapMeters);
         snaps.push({ arc, tail, along, gapMeters });
       }
     }
   }
-  if (nearest > radiusMeters) return [];
-  return snaps.filter(({ gapMeters }) => gapMeters <= nearest + SLACK_METERS);
+  if (nearest > maxMeters) return [];
+  return snaps.filter(({ gapMeters }) => gapMeters <= nearest + slackMeters);
 }
 
 /** The arcs that a trip from or to this point may use. None when it is off the map. */
-export function snap(network: Network, point: Point, maxMeters: number): Snap[] {
+export function snap(network: Network, point: Point, { maxMeters, slackMeters }: Reach): Snap[] {
   for (let radius = FIRST_RADIUS_METERS; ; radius *= 4) {
-    const snaps = snapWithin(network, point, Math.min(radius, maxMeters));
+    const snaps = snapWithin(network, point, {
+      maxMeters: Math.min(radius, maxMeters),
+      slackMeters,
+    });
     if (snaps.length > 0 || radius >= maxMeters) return snaps;
   }
 }
