@@ -38,8 +38,9 @@ service cloud.firestore {
 
     // Values. The bounds are those of the schemas in src/domain.
 
+    // A pattern counts an emoji as one character, as the schemas do. `size()` counts two.
     function isText(value, least, most) {
-      return value is string && value.size() >= least && value.size() <= most;
+      return value.matches('(?s).{' + string(least) + ',' + string(most) + '}');
     }
 
     function isWhole(value, least, most) {
@@ -147,8 +148,12 @@ service cloud.firestore {
       }
 
       match /private/push {
+        function isToken(token) {
+          return token == null || (token is string && isWhole(token.size(), 1, 4096));
+        }
+
         allow create, update: if mayWriteAs(uid) && writesOnly(['token'])
-          && (request.resource.data.token == null || isText(request.resource.data.token, 1, 4096));
+          && isToken(request.resource.data.token);
       }
 
       match /plans/{appointmentId} {
@@ -158,7 +163,7 @@ service cloud.firestore {
         }
 
         function isThings(things) {
-          return things is list && things.size() <= 20 && things.join('').size() <= 600;
+          return things is list && things.size() <= 20 && isText(things.join(''), 0, 600);
         }
 
         function isChoices(choices) {

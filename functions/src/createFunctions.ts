@@ -18,9 +18,9 @@ import { releaseGuest } from './social/members';
 import { createNotifier } from './social/notices';
 import { spreadName } from './social/rename';
 import { handleSharing } from './social/sharing';
-import { createTravelHandlers, RequestError } from './travel/handlers';
+import { createTravelHandlers, RequestError, type TravelSettings } from './travel/handlers';
 
-type Dependencies = Parameters<typeof createTravelHandlers>[0] & {
+type Dependencies = TravelSettings & {
   signIn: ProviderAccess & Pick<CallableOptions, 'secrets'>;
   push?: PushGateway;
 };
@@ -70,7 +70,13 @@ export function createFunctions({ signIn, push, ...travelData }: Dependencies): 
     friends: callable(SOCIAL, (data, caller) => handleFriends(data, caller, notify)),
     sharing: callable(SOCIAL, (data, caller) => handleSharing(data, caller, notify)),
     account: callable(
-      { ...SOCIAL, callsPerMinute: 30, timeoutSeconds: 540, secrets: signIn.secrets ?? [] },
+      {
+        ...SOCIAL,
+        callsPerMinute: 30,
+        memory: '512MiB',
+        timeoutSeconds: 540,
+        secrets: signIn.secrets ?? [],
+      },
       (data, caller) => handleAccount(data, caller, signIn),
     ),
     // Apple posts its answer as a form. Kakao and Naver put theirs in the query.

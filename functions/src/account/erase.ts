@@ -4,6 +4,7 @@ import { friendshipDocSchema, paths } from '@/api/schemas/documents';
 import { DAY } from '@/domain/time';
 import { endedFriendship, friendshipsOf, readBlocked, writeBlock } from '../social/friendships';
 import { appointmentsOwnedBy, sharedAppointmentIds, writeParticipant } from '../social/members';
+import { noticesFrom } from '../social/notices';
 import {
   auth,
   CLOSED_ACCOUNTS,
@@ -60,7 +61,7 @@ export async function eraseAccount(uid: string): Promise<void> {
   await eraseFriendships(uid);
   await eraseAppointments(uid);
   await Promise.all([
-    deleteAll(db().collectionGroup('notices').where('fromId', '==', uid)),
+    deleteAll(noticesFrom(uid)),
     deleteAll(db().collection(FRIEND_CODES).where('uid', '==', uid)),
     db().collection(WRONG_GUESSES).doc(uid).delete(),
     db().recursiveDelete(db().doc(paths.profile(uid))),

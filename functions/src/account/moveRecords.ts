@@ -1,10 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import {
-  friendshipDocSchema,
-  paths,
-  type FriendshipDoc,
-  type ParticipantDoc,
-} from '@/api/schemas/documents';
+import { friendshipDocSchema, paths, type ParticipantDoc } from '@/api/schemas/documents';
 import {
   endedFriendship,
   friendshipsOf,
@@ -16,10 +11,11 @@ import {
 import {
   appointmentsOwnedBy,
   readParticipant,
-  REMOVED_GUEST,
+  separate,
   sharedAppointmentIds,
   writeParticipant,
 } from '../social/members';
+import { noticesFrom } from '../social/notices';
 import { readProfile } from '../social/profiles';
 import { db, forEachOf, FRIEND_CODES, stamped } from '../store';
 
@@ -49,17 +45,16 @@ async function moveProfile(
 async function moveFriendship(
   transaction: Transaction,
   { fromId, intoId, name }: Move,
-  moved: FriendshipDoc,
+  otherId: string,
 ): Promise<void> {
-  const otherId = moved.memberIds.find((id) => id !== fromId);
-  if (!otherId || otherId === intoId) return;
-  const [kept, byOther, byAnonymous, byAccount] = await Promise.all([
+  const [moved, kept, byOther, byAnonymous, byAccount] = await Promise.all([
+    readFriendship(transaction, fromId, otherId),
     readFriendship(transaction, intoId, otherId),
     readBlocked(transaction, otherId),
     readBlocked(transaction, fromId),
     readBlocked(transaction, intoId),
   ]);
-  if (kept?.state === 'accepted' || byOther.has(intoId) || byAccount.has(otherId)) return;
+  if (!moved || kept?.state === 'accepted' || byOther.has(intoId) || byAccount.has(otherId)) return;
 
   const memberIds = [intoId, otherId];
   if (moved.state === 'ended') {
@@ -103,18 +98,13 @@ async function moveAppointment(
     readParticipant(transaction, id, fromId),
     readParticipant(transaction, id, intoId),
   ]);
-  const ownerId: string = appointment.get('ownerId');
-  const isWelcome =
-    ownerId === fromId ||
-    (await readFriendship(transaction, intoId, ownerId))?.state === 'accepted';
-
-  if (ownerId === fromId) transaction.update(appointment.ref, stamped({ ownerId: intoId }));
+  if (appointment.get('ownerId') === fromId)
+    transaction.update(appointment.ref, stamped({ ownerId: intoId }));
   if (!moved) return;
   writeParticipant(transaction, id, fromId, null);
-  const arriving = isWelcome
-    ? { ...moved, name: moved.name && name }
-    : { ...moved, ...REMOVED_GUEST };
-  if (standing(arriving) > standing(kept)) writeParticipant(transaction, id, intoId, arriving);
+  if (standing(moved) > standing(kept)) {
+    writeParticipant(transaction, id, intoId, { ...moved, name: moved.name && name });
+  }
 }
 
 async function copyUnlessPresent(
@@ -137,13 +127,22 @@ export async function moveRecords(fromId: string, intoId: string): Promise<void>
   const name = await db().runTransaction((transaction) => moveProfile(transaction, fromId, intoId));
   const move = { fromId, intoId, name };
 
-  await each((await friendshipsOf(fromId).get()).docs, (transaction, friendship) =>
-    moveFriendship(transaction, move, friendshipDocSchema.parse(friendship.data())),
-  );
+  const otherIds = (await friendshipsOf(fromId).get()).docs
+    .flatMap((friendship) => friendshipDocSchema.parse(friendship.data()).memberIds)
+    .filter((uid) => uid !== fromId && uid !== intoId);
+  await each(otherIds, (transaction, otherId) => moveFriendship(transaction, move, otherId));
 
   const owned = (await appointmentsOwnedBy(fromId).select().get()).docs.map(({ id }) => id);
   const ids = new Set([...owned, ...(await sharedAppointmentIds(fromId))]);
   await each([...ids], (transaction, id) => moveAppointment(transaction, move, id));
+  await forEachOf(otherIds, async (otherId) => {
+    const friendship = await db().doc(paths.friendship(intoId, otherId)).get();
+    if (friendship.get('state') === 'ended') await separate(intoId, otherId);
+  });
+
+  await forEachOf((await noticesFrom(fromId).select().get()).docs, ({ ref }) =>
+    ref.update({ fromId: intoId }),
+  );
 
   const plans = await db().collection(paths.plans(fromId)).select().get();
   const copies = plans.docs.map(({ id }) => [paths.plan(fromId, id), paths.plan(intoId, id)]);

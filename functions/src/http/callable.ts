@@ -45,7 +45,9 @@ export function callable(
     if (rawRequest.rawBody.length > maxBytes) {
       throw new HttpsError('invalid-argument', `The request is over ${maxBytes} bytes.`);
     }
-    return (await handle(data, { user: auth, address })) ?? {};
+    const result = (await handle(data, { user: auth, address })) ?? {};
+    // The callable protocol would send an undefined field as null, which no schema of ours takes.
+    return JSON.parse(JSON.stringify(result)) as object;
   });
 }
 

@@ -1,7 +1,7 @@
 import type { DocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
 import { appointmentDocSchema, paths, type AppointmentDoc } from '@/api/schemas/documents';
 import { db } from '../store';
-import { aboutWhole, newsOfEdit, type News } from './changes';
+import { aboutWhole, lastDayOf, newsOfEdit, type News } from './changes';
 import { NO_STATUS, readParticipants, writeParticipant } from './members';
 import type { Notify } from './notices';
 import { carryMembersOver, continuationsOf } from './splits';
@@ -30,9 +30,9 @@ async function newsOfWrite(
   if (!news.some(({ kind }) => kind === 'ended')) return news;
 
   // A series that another takes over from has not ended, as its guests see it.
-  const oldEnd = before.event.repeat?.until;
+  const oldEnd = lastDayOf(before.event);
   const goesOn = (await continuationsOf(id, after.ownerId)).some(
-    (later) => !later.get('deleted') && (!oldEnd || later.get('event.when.day') <= oldEnd),
+    (later) => !later.get('deleted') && later.get('event.when.day') <= oldEnd,
   );
   return goesOn ? news.filter(({ kind }) => kind !== 'ended') : news;
 }

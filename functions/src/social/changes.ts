@@ -26,6 +26,10 @@ export function aboutWhole(
   return { kind, day: null, changes, title, place, when };
 }
 
+export function lastDayOf({ repeat }: EventFields): Day {
+  return repeat?.until ?? '9999-12-31';
+}
+
 /** Everything that places it in time, apart from a series' last day. */
 function timing({ when, repeat }: Details): unknown {
   return [when, repeat && { ...repeat, weekdays: new Set(repeat.weekdays), until: null }];
@@ -64,9 +68,11 @@ export function newsOfEdit(before: Shared, after: Shared): News[] {
   const ofDays = newsOfDays(before, after).filter(
     ({ kind }) => kind === 'cancelled' || ofWhole.length === 0,
   );
-  const [oldEnd, newEnd] = [before.event.repeat?.until, after.event.repeat?.until];
-  if (before.event.repeat && newEnd && (!oldEnd || newEnd < oldEnd)) {
+  const [oldEnd, newEnd] = [lastDayOf(before.event), lastDayOf(after.event)];
+  if (before.event.repeat && newEnd < oldEnd) {
     ofWhole.push({ ...aboutWhole('ended', after.event), day: newEnd });
+  } else if (newEnd > oldEnd && ofWhole.length === 0) {
+    ofWhole.push(aboutWhole('changed', after.event, ['time']));
   }
   return [...ofWhole, ...ofDays].slice(0, MAX_NEWS_PER_WRITE);
 }

@@ -14,7 +14,7 @@ import {
   writeBlock,
   writeFriendship,
 } from './friendships';
-import { removeFromAppointmentsOf } from './members';
+import { separate } from './members';
 import type { Notify } from './notices';
 import { createProfile, isClosed, readProfile, requireOpen } from './profiles';
 
@@ -114,10 +114,7 @@ async function part(uid: string, otherId: string, how: 'remove' | 'block'): Prom
       writeFriendship(transaction, endedFriendship(friendship.memberIds));
     }
   });
-  await Promise.all([
-    removeFromAppointmentsOf(uid, otherId),
-    removeFromAppointmentsOf(otherId, uid),
-  ]);
+  await separate(uid, otherId);
 }
 
 function unblock(uid: string, otherId: string): Promise<void> {

@@ -11,7 +11,7 @@ export const NO_STATUS = {
 } as const;
 
 /** The participant document stays, so that the guest's phones learn that they are out. */
-export const REMOVED_GUEST = { ...NO_STATUS, name: '', role: 'guest', invite: 'removed' } as const;
+const REMOVED_GUEST = { ...NO_STATUS, name: '', role: 'guest', invite: 'removed' } as const;
 
 export function isMember(participant: ParticipantDoc | undefined): boolean {
   return participant?.invite === 'pending' || participant?.invite === 'accepted';
@@ -79,11 +79,16 @@ export async function removeGuest(
   writeParticipant(transaction, appointmentId, uid, REMOVED_GUEST);
 }
 
-export async function removeFromAppointmentsOf(ownerId: string, guestId: string): Promise<void> {
+async function removeFromAppointmentsOf(ownerId: string, guestId: string): Promise<void> {
   const shared = appointmentsOwnedBy(ownerId).where('guestIds', 'array-contains', guestId);
   await forEachOf((await shared.select().get()).docs, ({ id }) =>
     db().runTransaction((transaction) => removeGuest(transaction, id, guestId)),
   );
+}
+
+/** Takes two people who are no longer friends out of each other's appointments. */
+export async function separate(a: string, b: string): Promise<void> {
+  await Promise.all([removeFromAppointmentsOf(a, b), removeFromAppointmentsOf(b, a)]);
 }
 
 /** Ends the access of a guest who declined or left, unless they were invited again meanwhile. */

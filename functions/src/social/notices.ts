@@ -1,3 +1,4 @@
+import type { Query } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 import { paths, type NoticeDoc } from '@/api/schemas/documents';
 import type { PushGateway } from '@/api/schemas/push';
@@ -8,6 +9,10 @@ const NOTICE_LIFE = 30 * DAY;
 
 /** Tells each person once per `id`, however often a trigger repeats. */
 export type Notify = (profileIds: string[], id: string, notice: NoticeDoc) => Promise<void>;
+
+export function noticesFrom(uid: string): Query {
+  return db().collectionGroup('notices').where('fromId', '==', uid);
+}
 
 function storeOnce(profileId: string, id: string, notice: NoticeDoc): Promise<boolean> {
   const ref = db().collection(paths.notices(profileId)).doc(id);
