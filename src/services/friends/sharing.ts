@@ -1,0 +1,98 @@
+import { ApiError } from '@/api/client';
+import type { SharingRequest } from '@/api/schemas/social';
+import type { Appointment, Choices } from '@/domain/appointment';
+import {
+  occurrenceOn,
+  occurrencesBetween,
+  splitOccurrenceId,
+  type Occurrence,
+} from '@/domain/occurrences';
+import { DAY, type Instant } from '@/domain/time';
+import type { Appointments } from '../appointments/appointments';
+import type { Statuses } from '../appointments/statuses';
+import type { Base } from '../base';
+import { everyChoiceMark } from '../sync/appointmentMapping';
+import { UNREACHABLE, type Cloud } from '../sync/cloud';
+import type { Sync } from '../sync/sync';
+
+export interface Sharing {
+  /** Uploads the appointment if need be, then invites. It needs a connection. */
+  invite(appointmentId: string, friendIds: string[]): Promise<void>;
+  uninvite(appointmentId: string, friendId: string): Promise<void>;
+  /** Answers are stored at once, and sent when they can be. Leaving later is declining. */
+  accept(appointmentId: string, choices?: Partial<Choices>): Promise<void>;
+  decline(appointmentId: string): Promise<void>;
+}
+
+interface Parts {
+  cloud: Cloud;
+  sync: Sync;
+  appointments: Appointments;
+  statuses: Statuses;
+}
+
+const SEARCH_SPANS = [8 * DAY, 400 * DAY];
+
+/** The first date of an appointment that is not over yet. */
+export function nextOccurrence(appointment: Appointment, now: Instant): Occurrence | undefined {
+  const from = Math.max(now, Date.parse(appointment.event.when.day) - DAY);
+  for (const span of SEARCH_SPANS) {
+    const [first] = occurrencesBetween([appointment], from, from + span);
+    if (first) return first;
+  }
+  return undefined;
+}
+
+export function createSharing(base: Base, { cloud, sync, appointments, statuses }: Parts): Sharing {
+  const { table } = appointments;
+
+  function answer(id: string, state: 'accepted' | 'declined', chosen = {}): Promise<void> {
+    return table.reviseRows([id], (rows) => {
+      const row = rows.get(id);
+      if (!row?.value.invite) return [];
+      const value: Appointment = {
+        ...row.value,
+        invite: { ...row.value.invite, state },
+        choices: { ...row.value.choices, ...chosen },
+        savedAt: base.platform.clock.now(),
+      };
+      const marks = ['invite.state', ...(state === 'accepted' ? everyChoiceMark(value) : [])];
+      return [[id, { ...row, value, unsynced: [...new Set([...row.unsynced, ...marks])] }]];
+    });
+  }
+
+  // Someone who is on the way stays so when that date moves to a new series.
+  sync.connection.onDocs(async (docs) => {
+    for (const { path, data } of docs) {
+      const later = data.splitFrom ? table.get(path.split('/')[1]) : undefined;
+      if (!later) continue;
+      for (const { occurrenceId } of statuses.table.values()) {
+        const { appointmentId, originalDay } = splitOccurrenceId(occurrenceId);
+        const moved = appointmentId === later.splitFrom && occurrenceOn(later, originalDay);
+        if (!moved || moved.originalDay !== originalDay || statuses.table.get(moved.id)) continue;
+        await statuses.carryOver(occurrenceId, moved.id);
+      }
+    }
+  });
+
+  return {
+    async invite(appointmentId, friendIds) {
+      if (!base.device.getState().online) throw new ApiError(UNREACHABLE);
+      await table.reviseRows([appointmentId], (rows) => {
+        const row = rows.get(appointmentId);
+        return row ? [[appointmentId, { ...row, sent: true }]] : [];
+      });
+      sync.endUndo();
+      await sync.flush();
+      const request: SharingRequest = { action: 'invite', appointmentId, friendIds };
+      await cloud.call('sharing', request);
+    },
+    async uninvite(appointmentId, friendId) {
+      await sync.identify();
+      const request: SharingRequest = { action: 'uninvite', appointmentId, friendId };
+      await cloud.call('sharing', request);
+    },
+    accept: (id, choices) => answer(id, 'accepted', choices),
+    decline: (id) => answer(id, 'declined'),
+  };
+}

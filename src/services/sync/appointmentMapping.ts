@@ -1,0 +1,120 @@
+import {
+  appointmentDocSchema,
+  participantDocSchema,
+  paths,
+  planDocSchema,
+  type AppointmentDoc,
+} from '@/api/schemas/documents';
+import type { Appointment } from '@/domain/appointment';
+import { defaultChoices } from '@/domain/settings';
+import type { Base } from '../base';
+import { editedRow, type Row } from '../storage/row';
+import type { Table } from '../storage/table';
+import { changesOf, overlaid, type Copies } from './copies';
+import { valueAt } from './fields';
+import { writeOf, type Mapping, type OwedWrite } from './mirror';
+
+// One record is up to three documents: what guests see, the user's own choices, and their answer.
+const SHARED = /^(event\.|exceptions\.|skipped\.|splitFrom$)/;
+const CHOSEN = /^(choices|dayChoices)\./;
+const ANSWER = 'invite.state';
+const DELETION = /^(deleted$|skipped\.)/;
+const RECORD_ID = /^(?:appointments|profiles\/[^/]+\/plans)\/([^/]+)/;
+const NO_CONTENT = {
+  event: undefined,
+  exceptions: undefined,
+  skipped: undefined,
+  splitFrom: undefined,
+};
+
+export function sharedDocIn(copies: Copies | undefined, id: string): AppointmentDoc | undefined {
+  return appointmentDocSchema.safeParse(copies?.[paths.appointment(id)]?.data).data;
+}
+
+/** Marks every choice, so that the user's other phones do not fall back on defaults of their own. */
+export function everyChoiceMark(appointment: Appointment): string[] {
+  return editedRow(undefined, appointment, 2).unsynced.filter((mark) => CHOSEN.test(mark));
+}
+
+/** Drops the marks that say nothing: an undone delete, or a field that is not this user's. */
+function meaningfulMarks({ value, unsynced }: Row<Appointment>, isOwn: boolean): string[] {
+  return unsynced.filter((mark) => {
+    if (DELETION.test(mark)) return valueAt(value, mark);
+    return CHOSEN.test(mark) || (isOwn ? SHARED.test(mark) : mark === ANSWER);
+  });
+}
+
+function ownersWrite(row: Row<Appointment>, ownerId: string): OwedWrite[] {
+  const { id, deleted } = row.value;
+  const changes = deleted
+    ? [{ mark: 'deleted', field: 'deleted', value: true }]
+    : changesOf({ ...row, unsynced: meaningfulMarks(row, true) }, SHARED);
+  const also = { ownerId, deleted, ...(deleted && NO_CONTENT) };
+  return writeOf(paths.appointment(id), changes, { also });
+}
+
+function guestsWrite({ value, unsynced }: Row<Appointment>, uid: string): OwedWrite[] {
+  if (!value.deleted && !unsynced.includes(ANSWER)) return [];
+  const answer = value.deleted ? 'declined' : value.invite?.state;
+  const change = { mark: ANSWER, field: 'invite', value: answer };
+  return writeOf(paths.participant(value.id, uid), [change]);
+}
+
+export function appointmentMapping(base: Base, table: Table<Appointment>): Mapping<Appointment> {
+  const rowOf = (id: string | null): Row<Appointment> | undefined =>
+    id ? table.store.getState().rows.get(id) : undefined;
+
+  /** Without an account, only what was shared is uploaded, with the series that continue it. */
+  const wasShared = (row: Row<Appointment> | undefined): boolean =>
+    !!row && (row.sent || wasShared(rowOf(row.value.splitFrom)));
+
+  return {
+    name: 'appointmentCopies',
+    table,
+    idOf: (path) => RECORD_ID.exec(path)?.[1],
+
+    owed(row, { uid, provider }) {
+      const { id, invite, deleted } = row.value;
+      if (deleted ? !row.sent : !provider && !invite && !wasShared(row)) return [];
+      const choices = provider && !deleted ? changesOf(row, CHOSEN) : [];
+      return [
+        ...writeOf(paths.plan(uid, id), choices, { yields: !!invite }),
+        ...(invite ? guestsWrite(row, uid) : ownersWrite(row, uid)),
+      ];
+    },
+
+    // Guests would hear that a series has ended if its continuation came second.
+    goesFirst: ({ value, unsynced }) => !!value.splitFrom && unsynced.includes('splitFrom'),
+
+    merge({ id, row, copies }, { uid }, find) {
+      const shared = sharedDocIn(copies, id);
+      const me = participantDocSchema.safeParse(copies[paths.participant(id, uid)]?.data).data;
+      const plan = planDocSchema.safeParse(copies[paths.plan(uid, id)]?.data).data;
+      if (!shared) return row;
+      if (shared.deleted) return undefined;
+
+      const { ownerId, names, event, exceptions, skipped, splitFrom } = shared;
+      let invite: Appointment['invite'] = null;
+      if (ownerId !== uid && me?.role !== 'owner') {
+        if (!me) return row;
+        if (me.invite === 'declined' || me.invite === 'removed') return undefined;
+        invite = { state: me.invite, ownerId, ownerName: names[ownerId] ?? '' };
+      }
+      const own = row?.value ?? (splitFrom ? find(splitFrom) : undefined);
+      const remote: Appointment = {
+        id,
+        event,
+        exceptions,
+        skipped,
+        splitFrom,
+        invite,
+        choices: { ...(own?.choices ?? defaultChoices(base.settings.get())), ...plan?.choices },
+        dayChoices: plan?.dayChoices ?? own?.dayChoices ?? {},
+        deleted: false,
+        savedAt: row?.value.savedAt ?? 0,
+      };
+      const inherited = invite?.state === 'accepted' && own && !plan ? everyChoiceMark(remote) : [];
+      return overlaid(remote, row?.value, row ? meaningfulMarks(row, !invite) : inherited);
+    },
+  };
+}

@@ -1,0 +1,155 @@
+import equal from 'fast-deep-equal';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { ApiError } from '@/api/client';
+import type { Identify } from '../auth/identify';
+import type { Session, User } from '../auth/session';
+import type { Base } from '../base';
+import { failedWith, SIGNED_OUT, UNREACHABLE, type Cloud, type Doc } from './cloud';
+import { advance, cursorSchema, feedsOf, type Cursor } from './feeds';
+import { within } from './within';
+
+export type Phase = 'closed' | 'live' | 'lost' | 'signedOut';
+
+/** `isBacklog`: these are all that the account had before this phone joined it. */
+export type Receiver = (docs: Doc[], user: User, isBacklog: boolean) => Promise<void>;
+
+/** The listeners on a user's feeds. They are open while the app is on screen or has work to do. */
+export interface Connection {
+  state: StoreApi<{ phase: Phase; user?: User }>;
+  /** Receivers run in the order in which they were added. */
+  onDocs(receiver: Receiver): void;
+  /** Runs a task once the phone has all that the server knows. */
+  whenCurrent<T>(task: (user: User) => Promise<T>): Promise<T>;
+  close(): void;
+  closeIfIdle(): void;
+  rewind(): Promise<void>;
+}
+
+interface Parts {
+  cloud: Cloud;
+  session: Session;
+  identify: Identify;
+}
+
+interface Line {
+  user: User;
+  current: Promise<void>;
+  hangUp(): void;
+}
+
+/** Long enough to fetch years of appointments on a new phone. */
+const CATCH_UP_LIMIT = 60_000;
+
+export function createConnection(base: Base, { cloud, session, identify }: Parts): Connection {
+  const state: Connection['state'] = createStore(() => ({ phase: 'closed' as Phase }));
+  const cursors = base.db.cell<Record<string, Cursor>>({
+    name: 'cursors',
+    schema: z.record(z.string(), cursorSchema),
+    initial: {},
+  });
+  const receivers: Receiver[] = [];
+  let line: Line | undefined;
+  let tasks = 0;
+
+  function close(phase: Phase): void {
+    line?.hangUp();
+    line = undefined;
+    state.setState({ phase, user: undefined });
+  }
+
+  async function store(answers: Map<string, Doc[]>, user: User, isFirst: boolean): Promise<void> {
+    const isBacklog = !!user.provider && Object.keys(cursors.get()).length === 0;
+    const docs = [...answers.values()].flat();
+    if (docs.length > 0) for (const receive of receivers) await receive(docs, user, isBacklog);
+    await cursors.update((before) => {
+      const after = { ...before };
+      answers.forEach((found, name) => (after[name] = advance(before[name], found, isFirst)));
+      return after;
+    });
+  }
+
+  function open(user: User): Line {
+    const feeds = Object.entries(feedsOf(user));
+    // The first answers are stored together, since an appointment is spread over several feeds.
+    const gathered = new Map<string, Doc[]>(feeds.map(([name]) => [name, []]));
+    const silent = new Set(gathered.keys());
+    let hangUp = (): void => {};
+    let isOpen = true;
+    const lost = (): void => void (isOpen && close('lost'));
+
+    const current = new Promise<void>((resolve, reject) => {
+      function take(answers: Map<string, Doc[]>): void {
+        const isFirst = answers === gathered;
+        const storing = session.storeFor(user, async () => {
+          try {
+            if (isOpen) await store(answers, user, isFirst);
+          } catch (error) {
+            // No later answer may move the cursor past this one.
+            lost();
+            base.report(error);
+          }
+          if (isOpen && isFirst) state.setState({ phase: 'live', user });
+          resolve();
+        });
+        void base.track(storing.catch(lost));
+      }
+      const stops = feeds.map(([name, feed]) =>
+        cloud.follow(feed, cursors.get()[name]?.after ?? 0, {
+          lost,
+          next(docs) {
+            if (silent.size === 0) return take(new Map([[name, docs]]));
+            gathered.set(name, [...(gathered.get(name) ?? []), ...docs]);
+            silent.delete(name);
+            if (silent.size === 0) take(gathered);
+          },
+        }),
+      );
+      hangUp = () => {
+        isOpen = false;
+        stops.forEach((stop) => stop());
+        reject(new ApiError(UNREACHABLE));
+      };
+    });
+    within(CATCH_UP_LIMIT, current).catch(lost);
+    return { user, current, hangUp };
+  }
+
+  async function connect(): Promise<User> {
+    const user = await identify().catch((error: unknown) => {
+      close(failedWith(error, SIGNED_OUT) ? 'signedOut' : 'lost');
+      throw error;
+    });
+    if (!base.device.getState().online) throw new ApiError(UNREACHABLE);
+    if (line && !equal(line.user, user)) close('closed');
+    line ??= open(user);
+    await line.current;
+    return user;
+  }
+
+  function closeIfIdle(): void {
+    if (line && tasks === 0 && !base.device.getState().active) close('closed');
+  }
+
+  return {
+    state,
+    closeIfIdle,
+    close: () => close('closed'),
+    onDocs: (receiver) => void receivers.push(receiver),
+    async rewind() {
+      close('closed');
+      // An answer that is being stored would put the last user's cursors back.
+      await session.change({});
+      await cursors.update(() => ({}));
+    },
+    async whenCurrent(task) {
+      tasks += 1;
+      try {
+        return await task(await connect());
+      } finally {
+        tasks -= 1;
+        closeIfIdle();
+      }
+    },
+  };
+}

@@ -1,0 +1,183 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { MINUTE } from '@/domain/time';
+import type { Appointments } from '../appointments/appointments';
+import type { Statuses } from '../appointments/statuses';
+import { createIdentify, type Identify } from '../auth/identify';
+import type { Session } from '../auth/session';
+import type { Base } from '../base';
+import { coalesce } from '../serial';
+import { appointmentMapping } from './appointmentMapping';
+import { ignoreOutage, type Cloud } from './cloud';
+import { createConnection, type Connection } from './connection';
+import { disown } from './disown';
+import { createMirror, type Mirror } from './mirror';
+import { settingsMapping } from './settingsMapping';
+import { createStatusSender } from './statusSender';
+import { createUndoHold, UNDO_HOLD } from './undoHold';
+import { within } from './within';
+import { createWriter } from './writer';
+
+/** How many records hold changes that the server lacks, and how many of those it has refused. */
+interface Backlog {
+  unsent: number;
+  refused: number;
+}
+
+export interface Sync {
+  connection: Connection;
+  backlog: StoreApi<Backlog>;
+  copies: Mirror['copies'];
+  identify: Identify;
+  /** Picks up what changed and sends the queue. It fails if the server cannot be reached. */
+  flush(): Promise<void>;
+  /** The same, as far as it gets within the time that a background run has. It never fails. */
+  exchange(): Promise<void>;
+  /** Also offers the refused writes again. */
+  retry(): Promise<void>;
+  /** Lets deletes go without waiting for the user to undo them. */
+  endUndo(): void;
+  /** Counts every month, not only those in memory. */
+  countUnsent(): Promise<number>;
+}
+
+interface Parts {
+  cloud: Cloud;
+  session: Session;
+  appointments: Appointments;
+  statuses: Statuses;
+}
+
+/** Both systems end a background run after about 30 seconds. */
+const EXCHANGE_LIMIT = 20_000;
+const FIRST_RETRY = 1000;
+
+export function createSync(base: Base, { cloud, session, appointments, statuses }: Parts): Sync {
+  const { device, toasts, words } = base;
+  const writer = createWriter(cloud);
+  const parts = { cloud, session, writer };
+  const undo = createUndoHold(base, appointments.table);
+  const records = createMirror(base, parts, {
+    ...appointmentMapping(base, appointments.table),
+    mustWait: undo.holds,
+  });
+  const mirrors = [createMirror(base, parts, settingsMapping(base)), records];
+  const { copies } = records;
+  const identify: Identify = createIdentify({
+    ...parts,
+    rewind: () => connection.rewind(),
+    disown: () => disown(base, appointments.table),
+  });
+  const connection = createConnection(base, { ...parts, identify });
+  mirrors.forEach((mirror) => connection.onDocs(mirror.receive));
+  const sendStatuses = createStatusSender(base, {
+    appointments,
+    statuses,
+    copies,
+    identify,
+    writer,
+  });
+
+  const backlog = createStore<Backlog>(() => ({ unsent: 0, refused: 0 }));
+  let retryDelay = FIRST_RETRY;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let undoTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function takeStock(): string[] {
+    const { uid, provider } = session.get();
+    const states = uid ? mirrors.flatMap((it) => [...it.backlog({ uid, provider }).values()]) : [];
+    const refused = states.filter((state) => state === 'refused').length;
+    backlog.setState({ unsent: states.length, refused });
+    return states;
+  }
+
+  const flush = coalesce(() =>
+    connection.whenCurrent(async (user) => {
+      const { refused } = backlog.getState();
+      for (const mirror of mirrors) await mirror.send(user);
+      // An earlier run may have left a change in a month that is not in memory.
+      await appointments.table.loadAll();
+      await records.send(user);
+      takeStock();
+      if (backlog.getState().refused <= refused) return;
+      toasts.getState().show({ text: words.getState().t('account.refusedToast') });
+    }),
+  );
+
+  function retryLater(): void {
+    if (retryTimer || !device.getState().active) return;
+    retryTimer = setTimeout(() => {
+      retryTimer = undefined;
+      if (device.getState().active) void exchange();
+    }, retryDelay);
+    retryDelay = Math.min(2 * retryDelay, MINUTE);
+  }
+
+  async function attempt(task: () => Promise<unknown>): Promise<void> {
+    if (!session.get().uid || !device.getState().online) return;
+    await base.track(
+      within(EXCHANGE_LIMIT, task()).catch((error: unknown) => {
+        retryLater();
+        ignoreOutage(error);
+      }),
+    );
+  }
+
+  const exchange = (): Promise<void> =>
+    attempt(async () => {
+      await Promise.all([sendStatuses(), flush()]);
+      retryDelay = FIRST_RETRY;
+    });
+
+  function sendChanges(): void {
+    const states = takeStock();
+    if (states.includes('due')) void attempt(flush);
+    clearTimeout(undoTimer);
+    undoTimer = states.includes('waiting') ? setTimeout(sendChanges, UNDO_HOLD) : undefined;
+  }
+
+  for (const { store } of [appointments.table, base.settings.table]) store.subscribe(sendChanges);
+  for (const { store } of [statuses.table, copies]) {
+    store.subscribe(() => void attempt(sendStatuses));
+  }
+  connection.state.subscribe(({ phase }) => phase === 'lost' && retryLater());
+  session.store.subscribe(({ uid }, before) => {
+    if (uid !== before.uid) writer.forgetRefusals();
+    if (!uid) connection.close();
+    takeStock();
+  });
+  base.db.state.subscribe(({ phase }, before) => {
+    if (phase === 'open' && before.phase !== 'open' && device.getState().active) void exchange();
+  });
+  device.subscribe(({ online, active }, before) => {
+    if (online === before.online && active === before.active) {
+      if (undoTimer) sendChanges();
+      return;
+    }
+    // Leaving the app ends the offer to undo, since no timer would run to send the delete.
+    if (!active && undoTimer) undo.end();
+    if (!online) connection.close();
+    else if (active) void exchange();
+    else void attempt(sendStatuses);
+    sendChanges();
+    connection.closeIfIdle();
+  });
+
+  return {
+    connection,
+    backlog,
+    copies,
+    identify,
+    flush,
+    endUndo: undo.end,
+    exchange: () => base.db.open().then(exchange),
+    retry() {
+      writer.forgetRefusals();
+      takeStock();
+      return exchange();
+    },
+    async countUnsent() {
+      await appointments.table.loadAll();
+      return takeStock().length;
+    },
+  };
+}
