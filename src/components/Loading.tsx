@@ -10,6 +10,7 @@ import Animated, {
 import { useWords } from '@/stores/hooks';
 import { usePalette } from '@/theme/ThemeProvider';
 import { radius } from '@/theme/tokens';
+import { Card } from './Card';
 
 export function Spinner({ color }: { color?: string }): ReactNode {
   return <ActivityIndicator aria-label={useWords().t('common.loading')} size={18} color={color} />;
@@ -33,5 +34,15 @@ export function Skeleton({ width = '100%', height = 16, color }: SkeletonProps):
     <Animated.View
       style={[{ width, height, borderRadius: radius.sm, backgroundColor: color ?? border }, pulse]}
     />
+  );
+}
+
+export function SkeletonCard(): ReactNode {
+  return (
+    <Card>
+      <Skeleton width="45%" />
+      <Skeleton width="80%" />
+      <Skeleton width="60%" />
+    </Card>
   );
 }

@@ -106,7 +106,13 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): Reac
   );
 }
 
+/** Rows at the end of a padded card, drawn in so that their own spacing does not add to it. */
+export function RowGroup({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.group}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
+  group: { marginVertical: -6 },
   row: {
     minHeight: 52,
     flexDirection: 'row',

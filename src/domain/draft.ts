@@ -4,11 +4,12 @@ import {
   MAX_DURATION_MINUTES,
   type Choices,
   type EventFields,
+  type When,
 } from './appointment';
 import { firstRepeatDay, type Occurrence } from './occurrences';
 import type { Place } from './place';
 import { defaultChoices, type Settings } from './settings';
-import { dayOf, HOUR, minuteOfDay, type Day, type Instant } from './time';
+import { dayOf, HOUR, minuteOfDay, MINUTES_PER_DAY, type Day, type Instant } from './time';
 
 /** What the editor holds. Any of it may be unfinished. */
 export interface Draft extends Omit<EventFields, 'place'> {
@@ -29,6 +30,7 @@ export interface DraftErrors {
   until?: 'untilTooEarly';
   prep?: 'prepOutOfRange';
   travel?: 'travelOutOfRange';
+  bring?: 'tooManyThings';
 }
 
 const NOON = 12 * 60;
@@ -52,6 +54,31 @@ export function draftOf({ title, place, when, choices, appointment }: Occurrence
   return { title, place, when, choices, repeat: appointment.event.repeat };
 }
 
+/** Longer than this, an end before the start is more likely a slip than a night shift. */
+const LONGEST_NIGHT_MINUTES = 16 * 60;
+
+/** The duration that an end time means. It is not positive where that end makes no sense. */
+export function durationUntil({ startMinute, durationMinutes }: When, endMinute: number): number {
+  const sameDay = endMinute - startMinute;
+  if (durationMinutes > MINUTES_PER_DAY) {
+    return (
+      sameDay + Math.floor((startMinute + durationMinutes) / MINUTES_PER_DAY) * MINUTES_PER_DAY
+    );
+  }
+  const overnight = sameDay + MINUTES_PER_DAY;
+  return overnight <= LONGEST_NIGHT_MINUTES ? overnight : sameDay;
+}
+
+/** Things to bring, as people list them on one line. */
+export function parseThings(text: string): string[] {
+  const things = text.split(/[,;、，·\n]/).map((thing) => thing.trim());
+  return [...new Set(things.filter((thing) => thing !== ''))];
+}
+
+export function areThingsWithinLimits(things: string[]): boolean {
+  return choicesSchema.shape.bring.safeParse(things).success;
+}
+
 export function draftErrors({ title, place, when, repeat, choices }: Draft): DraftErrors {
   const errors: DraftErrors = {};
   if (title.trim() === '') errors.title = 'titleMissing';
@@ -64,6 +91,7 @@ export function draftErrors({ title, place, when, repeat, choices }: Draft): Dra
   const { prepMinutes, typedTravel } = choicesSchema.shape;
   if (!prepMinutes.safeParse(choices.prepMinutes).success) errors.prep = 'prepOutOfRange';
   if (!typedTravel.safeParse(choices.typedTravel).success) errors.travel = 'travelOutOfRange';
+  if (!areThingsWithinLimits(choices.bring)) errors.bring = 'tooManyThings';
   return errors;
 }
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { pointSchema } from './geo';
+import { pointKey, pointSchema } from './geo';
 
 export const MAX_PLACE_NAME = 100;
 export const MAX_ADDRESS = 200;
@@ -11,3 +11,7 @@ export const placeSchema = pointSchema.extend({
   addressEn: z.string().max(MAX_ADDRESS).optional(),
 });
 export type Place = z.infer<typeof placeSchema>;
+
+export function isSameEntry(a: Place, b: Place): boolean {
+  return a.name === b.name && pointKey(a) === pointKey(b);
+}

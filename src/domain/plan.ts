@@ -57,7 +57,7 @@ function endsLatest(occurrences: Occurrence[]): Occurrence | undefined {
   );
 }
 
-function lookUpTravel(trip: TripQuery, { answers, online }: PlanInputs): Travel {
+export function lookUpTravel(trip: TripQuery, { answers, online }: PlanInputs): Travel {
   const exact = answers.exact(trip);
   if (exact) {
     const { route } = exact;
@@ -179,8 +179,9 @@ export function isEstimate({ source, route }: Travel): boolean {
   return source === 'cached' || source === 'estimate' || route?.basis === 'distance';
 }
 
-export function isRide({ kind }: Leg): boolean {
-  return kind === 'rail' || kind === 'bus';
+/** A bus leg with no line is a stretch that the server could only estimate. */
+export function isRide({ kind, line }: Leg): boolean {
+  return kind === 'rail' || (kind === 'bus' && line !== undefined);
 }
 
 /** The first train or bus to catch. */

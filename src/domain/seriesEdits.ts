@@ -1,8 +1,8 @@
 import equal from 'fast-deep-equal';
-import type { Appointment, Choices, EventFields, When } from './appointment';
+import type { Appointment, Choices, EventFields, Repeat, When } from './appointment';
 import type { CheckedDraft } from './draft';
 import { firstRepeatDay, type Occurrence } from './occurrences';
-import { daysBetween, shiftDay, type Day } from './time';
+import { daysBetween, shiftDay, weekdayOf, type Day } from './time';
 
 export const SCOPES = ['this', 'following', 'all'] as const;
 export type Scope = (typeof SCOPES)[number];
@@ -56,6 +56,13 @@ function editOneDate(appointment: Appointment, day: Day, edit: Edit): Appointmen
   };
 }
 
+/** Moving a weekly appointment from Monday to Tuesday moves its rule's Monday too. */
+export function movedRepeat(repeat: Repeat | null, from: Day, to: Day): Repeat | null {
+  const [before, after] = [weekdayOf(from), weekdayOf(to)];
+  if (repeat?.rule !== 'weekly' || repeat.weekdays.includes(after)) return repeat;
+  return { ...repeat, weekdays: repeat.weekdays.map((it) => (it === before ? after : it)) };
+}
+
 function movedWhen({ event }: Appointment, occurrence: Occurrence, edit: Edit): When {
   const edited = edit.event.when ?? occurrence.when;
   if (!event.repeat || edit.event.repeat === null) return edited;
@@ -67,6 +74,8 @@ function movedWhen({ event }: Appointment, occurrence: Occurrence, edit: Edit): 
 function editEveryDate(appointment: Appointment, occurrence: Occurrence, edit: Edit): Appointment {
   const { event, choices, exceptions, dayChoices } = appointment;
   const day = occurrence.originalDay;
+  const movedTo = (edit.event.when ?? occurrence.when).day;
+  const repeat = movedRepeat(event.repeat, occurrence.when.day, movedTo);
   const except = <T extends object>(map: Record<Day, T>, changed: object): Record<Day, T> =>
     map[day]
       ? withEntry(
@@ -77,7 +86,7 @@ function editEveryDate(appointment: Appointment, occurrence: Occurrence, edit: E
       : map;
   return {
     ...appointment,
-    event: { ...event, ...edit.event, when: movedWhen(appointment, occurrence, edit) },
+    event: { ...event, repeat, ...edit.event, when: movedWhen(appointment, occurrence, edit) },
     choices: { ...choices, ...edit.choices },
     exceptions: except(exceptions, edit.event),
     dayChoices: except(dayChoices, edit.choices),
@@ -138,4 +147,8 @@ export function undoDelete(current: Appointment, before: Appointment, day: Day):
     skipped: keep(current.skipped, (date) => date !== day),
     event: { ...current.event, repeat: before.event.repeat },
   };
+}
+
+export function isEmptyEdit({ event, choices }: Edit): boolean {
+  return Object.keys({ ...event, ...choices }).length === 0;
 }

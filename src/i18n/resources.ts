@@ -7,6 +7,7 @@ import { editor } from './strings/editor';
 import { friends } from './strings/friends';
 import { importing } from './strings/importing';
 import { onboarding } from './strings/onboarding';
+import { pace } from './strings/pace';
 import { places } from './strings/places';
 import { quickAdd } from './strings/quickAdd';
 import { settings } from './strings/settings';
@@ -23,6 +24,7 @@ const sections = {
   friends,
   importing,
   onboarding,
+  pace,
   places,
   quickAdd,
   settings,

@@ -45,3 +45,8 @@ export function modeText(
   const isWalk = !!route?.legs.length && route.legs.every(({ kind }) => kind === 'walk');
   return t(`common.mode.${isWalk ? 'walk' : occurrence.choices.mode}`);
 }
+
+/** `Get ready 14:10`, or the time to leave where there is nothing to prepare. */
+export function firstStepText({ prepMinutes, prepStartAt }: Plan, { t, clock }: Words): string {
+  return t(prepMinutes > 0 ? 'common.getReadyAt' : 'common.leaveAt', { time: clock(prepStartAt) });
+}

@@ -5,6 +5,7 @@ import { wordsFor, type Words } from '@/i18n/words';
 import { derived } from '@/stores/derived';
 import { createDeviceStore, type DeviceState } from '@/stores/device';
 import { createToastStore, type ToastState } from '@/stores/toasts';
+import { createCrashReporter } from './crash/reporter';
 import type { Platform } from './platform';
 import { createSettings, type SettingsService } from './settings';
 import { createDatabase, type Database } from './storage/database';
@@ -41,8 +42,10 @@ export function createBase(platform: Platform): Base {
     return caller.get();
   });
 
+  const crashes = createCrashReporter(platform, api);
+
   function report(error: unknown): void {
-    if (!(error instanceof StorageError)) return console.error(error);
+    if (!(error instanceof StorageError)) return void crashes.report(error);
     // A store that will not open has a screen of its own.
     if (db.state.getState().phase !== 'open') return;
     toasts.getState().show({ text: words.getState().t(`common.storage.${error.problem}`) });

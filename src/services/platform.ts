@@ -34,6 +34,7 @@ export interface RouteMapProps {
 export interface Platform extends SignInPlatform, ImportPlatform {
   os: 'ios' | 'android';
   device: Pick<typeof Device, 'manufacturer' | 'modelName' | 'osVersion'>;
+  appVersion: string;
   clock: Clock;
   /** The phone's language, `ko`. */
   languageCode(): string;

@@ -5,7 +5,7 @@ import { tripKey, type TripQuery } from '@/domain/answers';
 import { nextStep, type NextStep } from '@/domain/nextStep';
 import { splitOccurrenceId } from '@/domain/occurrences';
 import { planFor, plansBetween, type Plan, type PlanInputs } from '@/domain/plan';
-import { currentStatus, type Status } from '@/domain/status';
+import { currentStatus, type Progress, type Status } from '@/domain/status';
 import type { Instant } from '@/domain/time';
 import { useCore, useNow, useOnline } from './hooks';
 
@@ -63,6 +63,10 @@ export function useStatusOf(): (plan: Plan) => Status {
     ({ occurrence }) => currentStatus(rows.get(occurrence.id)?.value, occurrence, now),
     [rows, now],
   );
+}
+
+export function useProgress(occurrenceId = ''): Progress | undefined {
+  return useStore(useCore().statuses.table.store, ({ rows }) => rows.get(occurrenceId)?.value);
 }
 
 /** Null until the planner's first run. */

@@ -12,11 +12,13 @@ interface Props {
   max: number;
   /** A typed value can be over `max`, so that the form can say so. */
   onChange(minutes: number): unknown;
+  /** After a step, or when typing ends. */
+  onSettle?(minutes: number): unknown;
 }
 
 const STEP = 5;
 
-export function MinutesStepper({ label, value, max, onChange }: Props): ReactNode {
+export function MinutesStepper({ label, value, max, onChange, onSettle }: Props): ReactNode {
   const { t } = useWords();
   const { sunken, danger } = usePalette();
   const width = 32 * useFontScale();
@@ -24,7 +26,9 @@ export function MinutesStepper({ label, value, max, onChange }: Props): ReactNod
 
   function step(minutes: number): void {
     setTyped(undefined);
-    onChange(Math.max(0, Math.min(max, minutes)));
+    const within = Math.max(0, Math.min(max, minutes));
+    onChange(within);
+    onSettle?.(within);
   }
 
   function type(text: string): void {
@@ -50,7 +54,10 @@ export function MinutesStepper({ label, value, max, onChange }: Props): ReactNod
         selectTextOnFocus
         value={typed ?? `${value}`}
         onChangeText={type}
-        onBlur={() => setTyped(undefined)}
+        onBlur={() => {
+          setTyped(undefined);
+          onSettle?.(value);
+        }}
         style={[styles.number, { width }]}
       />
       <Text variant="label">{t('common.minutesUnit')}</Text>

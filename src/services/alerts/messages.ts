@@ -3,7 +3,7 @@ import { arrivalIfLeaving, minutesBetween } from '@/domain/late';
 import { dayLink, detailLink } from '@/domain/links';
 import { firstRide, isEstimate, lastTrainLeaveAt, type Plan } from '@/domain/plan';
 import type { Instant } from '@/domain/time';
-import { originText, rideText, wayText } from '@/i18n/trips';
+import { firstStepText, originText, rideText, wayText } from '@/i18n/trips';
 import type { Words } from '@/i18n/words';
 import type { Category, Channel } from './channels';
 
@@ -68,11 +68,9 @@ function tripMessage(alert: TripAlert, words: Words): Message {
   };
 }
 
-function summaryLine(plan: Plan, { t, clock }: Words): string {
-  const first = t(plan.prepMinutes > 0 ? 'common.getReadyAt' : 'common.leaveAt', {
-    time: clock(plan.prepStartAt),
-  });
-  return `${clock(plan.occurrence.start)} ${plan.occurrence.title} · ${first}`;
+function summaryLine(plan: Plan, words: Words): string {
+  const { start, title } = plan.occurrence;
+  return `${words.clock(start)} ${title} · ${firstStepText(plan, words)}`;
 }
 
 export function messageFor(alert: Alert, words: Words): Message {

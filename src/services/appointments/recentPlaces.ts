@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
-import { pointKey } from '@/domain/geo';
-import { placeSchema, type Place } from '@/domain/place';
+import { isSameEntry, placeSchema, type Place } from '@/domain/place';
 import { derived } from '@/stores/derived';
 import type { Base } from '../base';
 
@@ -23,9 +22,7 @@ export function createRecentPlaces({ db }: Base): RecentPlaces {
     store: derived([cell.table.store], cell.get),
     remember: (place) =>
       cell.update((places) => {
-        const others = places.filter(
-          (it) => it.name !== place.name || pointKey(it) !== pointKey(place),
-        );
+        const others = places.filter((it) => !isSameEntry(it, place));
         return [place, ...others].slice(0, KEPT);
       }),
   };

@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { isAttending } from '@/domain/appointment';
+import { shiftMonth } from '@/domain/months';
+import { occurrencesBetween, type Occurrence } from '@/domain/occurrences';
+import { dayOf, instantAt, shiftDay, type Day } from '@/domain/time';
+import { useCore, useWords } from '@/stores/hooks';
+import { useLoadedSpan } from '@/stores/planHooks';
+
+/** An appointment that runs overnight is on both of its days. */
+export function useMonthOccurrences(month: Day): Map<Day, Occurrence[]> {
+  const { zone } = useWords();
+  const appointments = useStore(useCore().appointments.table.store, ({ values }) => values);
+  const [from, to] = [month, shiftMonth(month, 1)].map((day) => instantAt(day, 0, zone));
+  useLoadedSpan(from, to);
+  return useMemo(() => {
+    const byDay = new Map<Day, Occurrence[]>();
+    for (const occurrence of occurrencesBetween(appointments, from, to)) {
+      if (!isAttending(occurrence.appointment)) continue;
+      const last = dayOf(Math.min(occurrence.end, to) - 1, zone);
+      for (
+        let day = dayOf(Math.max(occurrence.start, from), zone);
+        day <= last;
+        day = shiftDay(day, 1)
+      ) {
+        byDay.set(day, [...(byDay.get(day) ?? []), occurrence]);
+      }
+    }
+    return byDay;
+  }, [appointments, from, to, zone]);
+}

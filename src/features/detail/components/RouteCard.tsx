@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
+import { Row, RowGroup, SwitchRow } from '@/components/Row';
+import { Text } from '@/components/Text';
+import type { Plan } from '@/domain/plan';
+import { modeText } from '@/i18n/trips';
+import type { Words } from '@/i18n/words';
+import { useCore, useWords } from '@/stores/hooks';
+import { radius } from '@/theme/tokens';
+import { MAP_HEIGHT, RouteDiagram } from './RouteDiagram';
+
+function restsOnText({ source, route }: Plan, { t, name, date }: Words): string {
+  const basis = source === 'typed' || source === 'cached' ? source : (route?.basis ?? 'distance');
+  const datasets =
+    route?.datasets.map((dataset) => `${name(dataset)} · ${date(dataset.date, 'withYear')}`) ?? [];
+  return [t(`detail.restsOn.${basis}`), ...datasets].join('\n');
+}
+
+export function RouteCard({ plan }: { plan: Plan }): ReactNode {
+  const { platform, appointments, track } = useCore();
+  const words = useWords();
+  const { t } = words;
+  const { origin, occurrence, route } = plan;
+  const { place, choices } = occurrence;
+  const address = (
+    <Row icon="map-marker-outline" title={words.name(place)} subtitle={words.address(place)} />
+  );
+  const fromHome = plan.longGap && choices.startFrom && (
+    <SwitchRow
+      icon="home-outline"
+      title={t('detail.goHomeFirst')}
+      value={choices.startFrom === 'home'}
+      onChange={(isOn) =>
+        track(appointments.choose(occurrence, { startFrom: isOn ? 'home' : 'previous' }, 'this'))
+      }
+    />
+  );
+  if (plan.source === 'samePlace') {
+    return (
+      <Card list>
+        {address}
+        {fromHome}
+      </Card>
+    );
+  }
+
+  const RouteMap = platform.RouteMap ?? RouteDiagram;
+  return (
+    <Card
+      title={t('detail.route')}
+      accessory={
+        <Text
+          variant="label"
+          muted
+        >{`${modeText(plan, words)} · ${words.duration(plan.travelMinutes)}`}</Text>
+      }
+    >
+      <View
+        role="img"
+        aria-label={t('detail.routeFromTo', { from: words.name(origin), to: words.name(place) })}
+        style={styles.map}
+      >
+        <RouteMap origin={origin} destination={place} legs={route?.legs ?? []} />
+      </View>
+      <RowGroup>
+        {address}
+        {fromHome}
+      </RowGroup>
+      {route?.datasets.some(({ sample }) => sample) && (
+        <Notice tone="warning" icon="flask-outline" text={t('detail.sample')} />
+      )}
+      <Text variant="caption" muted>
+        {restsOnText(plan, words)}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: MAP_HEIGHT, borderRadius: radius.md, overflow: 'hidden' },
+});

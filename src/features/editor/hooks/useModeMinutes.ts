@@ -1,0 +1,34 @@
+import type { TripQuery } from '@/domain/answers';
+import { isEstimate, lookUpTravel, type Plan } from '@/domain/plan';
+import { MINUTE } from '@/domain/time';
+import { MODES, type Mode } from '@/domain/travel';
+import { useWords } from '@/stores/hooks';
+import { useAnswersFor, usePlanInputs } from '@/stores/planHooks';
+
+/** How long each mode would take. Null while the server is being asked. */
+export function useModeMinutes(plan: Plan | undefined): (mode: Mode) => string | null | undefined {
+  const { t, duration } = useWords();
+  const inputs = usePlanInputs();
+  const tripBy = (mode: Mode): TripQuery | undefined =>
+    plan && plan.source !== 'samePlace'
+      ? {
+          origin: plan.origin,
+          destination: plan.occurrence.place,
+          mode,
+          anchor: 'arriveBy',
+          time: plan.leaveAt + plan.travelMinutes * MINUTE,
+        }
+      : undefined;
+  const isWaiting = useAnswersFor(MODES.map(tripBy));
+
+  return (mode) => {
+    const trip = tripBy(mode);
+    if (!trip) return undefined;
+    if (isWaiting(trip)) return null;
+    const travel = lookUpTravel(trip, inputs);
+    const caveat = travel.route?.caveat;
+    if (caveat === 'noService' || caveat === 'noRoad') return t(`editor.${caveat}`);
+    const value = duration(travel.travelMinutes);
+    return isEstimate(travel) ? t('common.about', { value }) : value;
+  };
+}

@@ -1,0 +1,2 @@
+export { ScopeSheet } from './components/ScopeSheet';
+export { EditorScreen } from './screens/EditorScreen';

@@ -1,0 +1,2 @@
+export { PlacePicker } from './components/PlacePicker';
+export { PlaceSearch } from './components/PlaceSearch';

@@ -1,0 +1,3 @@
+export { AlertCheckScreen } from './screens/AlertCheckScreen';
+export { SettingsScreen } from './screens/SettingsScreen';
+export { SourcesScreen } from './screens/SourcesScreen';

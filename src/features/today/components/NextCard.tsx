@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { Press } from '@/components/Press';
+import { Text } from '@/components/Text';
+import type { Day } from '@/domain/time';
+import { useWords } from '@/stores/hooks';
+import { usePalette } from '@/theme/ThemeProvider';
+import { radius, space } from '@/theme/tokens';
+import type { Headline } from '../hooks/useHeadline';
+
+const NO_TIME = '––:––';
+
+/** It keeps its size on an empty day, so that the date strip stays under the thumb. */
+export function NextCard({ card, day }: { card: Headline['card']; day: Day }): ReactNode {
+  const { navigate } = useNavigation();
+  const { t } = useWords();
+  const { header } = usePalette();
+  const times =
+    card?.times ??
+    (['getReady', 'leave', 'starts'] as const).map((step) => ({
+      label: t(`common.${step}`),
+      time: NO_TIME,
+    }));
+  return (
+    <Press
+      aria-label={card ? undefined : t('today.planSomething')}
+      onPress={() =>
+        card
+          ? navigate(card.opens, { occurrenceId: card.plan.occurrence.id })
+          : navigate('Editor', { day })
+      }
+      style={[styles.card, { backgroundColor: header.glass, borderColor: header.glassBorder }]}
+    >
+      <View style={styles.row}>
+        <Text variant="label" color={header.text} numberOfLines={1} style={styles.heading}>
+          {card?.heading ?? t('today.planSomething')}
+        </Text>
+        <Icon name={card ? 'chevron-right' : 'plus'} size={20} color={header.text} />
+      </View>
+      <View style={[styles.row, styles.times]}>
+        {times.map(({ label, time }, index) => (
+          <View key={index} style={times.length < 3 && styles.half}>
+            <Text variant="caption" color={header.muted}>
+              {label}
+            </Text>
+            <Text variant="title" color={card ? header.text : header.muted}>
+              {time}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Press>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: 6,
+    marginVertical: 10,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderWidth: 1,
+    borderRadius: radius.lg,
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  times: { flexWrap: 'wrap' },
+  half: { flexGrow: 1 },
+  heading: { flex: 1 },
+});

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text } from '@/components/Text';
+import { MINUTE } from '@/domain/time';
+import { useWords } from '@/stores/hooks';
+import { useFontScale, usePalette } from '@/theme/ThemeProvider';
+import { space } from '@/theme/tokens';
+import type { TimeScale } from '../hooks/useTimeScale';
+import type { Block } from '../layout';
+import { AppointmentBlock } from './AppointmentBlock';
+import { LeadInBlock } from './LeadInBlock';
+
+const GAP = 3;
+const LABEL_WIDTH = 48;
+const LABEL_MAX_SCALE = 1.4;
+/** An hour's label makes way for the now-line's when they are this close. */
+const LABEL_CLEARANCE = 10 * MINUTE;
+
+export function Timeline({ blocks, scale }: { blocks: Block[]; scale: TimeScale }): ReactNode {
+  const { navigate } = useNavigation();
+  const { t, clock } = useWords();
+  const { border, danger } = usePalette();
+  const gutter = LABEL_WIDTH * Math.min(useFontScale(), LABEL_MAX_SCALE);
+  const lane = useWindowDimensions().width - 2 * space.lg - gutter + GAP;
+  const { hours, now, yOf } = scale;
+
+  return (
+    <View style={[styles.timeline, { height: yOf(hours[hours.length - 1]) }]}>
+      {hours.map((hour, index) => (
+        <View key={index} aria-hidden style={[styles.rule, { top: yOf(hour) }]}>
+          <Text variant="caption" muted maxScale={LABEL_MAX_SCALE} style={{ width: gutter }}>
+            {now !== undefined && Math.abs(hour - now) < LABEL_CLEARANCE ? '' : clock(hour)}
+          </Text>
+          <View style={[styles.line, { backgroundColor: border }]} />
+        </View>
+      ))}
+      {blocks.map(({ key, kind, plan, from, to, column, columns }) => {
+        const width = lane / columns;
+        const frame = {
+          top: yOf(from),
+          height: Math.max(2, yOf(to) - yOf(from) - GAP),
+          left: gutter + column * width,
+          width: width - GAP,
+        };
+        const onPress = (): void => navigate('Detail', { occurrenceId: plan.occurrence.id });
+        return kind === 'appointment' ? (
+          <AppointmentBlock key={key} plan={plan} frame={frame} onPress={onPress} />
+        ) : (
+          <LeadInBlock key={key} kind={kind} plan={plan} frame={frame} onPress={onPress} />
+        );
+      })}
+      {now !== undefined && (
+        <View
+          role="img"
+          aria-label={t('today.nowLine', { time: clock(now) })}
+          style={[styles.rule, { top: yOf(now) }]}
+        >
+          <Text
+            variant="small"
+            color={danger.text}
+            maxScale={LABEL_MAX_SCALE}
+            style={{ width: gutter - 8 }}
+          >
+            {clock(now)}
+          </Text>
+          <View style={[styles.dot, { backgroundColor: danger.solid }]} />
+          <View style={[styles.line, styles.nowLine, { backgroundColor: danger.solid }]} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  timeline: { margin: space.lg, marginVertical: space.xl },
+  rule: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: 28,
+    marginTop: -15,
+    flexDirection: 'row',
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  line: { flex: 1, height: 1 },
+  nowLine: { height: 1.5, opacity: 0.7 },
+  dot: { width: 8, height: 8, borderRadius: 4 },
+});

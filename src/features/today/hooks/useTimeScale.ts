@@ -1,0 +1,43 @@
+import { HOUR, MINUTE, type Instant } from '@/domain/time';
+import { useNow } from '@/stores/hooks';
+import { useFontScale } from '@/theme/ThemeProvider';
+import type { Block } from '../layout';
+
+export interface TimeScale {
+  first: Instant;
+  hours: Instant[];
+  /** Undefined on other days. */
+  now?: Instant;
+  yOf(instant: Instant): number;
+  /** Where to scroll: to now, or on to the next block if that is far off. */
+  focusY: number;
+}
+
+const POINTS_PER_MINUTE = 1.7;
+const LEAST_HOURS = 4;
+const NEAR = 2.5 * HOUR;
+const LEAD_IN = 20 * MINUTE;
+
+/** Whole hours around the day's blocks, at one even scale. */
+export function useTimeScale(blocks: Block[], dayStart: Instant, dayEnd: Instant): TimeScale {
+  const clock = useNow();
+  const perMinute = POINTS_PER_MINUTE * Math.max(1, useFontScale());
+  const now = clock >= dayStart && clock < dayEnd ? clock : undefined;
+
+  const moments = [
+    ...blocks.flatMap(({ from, to }) => [from, to]),
+    now ?? blocks[0]?.from ?? dayStart,
+  ];
+  const first = dayStart + Math.floor((Math.min(...moments) - dayStart) / HOUR) * HOUR;
+  const last = Math.min(dayEnd, Math.max(...moments, first + LEAST_HOURS * HOUR));
+  const hours = Array.from(
+    { length: Math.ceil((last - first) / HOUR) + 1 },
+    (_, index) => first + index * HOUR,
+  );
+  const yOf = (instant: Instant): number => ((instant - first) / MINUTE) * perMinute;
+
+  const next = now === undefined ? undefined : (blocks.find(({ to }) => to > now) ?? blocks.at(-1));
+  const focus =
+    now === undefined || !next ? first : next.to < now || next.from - now > NEAR ? next.from : now;
+  return { first, hours, now, yOf, focusY: Math.max(0, yOf(focus - LEAD_IN)) };
+}

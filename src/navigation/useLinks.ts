@@ -1,0 +1,42 @@
+import {
+  getActionFromState,
+  getStateFromPath,
+  type LinkingOptions,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { daySchema } from '@/domain/appointment';
+import { LINK_PREFIX } from '@/domain/links';
+import { useCore } from '@/stores/hooks';
+import type { StackRoutes } from './routes';
+
+const PATHS: LinkingOptions<StackRoutes>['config'] = {
+  screens: {
+    Tabs: {
+      screens: {
+        Today: { path: 'today/:day?', parse: { day: (text) => daySchema.safeParse(text).data } },
+        Friends: { path: 'friend/:code', alias: ['friends'] },
+      },
+    },
+    Detail: 'appointment/:occurrenceId',
+    Invitation: 'invitation/:appointmentId',
+  },
+};
+
+/** Opens the waiting link once there are screens to open it on. */
+export function useLinks(navigation: NavigationContainerRef<StackRoutes>, isReady: boolean): void {
+  const { links } = useCore();
+  const waiting = useStore(links, (state) => state.waiting);
+  useEffect(() => {
+    if (!isReady || !waiting) return;
+    links.setState({ waiting: null });
+    try {
+      const state = getStateFromPath(waiting.replace(LINK_PREFIX, ''), PATHS);
+      const action = state && getActionFromState(state, PATHS);
+      if (action) navigation.dispatch(action);
+    } catch {
+      // A malformed link from another app leads nowhere.
+    }
+  }, [isReady, waiting, links, navigation]);
+}
