@@ -1,12 +1,14 @@
 import { ApiError } from '@/api/client';
 import type { SharingRequest } from '@/api/schemas/social';
 import type { Appointment, Choices } from '@/domain/appointment';
+import { metersBetween } from '@/domain/geo';
 import {
   occurrenceOn,
   occurrencesBetween,
   splitOccurrenceId,
   type Occurrence,
 } from '@/domain/occurrences';
+import type { Place } from '@/domain/place';
 import { DAY, type Instant } from '@/domain/time';
 import type { Appointments } from '../appointments/appointments';
 import type { Statuses } from '../appointments/statuses';
@@ -41,6 +43,16 @@ export function nextOccurrence(appointment: Appointment, now: Instant): Occurren
     if (first) return first;
   }
   return undefined;
+}
+
+/** A search result for the same building can lie this far from where the user set their home. */
+const HOME_METERS = 100;
+
+/** Whether guests would learn where the user lives, from any of its dates. */
+export function revealsHome({ event, exceptions }: Appointment, home: Place | null): boolean {
+  return [event, ...Object.values(exceptions)].some(
+    ({ place }) => home && place && metersBetween(place, home) < HOME_METERS,
+  );
 }
 
 export function createSharing(base: Base, { cloud, sync, appointments, statuses }: Parts): Sharing {

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { UNDO_WINDOW } from '@/domain/appointment';
 import { MINUTE } from '@/domain/time';
 import type { Appointments } from '../appointments/appointments';
 import type { Statuses } from '../appointments/statuses';
@@ -13,7 +14,7 @@ import { disown } from './disown';
 import { createMirror, type Mirror } from './mirror';
 import { settingsMapping } from './settingsMapping';
 import { createStatusSender } from './statusSender';
-import { createUndoHold, UNDO_HOLD } from './undoHold';
+import { createUndoHold } from './undoHold';
 import { within } from './within';
 import { createWriter } from './writer';
 
@@ -132,7 +133,7 @@ export function createSync(base: Base, { cloud, session, appointments, statuses 
     const states = takeStock();
     if (states.includes('due')) void attempt(flush);
     clearTimeout(undoTimer);
-    undoTimer = states.includes('waiting') ? setTimeout(sendChanges, UNDO_HOLD) : undefined;
+    undoTimer = states.includes('waiting') ? setTimeout(sendChanges, UNDO_WINDOW) : undefined;
   }
 
   for (const { store } of [appointments.table, base.settings.table]) store.subscribe(sendChanges);

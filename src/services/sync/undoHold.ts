@@ -3,9 +3,8 @@ import type { Base } from '../base';
 import type { Row } from '../storage/row';
 import type { Table } from '../storage/table';
 
+/** Both halves of a split are stamped within this of each other. */
 const MOMENT = 1000;
-/** A little longer than the offer to undo, which appears after the save and fades out. */
-export const UNDO_HOLD = UNDO_WINDOW + MOMENT;
 
 /** The server never takes a delete back, so none is sent while the user can still undo it. */
 export interface UndoHold {
@@ -32,7 +31,7 @@ export function createUndoHold(base: Base, table: Table<Appointment>): UndoHold 
   }
 
   const holds: UndoHold['holds'] = (row) =>
-    Math.abs(base.platform.clock.now() - row.value.savedAt) < UNDO_HOLD &&
+    Math.abs(base.platform.clock.now() - row.value.savedAt) < UNDO_WINDOW &&
     !released.has(row.value) &&
     deletesSomething(row);
 

@@ -1,0 +1,2 @@
+export { useWaitingCount } from './hooks/useListItems';
+export { FriendsScreen } from './screens/FriendsScreen';

@@ -1,0 +1,6 @@
+export { FriendChips } from './components/FriendChips';
+export { InvitationRow } from './components/InvitationRow';
+export { Participants } from './components/Participants';
+export { ShareSheet } from './components/ShareSheet';
+export { useInvitations } from './hooks/useInvitations';
+export { InvitationScreen } from './screens/InvitationScreen';
