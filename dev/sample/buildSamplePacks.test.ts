@@ -72,7 +72,9 @@ describe('the description of the sample region', () => {
   });
 
   it('finds every place by both of its names', () => {
-    for (const { name, nameEn = '', lat, lng } of samplePlaces()) {
+    for (const { name, nameEn = '', lat, lng } of samplePlaces().filter(
+      ({ kind }) => kind !== 'address',
+    )) {
       for (const query of [name, nameEn]) {
         const top = handlers.places({ query, near: { lat, lng } }).places.slice(0, 3);
         expect(

@@ -18,12 +18,15 @@ interface Key {
   wordStarts: number[];
 }
 
+const SHOPS_IN_A_CHAIN = 5;
+
 function keysOf({ name, nameEn, aliases = [], context = [], kind }: Entry, place: number): Key[] {
-  const names = [name, nameEn ?? '', ...aliases];
+  const names = [...new Set([name, nameEn ?? name, ...aliases])];
   const keys = new Map<string, Key>();
   const add = (folded: string, wordStarts: number[]): void => {
     const text = folded.slice(0, MAX_KEY_LENGTH);
-    if (text && !keys.has(text)) keys.set(text, { place, text, wordStarts });
+    const known = keys.get(text)?.wordStarts ?? [];
+    if (text) keys.set(text, { place, text, wordStarts: [...known, ...wordStarts] });
   };
   for (const spelling of [...names, ...names.flatMap((full) => shortForms(full, kind))]) {
     const words = wordsOf(spelling);
@@ -35,14 +38,14 @@ function keysOf({ name, nameEn, aliases = [], context = [], kind }: Entry, place
 
 /**
  * Korean runs its words together, so a match may begin at any syllable. Inside a Latin word that
- * is rare, and is worth its room only for the better-known places.
+ * is rare, and is worth its room only for chains and the better-known places.
  */
 function matchStarts({ text, wordStarts }: Key, siblings: Key[], isKnown: boolean): number[] {
   if (wordStarts.length === 0) return [];
   const offsets = [0];
   const holdsIt = (other: Key): boolean =>
     other.wordStarts.length > 0 && other.text !== text && other.text.includes(text);
-  if (siblings.some(holdsIt)) return offsets;
+  if (!/[a-z]/.test(text) && siblings.some(holdsIt)) return offsets;
   for (let offset = 1; offset < text.length - 1; offset++) {
     const insideWord = isKnown ? /^\d\d/ : /^(\d\d|[a-z]{2})/;
     if (wordStarts.includes(offset) || !insideWord.test(text.slice(offset - 1, offset + 1))) {
@@ -71,9 +74,14 @@ export function buildNameIndex(entries: Entry[]): NameArrays {
     return aEnd - i - (bEnd - j);
   }
 
+  const uses = new Map<string, number>();
+  for (const text of texts) uses.set(text, (uses.get(text) ?? 0) + 1);
+  const isKnown = ({ text, place }: Key): boolean =>
+    entries[place].prominence >= KNOWN_LOCALLY || (uses.get(text) ?? 0) >= SHOPS_IN_A_CHAIN;
+
   const suffixes = keys.flatMap((key, index) =>
-    matchStarts(key, keysByPlace[key.place], entries[key.place].prominence >= KNOWN_LOCALLY).map(
-      (offset) => suffixAt(index, offset, key.wordStarts.includes(offset)),
+    matchStarts(key, keysByPlace[key.place], isKnown(key)).map((offset) =>
+      suffixAt(index, offset, key.wordStarts.includes(offset)),
     ),
   );
   return {

@@ -7,13 +7,14 @@ import type { ImportLog } from '../importLog';
 import type { Station } from '../transit/stations/readStations';
 import { buildBoundaries } from './buildBoundaries';
 import { buildPlacesPack } from './buildPlacesPack';
+import { completeMapPlaces } from './completeMapPlaces';
 import type { Entry } from './entry';
 import { mergeDuplicates } from './merge';
 import type { PlaceCollector } from './placeCollector';
 import { readAreas } from './readAreas';
 import { readLists } from './readLists';
 import { RoadBook } from './roads';
-import { exitEntries, stationEntry } from './stations';
+import { exitEntries, stationDataset, stationEntry } from './stations';
 
 interface AlreadyRead {
   stations: Station[];
@@ -92,7 +93,7 @@ export async function importPlaces(
   const others = [
     ...exitEntries(mapPlaces.exits, stops),
     ...lists.flatMap(({ entries }) => entries),
-    ...[...mapPlaces.entries].sort((a, b) => b.prominence - a.prominence),
+    ...completeMapPlaces(mapPlaces).sort((a, b) => b.prominence - a.prominence),
   ];
   const places = mergeDuplicates([...areas, ...stops], others);
   const entries = [...places, ...assignAddresses(places.slice(areas.length), areas, mapPlaces)];
@@ -100,7 +101,12 @@ export async function importPlaces(
   report(entries, areas.length + stops.length + others.length - places.length, log);
 
   log.progress('Indexing place names');
-  const datasets = [map, boundaries?.dataset, ...lists.map(({ dataset }) => dataset)];
+  const datasets = [
+    map,
+    stationDataset(folder),
+    boundaries?.dataset,
+    ...lists.map(({ dataset }) => dataset),
+  ];
   return buildPlacesPack(
     entries,
     datasets.filter((dataset) => dataset !== undefined),

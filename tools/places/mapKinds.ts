@@ -10,8 +10,9 @@ interface MapKind {
 type Rule = [key: string, values: string, kind?: Entry['kind'], prominence?: number];
 
 const RULES: Rule[] = [
-  // Stations come from the operators' list. A stop or a dock only borrows its neighbour's name.
   ['amenity', 'bus_station ferry_terminal', 'landmark', 24],
+  ['railway', 'station', 'station', 14],
+  // A platform, a stop or a dock only borrows its neighbour's name.
   ['public_transport', '*'],
   ['railway', '*'],
   ['amenity', 'bicycle_rental bicycle_parking bench shelter toilets atm charging_station'],
@@ -76,6 +77,7 @@ const TRADES = new Map(
     cafe: ['카페', 'cafe'],
     pharmacy: ['약국', 'pharmacy'],
     cinema: ['영화관', 'cinema'],
+    dentist: ['치과'],
     books: ['서점'],
     bakery: ['빵집'],
     fitness_centre: ['헬스장', 'gym'],

@@ -1,5 +1,7 @@
 import type { Tags } from '../osm/types';
+import { splitName } from '../transit/stations/names';
 import type { Entry } from './entry';
+import { withStationSuffix } from './stations';
 
 const OTHER_NAME_TAGS = ['alt_name', 'short_name', 'official_name', 'loc_name', 'old_name', 'brand']
   .flatMap((tag) => [tag, `${tag}:ko`, `${tag}:en`])
@@ -21,11 +23,16 @@ export function mapNames(tags: Tags): Pick<Entry, 'name' | 'nameEn' | 'aliases'>
   const branch = tags.branch?.replace(/점?$/, '점');
   const namesBranch = !branch || name.includes(branch.slice(0, -1));
   const nameEn = [tags['name:en'], translation, tags.name].find((text) => text && !hasHangul(text));
-  return {
-    name: namesBranch ? name : `${name} ${branch}`,
-    nameEn,
-    aliases: OTHER_NAME_TAGS.flatMap((tag) => tags[tag]?.split(';') ?? []).filter(
-      (alias) => !WITH_TRANSLATION.test(alias),
-    ),
-  };
+  const aliases = OTHER_NAME_TAGS.flatMap((tag) => tags[tag]?.split(';') ?? []).filter(
+    (alias) => alias !== name && !WITH_TRANSLATION.test(alias),
+  );
+  if (tags.railway === 'station') {
+    return {
+      name: withStationSuffix(splitName(name).name),
+      nameEn: nameEn && withStationSuffix(nameEn),
+      aliases: aliases.map((alias) => withStationSuffix(splitName(alias).name)),
+    };
+  }
+  if (namesBranch) return { name, nameEn, aliases };
+  return { name: `${name} ${branch}`, nameEn, aliases: [name, ...aliases] };
 }

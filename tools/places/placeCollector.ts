@@ -1,7 +1,7 @@
-import { metersBetween, type Point } from '@/domain/geo';
+import { metersBetween, pointKey, type Point } from '@/domain/geo';
 import type { Named } from '@/domain/travel';
 import type { OsmCollector, OsmGeometry, OsmNode, OsmRelation, OsmWay, Tags } from '../osm/types';
-import type { Entry, House } from './entry';
+import type { Entry, House, StreetAddress } from './entry';
 import { mapKind, tradeNames } from './mapKinds';
 import { mapNames } from './mapNames';
 import { boxAround } from './shapes';
@@ -10,19 +10,17 @@ import { parseStreetAddress } from './streetAddress';
 
 const ROAD_NAME = /^[가-힣\d.·]+(로|길|거리)$/;
 const JUNCTION_NAME = /.([삼사오네]거리|교차로|로터리)$/;
+const BRAND_TAGS = ['brand', 'brand:ko', 'brand:en'];
 const JUNCTION = { kind: 'other', prominence: 7 } as const;
 
 /** The map counts no visitors. An encyclopedia entry, translations and sheer size stand in. */
 function fame(tags: Tags, metersAcross: number): number {
-  const translations = tags.brand
-    ? 0
-    : Object.keys(tags).filter((key) => /^name:/.test(key)).length;
-  return (
-    (tags.wikidata || tags.wikipedia ? 9 : 0) +
-    Math.min(7, Math.max(0, translations - 2)) +
-    Math.min(8, 2.5 * Math.log2(1 + metersAcross / 100)) +
-    (tags.brand ? 2 : 0)
-  );
+  const size = Math.min(8, 2.5 * Math.log2(1 + metersAcross / 100));
+  // A chain's shop carries the chain's entry and translations, which say nothing about the shop.
+  if (tags.brand) return size + 2;
+  const translations = Object.keys(tags).filter((key) => key.startsWith('name:')).length;
+  const encyclopedia = tags.wikidata || tags.wikipedia ? 9 : 0;
+  return size + encyclopedia + Math.min(7, Math.max(0, translations - 2));
 }
 
 /** Gathers the map's named places, roads, building numbers and station exits. */
@@ -31,6 +29,10 @@ export class PlaceCollector implements OsmCollector {
   readonly stretches: (Named & Point)[] = [];
   readonly houses: House[] = [];
   readonly exits: Exit[] = [];
+  /** Buildings with an address, which the shops inside them share. */
+  readonly buildings: { street: StreetAddress; outline: Point[] }[] = [];
+  /** The spellings of a chain's name that one of its shops gives. */
+  readonly brands: string[][] = [];
 
   node({ tags, lat, lng }: OsmNode): void {
     if (tags.railway !== 'subway_entrance') return this.take(tags, () => [{ lat, lng }]);
@@ -66,7 +68,10 @@ export class PlaceCollector implements OsmCollector {
     const { west, south, east, north } = boxAround(points);
     const centre = { lat: (south + north) / 2, lng: (west + east) / 2 };
     if (street) this.houses.push({ street, ...centre });
+    const isRing = points.length > 3 && pointKey(points[0]) === pointKey(points[points.length - 1]);
+    if (street && tags.building && isRing) this.buildings.push({ street, outline: points });
     if (!sort) return;
+    if (tags.brand) this.brands.push(BRAND_TAGS.flatMap((tag) => tags[tag] ?? []));
     const metersAcross = metersBetween({ lat: south, lng: west }, { lat: north, lng: east });
     this.entries.push({
       name: names.name,

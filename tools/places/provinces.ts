@@ -20,7 +20,7 @@ const PROVINCES = [
   ['경북', 'Gyeongsangbuk-do', '경상북도'],
   ['경남', 'Gyeongsangnam-do', '경상남도'],
   ['제주', 'Jeju-do', '제주특별자치도 제주도'],
-  ['전남광주', 'Jeonnam-Gwangju', '전남광주통합특별시 광주광역시 전라남도 Jeollanam-do'],
+  ['전남광주', 'Jeonnam-Gwangju', '전남광주통합특별시 광주 광주광역시 전라남도 Jeollanam-do'],
 ].map(([name, nameEn, longNames]) => ({ name, nameEn, aliases: longNames.split(' ') }));
 
 export function provinceNames(published: string): Pick<Entry, 'name' | 'nameEn' | 'aliases'> {

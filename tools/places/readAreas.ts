@@ -41,7 +41,8 @@ function areasOf(rows: Row[]): Entry[] {
   const all: Entry[] = [];
 
   function parentOf(children: Entry[], name: string, prominence: number): Entry {
-    const parent = area(name, prominence, middleOf(children));
+    const urban = children.filter((child) => /[구동]$/.test(child.name));
+    const parent = area(name, prominence, middleOf(urban.length > 0 ? urban : children));
     for (const child of children) child.parent = parent;
     all.push(...children);
     return parent;

@@ -58,9 +58,11 @@ const LISTS: List[] = [
       size: 'clCdNm',
     },
     prominence: (grade) => CLINIC_PROMINENCE[grade] ?? 8,
-    // A registered name starts with the foundation that owns the hospital.
+    // A registered name has the foundation that owns the hospital, and the faculty that runs it.
     everydayName: (name) =>
-      name.replace(/^(.*(재단|학원|공단)(?!법인)|.{2,4}법인|\(.\))\s*(?=.{4})/, ''),
+      name
+        .replace(/^(.*(재단|학원|공단)(?!법인)|.{2,4}법인|\(.\))\s*(?=.{4})/, '')
+        .replace(/(?<=대학교)(?!병원) ?(의과대학)? ?(부속)? ?(병원\((.+)\)$|(?=.{3}))/, ' $4'),
   },
   {
     pattern: 'places/seoul_apartments*.csv',

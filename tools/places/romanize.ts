@@ -1,6 +1,6 @@
 import { romanize } from 'es-hangul';
 
-const STEM_AND_UNIT = /^(.+?)(대로|[로길시군구읍면동가])(?:(\d+[가-힣]*)길)?$/;
+const STEM_AND_UNIT = /^(.+?)(대로|[로길시군구읍면동가])(?:(?<=로)(\d+[가-힣]*)길)?$/;
 
 export const spell = (text: string): string => text.replace(/[가-힣]+/g, (run) => romanize(run));
 

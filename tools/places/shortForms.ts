@@ -10,6 +10,7 @@ const UNIVERSITY: Rule[] = [
   [/체육대학교/, '체대'],
   [/대학교/, '대'],
 ];
+const BRACKETS: Rule = [/(?<=..) ?\(.*\)|^\(.\)/, ''];
 const BRANCH: Rule = [/ \S+점$/, ''];
 
 /** Each rule works on what the ones before it left, and each step is a name that people use. */
@@ -29,7 +30,7 @@ const RULES: Partial<Record<Entry['kind'], Rule[]>> = {
     [/(?<=[초고])등학교|(?<=중)학교/, ''],
     [/^(서울|부산|대구|인천|광주|대전|울산)(?=..+초$)/, ''],
   ],
-  clinic: [[/ ?(의과대학)? ?부속 ?| ?의과대학/, ''], ...UNIVERSITY, [/(?<=과)의원$/, '']],
+  clinic: [...UNIVERSITY, [/(?<=과)의원$/, '']],
   apartment: [[/(?<=..) ?아파트$/, '']],
   food: [BRANCH],
   shop: [BRANCH],
@@ -40,7 +41,7 @@ const RULES: Partial<Record<Entry['kind'], Rule[]>> = {
 /** How people shorten a name: 홍대입구역 to 홍대입구 and 홍대, 숙명여자고등학교 to 숙명여고. */
 export function shortForms(name: string, kind: Entry['kind']): string[] {
   const forms = [name];
-  for (const [full, short] of RULES[kind] ?? []) {
+  for (const [full, short] of [BRACKETS, ...(RULES[kind] ?? [])]) {
     const latest = forms[forms.length - 1];
     if (full.test(latest)) forms.push(latest.replace(full, short));
   }

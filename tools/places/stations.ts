@@ -1,4 +1,7 @@
 import { metersBetween, type Point } from '@/domain/geo';
+import type { Dataset } from '@/domain/travel';
+import { dateInName, findNewest } from '../read/files';
+import { STATION_FILES } from '../transit/stations/network';
 import type { Station } from '../transit/stations/readStations';
 import type { Entry } from './entry';
 import { romanizeAddressPart, spell } from './romanize';
@@ -24,18 +27,19 @@ const NICKNAMES: Partial<Record<string, string[]>> = {
   서울대입구: ['설입'],
 };
 
+export const withStationSuffix = (name: string): string =>
+  /[a-z]$/.test(name) ? name.replace(/( station)?$/i, ' Station') : name.replace(/역?$/, '역');
+
 /** 강남 as people look for it: 강남역, Gangnam Station. */
 export function stationEntry(station: Omit<Station, 'id'>): Entry {
   const { name, nameEn, lat, lng, lines } = station;
-  const withSuffix = (bare: string): string =>
-    /[a-z]$/.test(bare) ? bare.replace(/( station)?$/i, ' Station') : bare.replace(/역?$/, '역');
   const colloquial = name.replace(/(?<=..)(입구|앞|역)$/, '');
   const otherNames = [...station.aliases, ...(NICKNAMES[name] ?? []), colloquial];
   const sounds = [name, colloquial].filter((text) => !text.endsWith('역')).map(spell);
   return {
-    name: withSuffix(name),
+    name: withStationSuffix(name),
     nameEn: (nameEn ?? romanizeAddressPart(name)).replace(/( station)?$/i, ' Station'),
-    aliases: [...otherNames, ...sounds].map(withSuffix),
+    aliases: [...otherNames, ...sounds].map(withStationSuffix),
     context: ['지하철역', 'subway', ...lines.flatMap((line) => [line.name, line.nameEn ?? ''])],
     kind: 'station',
     prominence: PROMINENCE.station + PROMINENCE.perLine * new Set(lines).size,
@@ -44,6 +48,20 @@ export function stationEntry(station: Omit<Station, 'id'>): Entry {
     lines,
     street: parseStreetAddress(station.address),
   };
+}
+
+/** The credit for the station list, which carries no date inside it. */
+export function stationDataset(folder: string): Dataset | undefined {
+  const file = findNewest(folder, STATION_FILES);
+  const credit = '국가철도공단 레일포털; 서울 열린데이터광장, 공공누리 제1유형';
+  return (
+    file && {
+      name: '도시철도 역 정보',
+      nameEn: 'Urban rail stations',
+      date: dateInName(file),
+      credit,
+    }
+  );
 }
 
 /** People meet at exits. The map numbers them, and each is taken to be the nearest station's. */

@@ -8,8 +8,8 @@ interface TypedAddress {
   /** Every road of that name. */
   roads: number[];
   house: number;
-  /** The words that say which city or district is meant. */
-  locality: string[];
+  /** The words that say which city or district is meant, widest first. */
+  areas: string[];
 }
 
 interface LocatedHouse {
@@ -17,11 +17,7 @@ interface LocatedHouse {
   isKnown: boolean;
 }
 
-/** The 87 of `테헤란로 87길` and the 3 of `을지로3가` are parts of names. */
-const BUILDING_NUMBER = new RegExp(
-  `${HOUSE_NUMBER.source}(?![가-힣]{0,2}길|가|[a-z]*-?gil|-?ga\\b)`,
-  'gi',
-);
+const HOUSE_NUMBERS = new RegExp(HOUSE_NUMBER, 'gi');
 const MAX_ROAD_NAME = 40;
 /** Numbers rise by two every 20 m along a road, so these are about 600 m and 100 m. */
 const MAX_NUMBERS_BETWEEN = 60;
@@ -37,9 +33,16 @@ const roadsNamed = (places: Gazetteer, text: string): number[] =>
     ? places.index.named(text).filter((place) => places.kind(place) === 'address')
     : [];
 
-/** Leaves out a postcode and the country. */
-const localityOf = (words: string[]): string[] =>
-  words.filter((word) => !/^(\d+|우|대한민국|한국|south|korea|republic|of)$/.test(word));
+/** The words that name an area, widest first. The rest are a postcode, a shop's name and so on. */
+function areaWords(places: Gazetteer, words: string[]): string[] {
+  const rank = (word: string): number =>
+    Math.min(...places.index.named(word).filter((place) => places.kind(place) === 'area'));
+  return words
+    .map((word) => ({ word, rank: rank(word) }))
+    .filter(({ rank }) => rank < Infinity)
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ word }) => word);
+}
 
 /** `서울 강남구 테헤란로`, with or without its spaces. */
 function roadAtEnd(places: Gazetteer, text: string): Omit<TypedAddress, 'house'> | undefined {
@@ -48,7 +51,11 @@ function roadAtEnd(places: Gazetteer, text: string): Omit<TypedAddress, 'house'>
     .replace(/ ?지하$/, '');
   for (let start = 0; start < spaced.length - 1; start++) {
     const roads = roadsNamed(places, spaced.slice(start).replaceAll(' ', ''));
-    if (roads.length > 0) return { roads, locality: localityOf(wordsOf(spaced.slice(0, start))) };
+    if (roads.length === 0) continue;
+    const before = spaced.slice(0, start);
+    // 센텀중앙로 is not 중앙로, though 양천구중앙로 is.
+    if (/(^| |\S[시군구읍면동])$/.test(before))
+      return { roads, areas: areaWords(places, wordsOf(before)) };
   }
   return undefined;
 }
@@ -58,7 +65,7 @@ function roadAtStart(places: Gazetteer, text: string): Omit<TypedAddress, 'house
   const words = wordsOf(text);
   for (let end = words.length; end > 0; end--) {
     const roads = roadsNamed(places, words.slice(0, end).join(''));
-    if (roads.length > 0) return { roads, locality: localityOf(words.slice(end)) };
+    if (roads.length > 0) return { roads, areas: areaWords(places, words.slice(end)) };
   }
   return undefined;
 }
@@ -66,7 +73,7 @@ function roadAtStart(places: Gazetteer, text: string): Omit<TypedAddress, 'house
 /** The road address in a query. A floor, a unit or a building's name after it is passed over. */
 export function readAddress(places: Gazetteer, query: string): TypedAddress | undefined {
   const text = query.normalize('NFKC');
-  for (const number of text.matchAll(BUILDING_NUMBER)) {
+  for (const number of text.matchAll(HOUSE_NUMBERS)) {
     const after = text.slice(number.index + number[0].length);
     const road =
       roadAtEnd(places, text.slice(0, number.index)) ??

@@ -11,20 +11,28 @@ const SURROUNDINGS_METERS = 2000;
 const MAX_NAMESAKES = 12;
 
 function surroundingsOf(places: Gazetteer, text: string): Fit {
-  const centres = places.index
+  const { prominences } = places.arrays;
+  const namesakes = places.index
     .named(text)
-    .filter((place) => places.arrays.prominences[place] >= KNOWN_WIDELY)
-    .sort((a, b) => a - b)
+    .filter((place) => prominences[place] >= KNOWN_WIDELY)
+    .sort((a, b) => a - b);
+  // 강남 means the station and not the middle of the district, but 시청 may be any city's.
+  const centres = namesakes
+    .filter((place) => places.kind(place) === places.kind(namesakes[0]))
     .slice(0, MAX_NAMESAKES)
     .map((place) => places.point(place));
+  if (centres.length === 0) return () => 0;
+  // Nobody says where a station is by the bookshop next to it.
+  const locatesAnything = ['station', 'area'].includes(places.kind(namesakes[0]));
   return (place) => {
+    if (!locatesAnything && prominences[place] > prominences[namesakes[0]]) return 0;
     let meters = SURROUNDINGS_METERS;
     for (const centre of centres) meters = Math.min(meters, places.metersFrom(place, centre));
     return 1 - meters / SURROUNDINGS_METERS;
   };
 }
 
-function wordFit(places: Gazetteer, word: string): Fit {
+export function wordFit(places: Gazetteer, word: string): Fit {
   const { parents, dongs } = places.arrays;
   const patterns = [patternOf(word), ...(word.length > 1 ? unfinishedPatterns(word) : [])];
   const closeness = surroundingsOf(places, word);

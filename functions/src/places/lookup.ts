@@ -2,14 +2,15 @@ import type { FoundPlace } from '@/api/schemas/places';
 import type { Point } from '@/domain/geo';
 import { locateHouse, placesAt, readAddress } from './addresses';
 import type { Gazetteer } from './gazetteer';
-import { localityFit, type Fit } from './locality';
-import { KNOWN_LOCALLY, KNOWN_WIDELY } from './pack';
+import { localityFit, wordFit, type Fit } from './locality';
+import { KNOWN_WIDELY } from './pack';
 import { misspeltPatterns, patternOf, unfinishedPatterns, type Pattern } from './pattern';
 import { distancePenalty, PENALTY, Shortlist, WHOLE_NAME } from './ranking';
 
 interface Terms {
   penalty?: number;
   minProminence?: number;
+  minMatch?: number;
   /** Words that the place has to fit besides. */
   locality?: string[];
 }
@@ -21,6 +22,7 @@ const ASSUMED_POSITION_WEIGHT = 0.3;
 const MAX_CANDIDATES = 20_000;
 /** A road and a number leave no doubt, so they outrank any name. */
 const ADDRESS_SCORE = { building: 3 * WHOLE_NAME, nearby: 2.5 * WHOLE_NAME, tenant: WHOLE_NAME };
+const WHOLE_AND_WELL_KNOWN: Terms = { minMatch: WHOLE_NAME, minProminence: KNOWN_WIDELY };
 
 /** One search: each way of reading the query offers its places to the same shortlist. */
 export class Lookup {
@@ -45,11 +47,13 @@ export class Lookup {
     const { places, shortlist } = this;
     const address = readAddress(places, query);
     if (!address) return;
-    const fitOf = localityFit(places, address.locality);
+    const areaFits = address.areas.map((word) => wordFit(places, word));
     for (const road of address.roads) {
-      const fit = fitOf(road);
-      if (fit === 0) continue;
-      const penalty = this.distancePenalty(road) + (1 - fit) * PENALTY.looseFit;
+      // Districts get renamed and long roads leave a 동, so only the widest area has to fit.
+      const fits = areaFits.map((fitOf) => fitOf(road) > 0);
+      if (fits[0] === false) continue;
+      const misfits = fits.filter((fit) => !fit).length;
+      const penalty = this.distancePenalty(road) + misfits * PENALTY.otherDistrict;
       const house = locateHouse(places, road, address.house);
       if (!house) {
         shortlist.offer(road, WHOLE_NAME - penalty);
@@ -71,16 +75,20 @@ export class Lookup {
 
     const narrowed = { ...terms, penalty: penalty + PENALTY.split };
     for (const [first, second] of splitsOf(words)) {
-      this.offer(patternOf(first.join('')), { ...narrowed, locality: second });
-      this.offer(patternOf(second.join('')), { ...narrowed, locality: first });
-      this.offerUnfinished(second.join(''), { ...narrowed, locality: first });
+      const [head, tail] = [first.join(''), second.join('')];
+      if (head.length > 1) this.offer(patternOf(head), { ...narrowed, locality: second });
+      if (tail.length < 2) continue;
+      this.offer(patternOf(tail), { ...narrowed, locality: first });
+      this.offerUnfinished(tail, { ...narrowed, locality: first });
     }
   }
 
-  /** Only a well-known name is worth guessing at. */
   asMisspelling(words: string[]): void {
-    for (const pattern of misspeltPatterns(words.join(''))) {
-      this.offer(pattern, { minProminence: KNOWN_LOCALLY });
+    const text = words.join('');
+    // A short name is one slip away from many, so only a well-known one is worth the guess.
+    const minProminence = /^[가-힣]{5}|.{10}/.test(text) ? 0 : KNOWN_WIDELY;
+    for (const pattern of misspeltPatterns(text)) {
+      this.offer(pattern, { minProminence, minMatch: WHOLE_NAME });
     }
   }
 
@@ -88,7 +96,10 @@ export class Lookup {
   withFewerWords(words: string[]): void {
     for (let kept = words.length - 1; kept > 0 && this.foundNothing; kept--) {
       this.asName(words.slice(0, kept));
-      this.asName(words.slice(-kept), { minProminence: KNOWN_WIDELY });
+      this.asName(words.slice(-kept), WHOLE_AND_WELL_KNOWN);
+    }
+    for (const [[start]] of splitsOf(words.slice(0, 1)).reverse()) {
+      if (this.foundNothing) this.offer(patternOf(start), WHOLE_AND_WELL_KNOWN);
     }
   }
 
@@ -102,16 +113,16 @@ export class Lookup {
     for (const pattern of unfinishedPatterns(text)) this.offer(pattern, { ...terms, penalty });
   }
 
-  private offer(pattern: Pattern, { penalty = 0, minProminence = 0, locality }: Terms): void {
+  private offer(pattern: Pattern, terms: Terms): void {
+    const { penalty = 0, minProminence = 0, minMatch = 0, locality } = terms;
     const { places, shortlist } = this;
     const { prominences } = places.arrays;
-    if (locality && (pattern.length < 2 || places.index.countMatches(pattern) > MAX_CANDIDATES)) {
-      return;
-    }
+    if (locality && places.index.countMatches(pattern) > MAX_CANDIDATES) return;
     let fitOf: Fit | undefined;
     places.index.eachMatch(pattern, (place, match) => {
       let score = match + prominences[place] - penalty;
-      if (score <= shortlist.threshold || prominences[place] < minProminence) return;
+      if (score <= shortlist.threshold) return;
+      if (match < minMatch || prominences[place] < minProminence) return;
       score -= this.distancePenalty(place);
       if (locality && score > shortlist.threshold) {
         fitOf ??= localityFit(places, locality);

@@ -26,9 +26,9 @@ function syllablesLedBy(lead: number): Span {
   return [first, first + PER_LEAD - 1];
 }
 
-/** How many of the letters after this one begin with it, as ㅘ does with ㅗ. */
+/** How far on the last letter is that begins with this one, as ㅚ does with ㅗ. */
 const compoundsOf = (letters: string[], index: number): number =>
-  letters.filter((letter) => letter.startsWith(letters[index])).length - 1;
+  letters.findLastIndex((letter) => letter.startsWith(letters[index])) - index;
 
 /** Folded text as typed. A lone consonant stands for any syllable that it leads. */
 export function patternOf(text: string): Pattern {

@@ -17,6 +17,8 @@ export const PENALTY = {
   split: 8,
   /** At most, for a place that barely fits those words. */
   looseFit: 36,
+  /** A road of the right name, outside a district that the address names. */
+  otherDistrict: 60,
 };
 
 export function matchScore(offset: number, startsWord: boolean, share: number): number {

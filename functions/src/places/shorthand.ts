@@ -15,5 +15,12 @@ const SHORTHAND = new Map(
   }),
 );
 
+/** "In front of", "near", a floor or a room. */
+const ASIDE = /^(앞(에서)?|근처|부근|주변|인근|near|(지하|b)?\d+[층호f])$/;
+
+/** The words as a name would have them: shorthand spelled out, and asides left out. */
 export const spelledOut = (words: string[]): string[] =>
-  words.map((word) => SHORTHAND.get(word) ?? word);
+  words
+    .map((word) => word.replace(/(?<=..)에서$/, ''))
+    .filter((word) => !ASIDE.test(word))
+    .map((word) => SHORTHAND.get(word) ?? word);
