@@ -4,6 +4,7 @@ import { createWalker } from '../../../functions/src/travel/walk/walker';
 import type { Stop, Timetable } from '../timetable';
 import { createCatalog, type StopNode } from './catalog';
 import { stationGates, type Entrance } from './gates';
+import { packLeastMinutes } from './leastMinutes';
 import { packLinks } from './links';
 import { packRoutes } from './routes';
 import { packRuns } from './runs';
@@ -37,7 +38,10 @@ export function buildTransitPack(
     stop: catalog.stop(id),
     seconds: 0,
   }));
-  const links = packLinks(timetable, catalog, [...railGates, ...busGates], walker);
+  const links = packLinks(timetable, catalog, { railGates, busGates }, walker);
+  const nodeStop = column(nodes, (node) => catalog.stop(node.stopId));
+  const { callArrival, callDeparture } = runs.arrays;
+  const lastArrival = callArrival.reduce((last, time) => Math.max(last, time), 0);
 
   return {
     meta: {
@@ -57,15 +61,21 @@ export function buildTransitPack(
       doors: catalog.doors.items,
       railNodes,
       firstHeadwayNode,
-      lastArrival: runs.arrays.callArrival.reduce((last, time) => Math.max(last, time), 0),
+      firstDeparture: callDeparture.reduce((first, time) => Math.min(first, time), lastArrival),
+      lastArrival,
     },
     arrays: {
-      nodeStop: column(nodes, (node) => catalog.stop(node.stopId)),
+      nodeStop,
       nodeLetsOn: column(nodes, (node) => (node.only === 'off' ? 0 : 1)),
       nodeLetsOff: column(nodes, (node) => (node.only === 'on' ? 0 : 1)),
       ...runs.arrays,
       ...routes,
       ...links,
+      ...packLeastMinutes(
+        { ...runs.arrays, ...links },
+        nodeStop.subarray(0, railNodes),
+        timetable.stops.length,
+      ),
     },
   };
 }

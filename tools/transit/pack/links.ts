@@ -7,8 +7,12 @@ import type { Catalog } from './catalog';
 import { changeFinder, type Change } from './changes';
 import { column, occurrences, starts } from './tables';
 
-const STREET_WALK_METERS = 250;
-const STREET_WALK_SECONDS = 360;
+const BETWEEN_STATIONS_METERS = 400;
+const TO_BUS_STOP_METERS = 250;
+/** Room for the way round by a crossing. */
+const SLOWEST_SECONDS_PER_METER = 1.5;
+
+type Gates = Record<'railGates' | 'busGates', Gate[]>;
 
 /** For each stop, the stops that can be reached without going out into the street. */
 function indoorNeighbors({ stops, transfers }: Timetable, catalog: Catalog): Set<number>[] {
@@ -24,27 +28,28 @@ function indoorNeighbors({ stops, transfers }: Timetable, catalog: Catalog): Set
 }
 
 /** For each stop, the seconds to the stops around it by way of the street. */
-function streetWalks(stopCount: number, gates: Gate[], walker: Walker): Map<number, number>[] {
-  const gatesNear = nearbyFinder(gates);
+function streetWalks(stopCount: number, gates: Gates, walker: Walker): Map<number, number>[] {
   const walks = Array.from({ length: stopCount }, () => new Map<number, number>());
-  for (const from of gates) {
-    const around = gatesNear(from, STREET_WALK_METERS).filter(({ stop }) => stop !== from.stop);
-    if (around.length === 0) continue;
-    walker.secondsToEach(from, around, STREET_WALK_SECONDS).forEach((walk, index) => {
-      const to = around[index];
-      const seconds = Math.ceil(from.seconds + walk + to.seconds);
-      if (seconds < (walks[from.stop].get(to.stop) ?? Infinity)) {
-        walks[from.stop].set(to.stop, seconds);
-      }
-    });
+  function join(some: Gate[], meters: number): void {
+    const gatesNear = nearbyFinder(some);
+    for (const from of some) {
+      const around = gatesNear(from, meters).filter(({ stop }) => stop !== from.stop);
+      walker.secondsToEach(from, around, meters * SLOWEST_SECONDS_PER_METER).forEach((walk, at) => {
+        const { stop, seconds } = around[at];
+        const total = Math.ceil(from.seconds + walk + seconds);
+        if (total < (walks[from.stop].get(stop) ?? Infinity)) walks[from.stop].set(stop, total);
+      });
+    }
   }
+  join(gates.railGates, BETWEEN_STATIONS_METERS);
+  join([...gates.railGates, ...gates.busGates], TO_BUS_STOP_METERS);
   return walks;
 }
 
 export function packLinks(
   timetable: Timetable,
   catalog: Catalog,
-  gates: Gate[],
+  gates: Gates,
   walker: Walker,
 ): LinkArrays {
   const nodes = catalog.nodes.items;

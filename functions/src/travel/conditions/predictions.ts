@@ -1,8 +1,9 @@
 import { transit_realtime as gtfs } from 'gtfs-realtime-bindings';
 import { instantAt, SEOUL, type Day } from '@/domain/time';
 import { SECOND } from '../transit/calendar';
-import { LONGEST_DELAY, type LiveDay } from '../transit/connections';
+import type { LiveDay } from '../transit/connections';
 import type { TransitPack } from '../transit/pack';
+import { LONGEST_DELAY } from '../transit/timeline';
 import { isSameId } from './runMatcher';
 
 type StopUpdate = gtfs.TripUpdate.IStopTimeUpdate;

@@ -1,25 +1,12 @@
-import { HOUR_SECONDS } from './calendar';
+import { bisect } from '../../places/bisect';
 import type { TransitPack } from './pack';
 
 /** A search back from a deadline is a forward search on negated times, with every ride reversed. */
 export type Direction = 1 | -1;
 export const FORWARD = 1;
 export const BACKWARD = -1;
-/** Later than any time, and small enough to stay a machine integer when a walk is added. */
-export const NEVER = 1e9;
-
-// A connection is one vehicle's hop between two calls: these fields, in the search's direction.
-export const START = 0;
-export const FROM = 1;
-export const VEHICLE = 2;
-export const END = 3;
-export const TO = 4;
-/** The call that the hop leaves, in real time. */
-export const CALL = 5;
-export const FIELDS = 6;
-
-/** A run that a feed puts further from its timetable counts as cancelled. */
-export const LONGEST_DELAY = 3 * HOUR_SECONDS;
+/** Later than any time, and small enough that two of it add up to a machine integer. */
+export const NEVER = 5e8;
 
 /** One service day as a realtime feed has it. Times never run backwards along a vehicle. */
 export interface LiveDay {
@@ -31,80 +18,146 @@ export interface LiveDay {
   predictedCalls: Set<number>;
 }
 
-export interface ServiceHour {
-  /** Whether each of the pack's services runs that day. */
-  running: boolean[];
-  live?: LiveDay;
-  /** The hour's start, in seconds from that day's midnight. */
-  from: number;
-}
+// A connection's fields lie side by side, since the scan jumps about and pays for each cache line.
+const START = 0;
+const FROM = 1;
+const END = 2;
+const TO = 3;
+const CALL = 4;
+const RIDDEN = 5;
+const AWAITED = 6;
+const NEXT_AT_NODE = 7;
+const FIELDS = 8;
 
-function collect(pack: TransitPack, hour: ServiceHour, direction: Direction, into: number[]): void {
-  const { runFirstCall, runService, runContinues, callNode, callArrival, callDeparture } =
-    pack.arrays;
-  const { running, live, from } = hour;
-  const expected = live ?? pack.arrays;
-  // A late train may make up time, so its delay counts when it arrives and never when it leaves.
-  const leaves = (call: number): number =>
-    Math.min(callDeparture[call], expected.callDeparture[call]) - from;
-  const arrives = (call: number): number =>
-    Math.max(callArrival[call], expected.callArrival[call]) - from;
+/** Each vehicle's connections in order, with a row that never starts before and after. */
+function listHops({ arrays }: TransitPack, running: boolean[], live?: LiveDay): Int32Array {
+  const { runFirstCall, runService, runContinues, callNode, callArrival, callDeparture } = arrays;
+  const expected = live ?? arrays;
+  const isRunning = (run: number): boolean =>
+    running[runService[run]] && !live?.cancelledRuns.has(run);
+  const rows = new Int32Array((callNode.length + 1) * FIELDS);
+  let at = 0;
+  const endVehicle = (): void => {
+    rows[at + START] = NEVER;
+    rows[at + END] = -NEVER;
+    at += FIELDS;
+  };
 
-  let vehicle = -1;
+  endVehicle();
   for (let run = 0; run < runService.length; run++) {
-    if (!running[runService[run]] || live?.cancelledRuns.has(run)) {
-      vehicle = -1;
-      continue;
-    }
-    if (vehicle < 0 || !runContinues[run]) vehicle = run;
-    const last = runFirstCall[run + 1] - 1;
-    if (leaves(runFirstCall[run]) >= HOUR_SECONDS || arrives(last) < 0) continue;
-
-    for (let call = -1, next = runFirstCall[run]; next <= last; next++) {
+    if (!isRunning(run)) continue;
+    for (let call = -1, next = runFirstCall[run]; next < runFirstCall[run + 1]; next++) {
       if (live?.skippedCalls.has(next)) continue;
       if (call >= 0) {
-        const start = direction === FORWARD ? leaves(call) : arrives(next);
-        if (start >= HOUR_SECONDS) break;
-        if (start >= 0 && direction === FORWARD) {
-          into.push(start, callNode[call], vehicle, arrives(next), callNode[next], call);
-        } else if (start >= 0) {
-          into.push(0 - start, callNode[next], vehicle, 0 - leaves(call), callNode[call], call);
-        }
+        // A late train may make up time, so its delay counts on arriving and never on leaving.
+        rows[at + START] = Math.min(callDeparture[call], expected.callDeparture[call]);
+        rows[at + END] = Math.max(callArrival[next], expected.callArrival[next]);
+        rows[at + FROM] = callNode[call];
+        rows[at + TO] = callNode[next];
+        rows[at + CALL] = call;
+        at += FIELDS;
       }
       call = next;
     }
+    if (!runContinues[run + 1] || !isRunning(run + 1)) endVehicle();
   }
+  return rows.subarray(0, at);
 }
 
-/** The connections that start in one clock hour, in the order of scanning, timed from the hour. */
-export function sortConnections(
-  pack: TransitPack,
-  hours: ServiceHour[],
-  direction: Direction,
-): Int32Array {
-  const unsorted: number[] = [];
-  for (const hour of hours) collect(pack, hour, direction, unsorted);
-
-  // A counting sort is stable, which keeps a vehicle's hops in order when they share a second.
-  const ranks = new Int32Array(HOUR_SECONDS + 1);
-  for (let at = 0; at < unsorted.length; at += FIELDS) ranks[Math.abs(unsorted[at]) + 1]++;
-  for (let second = 1; second < HOUR_SECONDS; second++) ranks[second] += ranks[second - 1];
-  const sorted = new Int32Array(unsorted.length);
-  for (let at = 0; at < unsorted.length; at += FIELDS) {
-    const offset = ranks[Math.abs(unsorted[at])]++ * FIELDS;
-    const place = direction === FORWARD ? offset : sorted.length - FIELDS - offset;
-    for (let field = 0; field < FIELDS; field++) sorted[place + field] = unsorted[at + field];
+function mirror(rows: Int32Array): Int32Array {
+  const mirrored = new Int32Array(rows.length);
+  for (let at = 0, to = rows.length - FIELDS; to >= 0; at += FIELDS, to -= FIELDS) {
+    mirrored[to + START] = -rows[at + END];
+    mirrored[to + END] = -rows[at + START];
+    mirrored[to + FROM] = rows[at + TO];
+    mirrored[to + TO] = rows[at + FROM];
   }
-  return sorted;
+  return mirrored;
 }
 
-export function firstStartingAt(connections: Int32Array, time: number): number {
-  let low = 0;
-  let high = connections.length / FIELDS;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (connections[middle * FIELDS + START] < time) low = middle + 1;
-    else high = middle;
+/** One service day's hops from node to node, in one direction, timed from that day's midnight. */
+export class Connections {
+  private readonly rows: Int32Array;
+  /** Each node's connections in order of time are `sorted[first[node]]` up to the next node's. */
+  private readonly first: Int32Array;
+  private readonly sorted: Int32Array;
+  private readonly sortedStart: Int32Array;
+
+  constructor(pack: TransitPack, direction: Direction, running: boolean[], live?: LiveDay) {
+    const hops = listHops(pack, running, live);
+    const rows = direction === FORWARD ? hops.slice() : mirror(hops);
+    const first = new Int32Array(pack.meta.firstHeadwayNode + 1);
+    for (let at = 0; at < rows.length; at += FIELDS) {
+      if (rows[at + START] !== NEVER) first[rows[at + FROM] + 1]++;
+    }
+    for (let node = 1; node < first.length; node++) first[node] += first[node - 1];
+
+    // Time and row share one number, so that the native sort can order them.
+    const keys = new Float64Array(first.at(-1)!);
+    const free = first.slice();
+    for (let at = 0; at < rows.length; at += FIELDS) {
+      if (rows[at + START] === NEVER) continue;
+      keys[free[rows[at + FROM]]++] = rows[at + START] * rows.length + at;
+    }
+    this.sorted = new Int32Array(keys.length);
+    this.sortedStart = new Int32Array(keys.length);
+    for (let node = 0; node + 1 < first.length; node++) {
+      keys.subarray(first[node], first[node + 1]).sort();
+      for (let place = first[node]; place < first[node + 1]; place++) {
+        this.sortedStart[place] = Math.floor(keys[place] / rows.length);
+        this.sorted[place] = keys[place] - this.sortedStart[place] * rows.length;
+        if (place > first[node]) rows[this.sorted[place - 1] + NEXT_AT_NODE] = this.sorted[place];
+      }
+    }
+    this.rows = rows;
+    this.first = first;
   }
-  return low * FIELDS;
+
+  get bytes(): number {
+    return this.rows.byteLength + 2 * this.sorted.byteLength;
+  }
+
+  /** Where there is no such connection, this and the two below give one that never starts. */
+  firstFrom(node: number, time: number): number {
+    const end = this.first[node + 1];
+    const place = bisect(this.first[node], end, (at) => this.sortedStart[at] >= time);
+    return place < end ? this.sorted[place] : 0;
+  }
+
+  nextAtNode(connection: number): number {
+    return this.rows[connection + NEXT_AT_NODE];
+  }
+
+  nextOfVehicle(connection: number): number {
+    return connection + FIELDS;
+  }
+
+  start(connection: number): number {
+    return this.rows[connection + START];
+  }
+
+  end(connection: number): number {
+    return this.rows[connection + END];
+  }
+
+  from(connection: number): number {
+    return this.rows[connection + FROM];
+  }
+
+  to(connection: number): number {
+    return this.rows[connection + TO];
+  }
+
+  /** The call that a forward connection leaves. */
+  call(connection: number): number {
+    return this.rows[connection + CALL];
+  }
+
+  /** Whether this is the first time that the search with this mark rides, or awaits, it. */
+  claim(connection: number, riding: boolean, mark: number): boolean {
+    const field = connection + (riding ? RIDDEN : AWAITED);
+    if (this.rows[field] === mark) return false;
+    this.rows[field] = mark;
+    return true;
+  }
 }

@@ -62,6 +62,10 @@ export type LinkArrays = Columns<
   | 'backwardSeconds'
 >;
 
+/** By rail, if no train had to be waited for: a row for each platform, a column for each node. */
+export type LeastMinutes = Columns<'stopRailRow'> &
+  Record<'leastMinutesFrom' | 'leastMinutesTo', Uint8Array>;
+
 /** A gate is where the street meets a stop: a station's exit, or the stop itself. */
 export interface Gate extends Point {
   stop: number;
@@ -83,8 +87,9 @@ export interface TransitPack {
     doors: string[];
     railNodes: number;
     firstHeadwayNode: number;
-    /** The latest time of any run, in seconds from its service day's midnight. */
+    /** The first and last time of any run, in seconds from its service day's midnight. */
+    firstDeparture: number;
     lastArrival: number;
   };
-  arrays: NodeArrays & RunArrays & RouteArrays & LinkArrays;
+  arrays: NodeArrays & RunArrays & RouteArrays & LinkArrays & LeastMinutes;
 }

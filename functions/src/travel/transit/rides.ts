@@ -1,9 +1,9 @@
 import { LATE_AT_TRANSFER } from './allowances';
-import { CALL, END, FORWARD, FROM, NEVER, START, TO, VEHICLE } from './connections';
+import { FORWARD, NEVER } from './connections';
 import { Headways, type HeadwayRider } from './headways';
 import type { TransitPack } from './pack';
 import type { Reach, Scan } from './scan';
-import type { ServiceDay } from './timeline';
+import type { DayConnections, Timeline } from './timeline';
 
 /** How a rider comes to stand at a node. */
 interface Approach {
@@ -31,18 +31,16 @@ interface Window {
   deadline: number;
   origins: Reach;
   destinations: Reach;
-  days: ServiceDay[];
+  timeline: Timeline;
 }
 
 /**
  * Chooses among the journeys that a backward scan has shown to be in time: the fewest rides, then
- * the earliest arrival. Each round adds one ride, and looks only at what the scan could ride.
+ * the earliest arrival. Each round adds one ride, and keeps to where the scan says there is time.
  */
 export class RideChooser implements HeadwayRider {
   private readonly ready: Int32Array;
   private readonly arrived: Int32Array;
-  /** For each vehicle boarded in this round, the most time to spare that it can be caught with. */
-  private readonly spare: Int32Array;
   private readonly headways: Headways;
   private approaches = new Map<number, Approach>();
   private arrivals = new Map<number, Ride>();
@@ -53,24 +51,24 @@ export class RideChooser implements HeadwayRider {
   ) {
     this.ready = backward.ready.slice();
     this.arrived = backward.ready.slice();
-    this.spare = new Int32Array(pack.arrays.runLine.length).fill(-1);
     this.headways = new Headways(pack.arrays);
   }
 
-  choose({ leave, deadline, origins, destinations, days }: Window): Ride[] {
+  choose({ leave, deadline, origins, destinations, timeline }: Window): Ride[] {
     const { firstHeadwayNode } = this.pack.meta;
     const { nodes } = this.backward;
     this.ready.fill(NEVER, 0, nodes);
     this.arrived.fill(NEVER, 0, nodes);
-    if (nodes > firstHeadwayNode) this.headways.reset(FORWARD, days);
+    if (nodes > firstHeadwayNode) this.headways.reset(FORWARD, timeline.days);
+    const days = timeline.between(leave, deadline, FORWARD);
     this.approaches = new Map();
     for (const [node, seconds] of origins) this.approach(node, leave + seconds);
 
     while (this.approaches.size > 0) {
       this.arrivals = new Map();
-      this.rideRuns();
-      for (const [node, { ready }] of this.approaches) {
-        if (node >= firstHeadwayNode) this.headways.rideFrom(node, ready, deadline, this);
+      for (const [node, approach] of this.approaches) {
+        if (node >= firstHeadwayNode) this.headways.rideFrom(node, approach.ready, deadline, this);
+        else for (const day of days) this.rideRuns(node, approach, day, deadline);
       }
 
       let last: Ride | undefined;
@@ -93,36 +91,21 @@ export class RideChooser implements HeadwayRider {
     this.arrive(visitNode[to], { approach, from, to, board, alight, headway });
   }
 
-  /** The scan's connections run backwards in time, so they are read from the end and mirrored. */
-  private rideRuns(): void {
-    const { ready, spare } = this;
-    const { ridden, hours } = this.backward;
-    const { callNode } = this.pack.arrays;
-    const boardings = new Map<number, { from: number; board: number }>();
-
-    for (let hour = hours.length - 1; hour >= 0; hour--) {
-      const { connections, base, from: first, until } = hours[hour];
-      for (let index = until - 1; index >= first; index--) {
-        const at = ridden[index];
-        const vehicle = connections[at + VEHICLE];
-        const leaves = 0 - base - connections[at + END];
-        const toSpare = leaves - ready[connections[at + TO]];
-        if (toSpare > spare[vehicle] && this.approaches.has(connections[at + TO])) {
-          spare[vehicle] = toSpare;
-          boardings.set(vehicle, { from: connections[at + CALL], board: leaves });
-        }
-        if (spare[vehicle] < 0) continue;
-
-        const node = connections[at + FROM];
-        const alight = 0 - base - connections[at + START];
-        if (!this.improves(node, alight)) continue;
-        const { from, board } = boardings.get(vehicle)!;
-        const approach = this.approaches.get(callNode[from])!;
-        const to = callNode.indexOf(node, connections[at + CALL] + 1);
-        this.arrive(node, { approach, from, to, board, alight, headway: 0 });
+  private rideRuns(node: number, approach: Approach, day: DayConnections, deadline: number): void {
+    const { connections, shift } = day;
+    const latest = 0 - this.backward.arrived[node];
+    let first = connections.firstFrom(node, approach.ready - shift);
+    for (; shift + connections.start(first) <= latest; first = connections.nextAtNode(first)) {
+      const board = shift + connections.start(first);
+      const from = connections.call(first);
+      let at = first;
+      for (; shift + connections.start(at) <= deadline; at = connections.nextOfVehicle(at)) {
+        const alight = shift + connections.end(at);
+        if (!this.improves(connections.to(at), alight, board - approach.ready)) continue;
+        const to = this.pack.arrays.callNode.indexOf(connections.to(at), connections.call(at) + 1);
+        this.arrive(connections.to(at), { approach, from, to, board, alight, headway: 0 });
       }
     }
-    for (const vehicle of boardings.keys()) spare[vehicle] = -1;
   }
 
   private transfer(): void {
@@ -144,8 +127,12 @@ export class RideChooser implements HeadwayRider {
     this.approaches.set(node, { ready, previous, link });
   }
 
-  private improves(node: number, time: number): boolean {
-    return time < this.arrived[node] && time + this.backward.ready[node] <= 0;
+  /** Of two ways to catch one train, the better has more time to `spare`. */
+  private improves(node: number, time: number, spare = 0): boolean {
+    if (time + this.backward.ready[node] > 0 || time > this.arrived[node]) return false;
+    if (time < this.arrived[node]) return true;
+    const rival = this.arrivals.get(node);
+    return rival !== undefined && spare > rival.board - rival.approach.ready;
   }
 
   private arrive(node: number, ride: Ride): void {

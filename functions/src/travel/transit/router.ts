@@ -90,7 +90,7 @@ export function createRouter(pack: TransitPack): Router {
     if (latest === undefined) return undefined;
 
     const leave = Math.floor((0 - latest) / 60) * 60;
-    const rides = chooser.choose({ leave, deadline, origins, destinations, days: timeline.days });
+    const rides = chooser.choose({ leave, deadline, origins, destinations, timeline });
     const { to, alight, headway } = rides.at(-1)!;
     const arrive = alight + destinations.get(headway ? visitNode[to] : callNode[to])!;
     return { midnight, leave, arrive, rides };

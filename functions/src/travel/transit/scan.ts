@@ -1,21 +1,10 @@
 import FlatQueue from 'flatqueue';
 import { LATE_AT_TRANSFER } from './allowances';
-import { HOUR_SECONDS } from './calendar';
-import {
-  END,
-  FIELDS,
-  firstStartingAt,
-  FORWARD,
-  FROM,
-  NEVER,
-  START,
-  TO,
-  VEHICLE,
-  type Direction,
-} from './connections';
+import { FORWARD, NEVER, type Direction } from './connections';
 import { Headways, type HeadwayRider } from './headways';
 import type { TransitPack } from './pack';
-import type { Timeline } from './timeline';
+import { Remaining } from './remaining';
+import type { DayConnections, Timeline } from './timeline';
 
 /** The seconds between one end of the trip and each node near it. */
 export type Reach = Map<number, number>;
@@ -32,60 +21,54 @@ interface Search {
   nodes: number;
 }
 
-/** The connections of one hour that could be ridden: `ridden[from]` up to `ridden[until]`. */
-interface RiddenHour {
-  connections: Int32Array;
-  base: number;
-  from: number;
-  until: number;
-}
+/** A task is a connection, its service day and whether it is ridden, or a node's complement. */
+const DAY_BITS = 3;
+const DAY_MASK = 2 ** DAY_BITS - 1;
+/** A task may run this many seconds ahead of its turn, which is cheaper than queueing each step. */
+const RUN_AHEAD = 180;
 
 /**
- * The connection scan: the earliest arrival, with any number of rides. Headway routes have no
- * connections, so their stops wait in a queue that is served as the scan's clock passes them.
+ * Finds the earliest arrival, with any number of rides. It scans only the connections that the
+ * rider can be on, in the order of the earliest time at which each could lead to a target.
  */
 export class Scan implements HeadwayRider {
   /** The earliest time at which one can board at each node. */
   readonly ready: Int32Array;
   /** The earliest time at which a ride ends at each node. */
   readonly arrived: Int32Array;
-  ridden = new Int32Array(0);
-  hours: RiddenHour[] = [];
   nodes = 0;
 
   private readonly toTarget: Int32Array;
-  private readonly aboard: Uint8Array;
+  private readonly remaining: Remaining;
   private readonly headways: Headways;
-  private readonly busStops = new FlatQueue<number>();
-  private firstLink: Int32Array;
-  private linkNode: Int32Array;
-  private linkSeconds: Int32Array;
+  private readonly tasks = new FlatQueue<number>();
+  private days: DayConnections[] = [];
+  private direction: Direction = FORWARD;
+  private mark = 0;
   private best = NEVER;
   private limit = NEVER;
 
   constructor(private readonly pack: TransitPack) {
-    const { arrays } = pack;
-    this.ready = new Int32Array(arrays.nodeStop.length);
+    this.ready = new Int32Array(pack.arrays.nodeStop.length);
     this.arrived = this.ready.slice();
     this.toTarget = this.ready.slice();
-    this.aboard = new Uint8Array(arrays.runLine.length);
-    this.headways = new Headways(arrays);
-    this.firstLink = this.linkNode = this.linkSeconds = this.ridden;
+    this.remaining = new Remaining(pack);
+    this.headways = new Headways(pack.arrays);
   }
 
-  /** Afterwards the labels are complete up to the end of the minute in which the result falls. */
+  /** Afterwards the labels hold for every journey that ends within the result's minute. */
   earliest(search: Search): number | undefined {
-    const { timeline, direction, start } = search;
+    const { tasks } = this;
     this.reset(search);
     for (const [node, seconds] of search.targets) this.toTarget[node] = seconds;
-    for (const [node, seconds] of search.sources) this.reach(node, start + seconds);
+    for (const [node, seconds] of search.sources) this.reach(node, search.start + seconds);
 
-    for (let hour = Math.floor((direction * start) / HOUR_SECONDS); ; hour += direction) {
-      const base = (direction * hour * HOUR_SECONDS) | 0;
-      if (Math.min(base, base + direction * HOUR_SECONDS) > this.limit) break;
-      this.scanHour(timeline.connections(hour, direction), base, start);
+    while (tasks.length > 0 && tasks.peekValue()! <= this.limit) {
+      const turn = tasks.peekValue()!;
+      const task = tasks.pop()!;
+      if (task < 0) this.board(~task, turn);
+      else this.follow(task >> (DAY_BITS + 1), (task >> 1) & DAY_MASK, (task & 1) === 1, turn);
     }
-    this.rideBusesBefore(NEVER);
     return this.best <= search.limit ? this.best : undefined;
   }
 
@@ -94,73 +77,51 @@ export class Scan implements HeadwayRider {
     if (time < this.arrived[node]) this.arrive(node, time);
   }
 
-  private reset({ timeline, direction, limit, nodes }: Search): void {
-    const { arrays, meta } = this.pack;
-    const forward = direction === FORWARD;
-    this.firstLink = forward ? arrays.nodeFirstOnward : arrays.nodeFirstBackward;
-    this.linkNode = forward ? arrays.onwardNode : arrays.backwardNode;
-    this.linkSeconds = forward ? arrays.onwardSeconds : arrays.backwardSeconds;
+  private reset({ timeline, direction, start, limit, nodes, targets }: Search): void {
+    this.days = timeline.between(start, limit, direction);
+    this.direction = direction;
+    this.mark = (this.mark + DAY_MASK + 1) | 0;
     this.nodes = nodes;
     this.best = NEVER;
-    this.limit = limit | 0;
-    this.hours = [];
-    // Timetabled buses are scanned even when left out, and must find nobody waiting.
-    this.ready.fill(NEVER, 0, Math.max(nodes, meta.firstHeadwayNode));
+    this.limit = limit;
+    this.ready.fill(NEVER, 0, nodes);
     this.arrived.fill(NEVER, 0, nodes);
     this.toTarget.fill(NEVER, 0, nodes);
-    this.aboard.fill(0);
-    this.busStops.clear();
-    if (nodes > meta.firstHeadwayNode) this.headways.reset(direction, timeline.days);
+    this.tasks.clear();
+    this.remaining.aim(targets, direction, nodes);
+    if (nodes > this.pack.meta.firstHeadwayNode) this.headways.reset(direction, timeline.days);
   }
 
-  private scanHour(connections: Int32Array, base: number, start: number): void {
-    const from = this.hours.at(-1)?.until ?? 0;
-    const needed = from + connections.length / FIELDS;
-    if (needed > this.ridden.length) {
-      const larger = new Int32Array(2 * needed);
-      larger.set(this.ridden);
-      this.ridden = larger;
+  private board(node: number, turn: number): void {
+    const time = this.ready[node];
+    if (time + this.remaining.from(node) < turn) return;
+    if (node >= this.pack.meta.firstHeadwayNode) {
+      return this.headways.rideFrom(node, time, this.limit, this);
     }
-
-    const { ready, arrived, aboard, ridden } = this;
-    let until = from;
-    let pause = this.nextPause();
-    for (
-      let at = firstStartingAt(connections, start - base);
-      at < connections.length;
-      at += FIELDS
-    ) {
-      const time = base + connections[at + START];
-      if (time > pause) {
-        this.rideBusesBefore(time);
-        if (time > this.limit) break;
-        pause = this.nextPause();
-      }
-      const vehicle = connections[at + VEHICLE];
-      if (aboard[vehicle] === 0) {
-        if (ready[connections[at + FROM]] > time) continue;
-        aboard[vehicle] = 1;
-      }
-      ridden[until++] = at;
-      const end = base + connections[at + END];
-      if (end < arrived[connections[at + TO]]) {
-        this.arrive(connections[at + TO], end);
-        pause = this.nextPause();
-      }
+    for (let day = 0; day < this.days.length; day++) {
+      const { connections, shift } = this.days[day];
+      this.follow(connections.firstFrom(node, time - shift), day, false, turn);
     }
-    this.hours.push({ connections, base, from, until });
   }
 
-  private nextPause(): number {
-    return Math.min(this.limit, this.busStops.peekValue() ?? NEVER) | 0;
-  }
-
-  private rideBusesBefore(time: number): void {
-    const { busStops } = this;
-    while ((busStops.peekValue() ?? NEVER) < Math.min(time, this.limit)) {
-      const ready = busStops.peekValue();
-      const node = busStops.pop()!;
-      if (ready === this.ready[node]) this.headways.rideFrom(node, ready, this.limit, this);
+  /** Stays on a vehicle from this connection on or, if not `riding`, takes each from its node. */
+  private follow(at: number, day: number, riding: boolean, turn: number): void {
+    const { connections, shift } = this.days[day];
+    for (;;) {
+      const soonest = shift + connections.start(at) + this.remaining.from(connections.from(at));
+      if (soonest > this.limit) return;
+      if (soonest > turn + RUN_AHEAD) {
+        return this.tasks.push((((at << DAY_BITS) | day) << 1) | (riding ? 1 : 0), soonest);
+      }
+      if (!connections.claim(at, riding, this.mark + day)) return;
+      if (riding) {
+        const end = shift + connections.end(at);
+        if (end < this.arrived[connections.to(at)]) this.arrive(connections.to(at), end);
+        at = connections.nextOfVehicle(at);
+      } else {
+        this.follow(at, day, true, turn);
+        at = connections.nextAtNode(at);
+      }
     }
   }
 
@@ -171,17 +132,23 @@ export class Scan implements HeadwayRider {
       this.best = atTarget;
       this.limit = (Math.ceil(atTarget / 60) * 60) | 0;
     }
-    const { firstLink, linkNode, linkSeconds, nodes } = this;
-    const end = firstLink[node + 1];
+
+    const { arrays } = this.pack;
+    const forward = this.direction > 0;
+    const first = forward ? arrays.nodeFirstOnward : arrays.nodeFirstBackward;
+    const other = forward ? arrays.onwardNode : arrays.backwardNode;
+    const seconds = forward ? arrays.onwardSeconds : arrays.backwardSeconds;
     const walkFrom = time + LATE_AT_TRANSFER;
-    for (let link = firstLink[node]; link < end && linkNode[link] < nodes; link++) {
-      this.reach(linkNode[link], walkFrom + linkSeconds[link]);
+    for (let link = first[node]; link < first[node + 1] && other[link] < this.nodes; link++) {
+      this.reach(other[link], walkFrom + seconds[link]);
     }
   }
 
   private reach(node: number, time: number): void {
-    if (time >= this.ready[node] || time > this.limit) return;
+    if (time >= this.ready[node]) return;
+    const soonest = time + this.remaining.from(node);
+    if (soonest > this.limit) return;
     this.ready[node] = time;
-    if (node >= this.pack.meta.firstHeadwayNode) this.busStops.push(node, time);
+    this.tasks.push(~node, soonest);
   }
 }

@@ -1,17 +1,14 @@
 import { LRUCache } from 'lru-cache';
 import { DAY, dayOf, SEOUL, type Day, type Instant } from '@/domain/time';
 import { DAY_SECONDS, dayTypeOf, HOUR_SECONDS, runsOn } from './calendar';
-import {
-  LONGEST_DELAY,
-  sortConnections,
-  type Direction,
-  type LiveDay,
-  type ServiceHour,
-} from './connections';
+import { Connections, type Direction, type LiveDay } from './connections';
 import { DAY_TYPES, type TransitPack } from './pack';
 
 const CACHED_DAYS = 500;
-const CACHED_BYTES = 64 * 2 ** 20;
+const CACHED_BYTES = 96 * 2 ** 20;
+
+/** A run that a feed puts further than this from its timetable counts as cancelled. */
+export const LONGEST_DELAY = 3 * HOUR_SECONDS;
 
 export type LiveDays = Map<Day, LiveDay>;
 
@@ -25,22 +22,32 @@ export interface ServiceDay {
   key: string;
 }
 
+export interface DayConnections {
+  connections: Connections;
+  /** What to add to their times. */
+  shift: number;
+}
+
 /** Everything that runs around one midnight, from which a search counts its seconds. */
 export interface Timeline {
   /** Yesterday, today and tomorrow. */
   days: ServiceDay[];
-  /** `hour` may be negative or pass 24. */
-  connections(hour: number, direction: Direction): Int32Array;
+  /** The service days that may have runs between two times, given in the search's direction. */
+  between(start: number, limit: number, direction: Direction): DayConnections[];
 }
 
-const hourCache = (): LRUCache<string, Int32Array> =>
-  new LRUCache({ maxSize: CACHED_BYTES, sizeCalculation: (hour) => hour.byteLength + 1024 });
+const connectionCache = (): LRUCache<string, Connections> =>
+  new LRUCache({
+    maxSize: CACHED_BYTES,
+    // However large the pack, there is room for what one search needs.
+    sizeCalculation: ({ bytes }) => Math.min(bytes, CACHED_BYTES / 4),
+  });
 
-/** Sorts each hour's connections when first asked, and shares them between days that run alike. */
+/** Lists a day's connections when first asked, and shares them between days that run alike. */
 export function createTimelines(
   pack: TransitPack,
 ): (midnight: Instant, live?: LiveDays) => Timeline {
-  const days = new LRUCache<Instant, ServiceDay>({
+  const serviceDays = new LRUCache<Instant, ServiceDay>({
     max: CACHED_DAYS,
     memoMethod(midnight) {
       const day = dayOf(midnight, SEOUL);
@@ -49,32 +56,43 @@ export function createTimelines(
       return { day, type, running, key: running.map(Number).join('') };
     },
   });
-  const timetabled = hourCache();
-  const predicted = hourCache();
+  const timetabled = connectionCache();
+  const predicted = connectionCache();
   let predictedFrom: LiveDays | undefined;
 
-  return (midnight, live) => ({
-    days: [-1, 0, 1].map((offset) => days.memo(midnight + offset * DAY)),
-    connections(hour, direction) {
-      const hours: ServiceHour[] = [];
-      let key = `${direction}`;
-      let cache = timetabled;
-      // The small hours also hold the previous service day's last trains.
-      for (let offset = Math.floor(hour / 24); ; offset--) {
-        const from = hour * HOUR_SECONDS - offset * DAY_SECONDS;
-        if (from > pack.meta.lastArrival + LONGEST_DELAY) break;
-        const { day, running, key: runningKey } = days.memo(midnight + offset * DAY);
-        hours.push({ running, live: live?.get(day), from });
-        key += ` ${from} ${live?.has(day) ? day : runningKey}`;
-        if (live?.has(day)) cache = predicted;
-      }
-      if (cache === predicted && live !== predictedFrom) {
-        predicted.clear();
-        predictedFrom = live;
-      }
-      let connections = cache.get(key);
-      if (!connections) cache.set(key, (connections = sortConnections(pack, hours, direction)));
-      return connections;
-    },
-  });
+  function connectionsOn(
+    serviceDay: ServiceDay,
+    direction: Direction,
+    live?: LiveDay,
+  ): Connections {
+    const cache = live ? predicted : timetabled;
+    const key = `${direction} ${live ? serviceDay.day : serviceDay.key}`;
+    if (!cache.has(key)) cache.set(key, new Connections(pack, direction, serviceDay.running, live));
+    return cache.get(key)!;
+  }
+
+  return (midnight, live) => {
+    if (live && live !== predictedFrom) {
+      predicted.clear();
+      predictedFrom = live;
+    }
+    const dayAt = (offset: number): ServiceDay => serviceDays.memo(midnight + offset * DAY);
+    const margin = live ? LONGEST_DELAY : 0;
+
+    return {
+      days: [dayAt(-1), dayAt(0), dayAt(1)],
+      between(start, limit, direction) {
+        const from = Math.min(direction * start, direction * limit) - margin;
+        const until = Math.max(direction * start, direction * limit) + margin;
+        const days = [];
+        let offset = Math.ceil((from - pack.meta.lastArrival) / DAY_SECONDS);
+        for (; offset * DAY_SECONDS + pack.meta.firstDeparture <= until; offset++) {
+          const serviceDay = dayAt(offset);
+          const connections = connectionsOn(serviceDay, direction, live?.get(serviceDay.day));
+          days.push({ connections, shift: (direction * offset * DAY_SECONDS) | 0 });
+        }
+        return days;
+      },
+    };
+  };
 }
