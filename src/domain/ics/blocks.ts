@@ -13,7 +13,8 @@ export type Property = [
 /** A component, with the lines that matter to us still unparsed. */
 export interface Block {
   name: string;
-  lines: Record<string, string[] | undefined>;
+  /** By property name: what follows that name on each of its lines. */
+  lines: Map<string, string[]>;
   children: Block[];
   closed: boolean;
 }
@@ -22,7 +23,9 @@ const NAMES =
   `begin end method uid sequence dtstamp summary location geo status dtstart dtend duration rrule rdate
   exdate recurrence-id tzid tzoffsetfrom tzoffsetto x-apple-structured-location
   x-microsoft-cdo-alldayevent ${RECORD_PROPERTY}`.split(/\s+/);
-const WANTED_LINE = String.raw`(?:^\s*|[\r\n]\uFEFF?)(${NAMES.join('|')})([;:][^\r\n]*(?:[\r\n]+[ \t][^\r\n]*)*)`;
+const WANTED_LINE = String.raw`(?:^\s*|[\r\n]\uFEFF?)(${NAMES.join('|')})([;:][^\r\n]*)((?:[\r\n]+[ \t][^\r\n]*)*)`;
+/** Lets every event share one copy of each name. */
+const LOWER_CASE = new Map(NAMES.map((name) => [name.toUpperCase(), name]));
 const FOLD = /[\r\n]+[ \t]/g;
 const NESTED = ['valarm', 'standard', 'daylight', 'vlocation', 'vresource', 'participant'];
 
@@ -35,16 +38,18 @@ export function* splitBlocks(text: string): Job<Block[]> {
   const blocks: Block[] = [];
   let open: Block[] = [];
   for (let match; (match = search.exec(text));) {
-    const property = match[1].toLowerCase();
-    const rest = match[2].replace(FOLD, '').trimEnd();
+    const property = LOWER_CASE.get(match[1]) ?? match[1].toLowerCase();
+    const rest = (match[3] ? match[2] + match[3].replace(FOLD, '') : match[2]).trimEnd();
     const current = open.at(-1);
     if (property !== 'begin' && property !== 'end') {
-      if (current) (current.lines[property] ??= []).push(property + rest);
+      const others = current?.lines.get(property);
+      if (others) others.push(rest);
+      else current?.lines.set(property, [rest]);
       continue;
     }
     const name = rest.slice(1).trim().toLowerCase();
     if (property === 'begin') {
-      const block = { name, lines: {}, children: [], closed: false };
+      const block = { name, lines: new Map(), children: [], closed: false };
       if (current && NESTED.includes(name)) {
         current.children.push(block);
         open.push(block);
@@ -62,16 +67,30 @@ export function* splitBlocks(text: string): Job<Block[]> {
 }
 
 /** A line that ical.js refuses comes back with an empty value, which no date or rule accepts. */
+function parseLine(name: string, rest: string): Property {
+  try {
+    return ICAL.parse.property(name + (name === 'rrule' ? rest.toUpperCase() : rest)) as Property;
+  } catch {
+    return [name, {}, 'unknown', ''];
+  }
+}
+
 export function propertiesOf(block: Block, name: string): Property[] {
-  return (block.lines[name] ?? []).map((line) => {
-    try {
-      return ICAL.parse.property(name === 'rrule' ? line.toUpperCase() : line) as Property;
-    } catch {
-      return [name, {}, 'unknown', ''];
-    }
-  });
+  return (block.lines.get(name) ?? []).map((rest) => parseLine(name, rest));
+}
+
+export function propertyOf(block: Block, name: string): Property | undefined {
+  const lines = block.lines.get(name);
+  return lines && parseLine(name, lines[0]);
 }
 
 export function textOf(block: Block, name: string): string {
-  return block.lines[name] ? String(propertiesOf(block, name)[0][3]).trim() : '';
+  const rest = block.lines.get(name)?.[0] ?? ':';
+  // Most text has no parameter and no escape, so there is nothing to parse.
+  const isBare = rest[0] === ':' && !rest.includes('\\');
+  return (isBare ? rest.slice(1) : String(parseLine(name, rest)[3])).trim();
+}
+
+export function says(block: Block, name: string, word: RegExp): boolean {
+  return word.test(textOf(block, name));
 }

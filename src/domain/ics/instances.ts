@@ -99,14 +99,23 @@ function unchangedInstances(
 
 export const repeats = ({ rules, added }: IcsEvent): boolean => rules.length + added.length > 0;
 
+/** An event with no length counts at its start. */
+export function overlaps(
+  { start, end }: Pick<Instance, 'start' | 'end'>,
+  from: Instant,
+  to: Instant,
+): boolean {
+  return start < to && (end > from || start >= from);
+}
+
 /** A series' instances that overlap `[from, to)`, in order of start, without the cancelled ones. */
 export function instancesBetween(series: Series, from: Instant, to: Instant): Instance[] {
   const { main } = series;
   if (main?.cancelled) return [];
-  const isWanted = ({ event, start, end }: Instance): boolean =>
-    !event.cancelled && start < to && (end > from || start >= from);
+
   if (main && !repeats(main) && !series.changes.length && !main.excluded.length) {
-    return [instanceAt(main, main.start)].filter(isWanted);
+    const only = instanceAt(main, main.start);
+    return overlaps(only, from, to) ? [only] : [];
   }
 
   const changes = changesOf(series);
@@ -114,6 +123,11 @@ export function instancesBetween(series: Series, from: Instant, to: Instant): In
   changes.forEach((event, original) => found.push(instanceAt(event, event.start, original)));
   const isExcluded = main && exclusionTest(main);
   return found
-    .filter((instance) => isWanted(instance) && !isExcluded?.(instance.original))
+    .filter(
+      (instance) =>
+        !instance.event.cancelled &&
+        overlaps(instance, from, to) &&
+        !isExcluded?.(instance.original),
+    )
     .sort((a, b) => a.start - b.start);
 }

@@ -2,7 +2,15 @@ import { pointSchema, type Point } from '../geo';
 import { partOf, type Job } from '../importing/job';
 import { ImportRefusal } from '../importing/limits';
 import { DAY } from '../time';
-import { propertiesOf, splitBlocks, textOf, type Block, type Property } from './blocks';
+import {
+  propertiesOf,
+  propertyOf,
+  says,
+  splitBlocks,
+  textOf,
+  type Block,
+  type Property,
+} from './blocks';
 import {
   EventError,
   RECORD_PROPERTY,
@@ -32,67 +40,91 @@ interface Context {
 const LONGEST_EVENT = 36_600 * DAY;
 
 function readPoint({ lines }: Block): Point | undefined {
-  const line = lines.geo?.[0] ?? lines['x-apple-structured-location']?.[0];
-  const match = line && /geo:(-?[\d.]+)\\?[,;](-?[\d.]+)/.exec(line);
+  const line = (lines.get('geo') ?? lines.get('x-apple-structured-location'))?.[0];
+  const match = line && /(?:^|geo):(-?[\d.]+)\\?[,;](-?[\d.]+)/.exec(line);
   // Some exporters write 0;0 for no position.
   if (!match || !+match[1]) return undefined;
   return pointSchema.safeParse({ lat: +match[1], lng: +match[2] }).data;
 }
 
-function readEvent(block: Block, { local, findZone, cancels }: Context): IcsEvent {
-  if (!block.closed) throw new EventError('cutOff');
-  const stampOf = (property: Property, value = property[3]): Stamp => {
-    const { tzid } = property[1];
-    return readStamp(value, tzid ? () => findZone(tzid) : undefined);
-  };
-  const first = (name: string): Property | undefined =>
-    block.lines[name] && propertiesOf(block, name)[0];
-  const each = <T>(name: string, read: (property: Property, value: unknown) => T): T[] =>
-    block.lines[name]
-      ? propertiesOf(block, name).flatMap((property) =>
-          property.slice(3).map((value) => read(property, value)),
-        )
-      : [];
+function stampOf(context: Context, property: Property, value = property[3]): Stamp {
+  const stamp = readStamp(value);
+  const { tzid } = property[1];
+  if (tzid && !stamp.isDate) stamp.zone ??= context.findZone(tzid);
+  return stamp;
+}
 
-  const replaced = first('recurrence-id');
-  const begins = first('dtstart') ?? replaced;
+/** From `start`, in `zone` unless it names its own, to an end that is a time or a duration. */
+function lengthOf(
+  context: Context,
+  zone: Zone,
+  start: Stamp,
+  property: Property,
+  value = property[3],
+): IcsEvent['length'] {
+  let length = { days: 0, milliseconds: 0 };
+  if (/^\+?P/.test(String(value))) length = readDuration(value);
+  else {
+    const end = stampOf(context, property, value);
+    if (start.isDate) length.days = Math.ceil((end.wall - start.wall) / DAY);
+    else
+      length.milliseconds =
+        (end.zone ?? zone).toInstant(end.wall) - (start.zone ?? zone).toInstant(start.wall);
+  }
+  const total = length.days * DAY + length.milliseconds;
+  if (!(total >= 0 && total <= LONGEST_EVENT)) throw new EventError('time');
+  return length;
+}
+
+/** Reads every value of a property that may list several, on several lines. */
+function eachValue<T>(
+  block: Block,
+  name: string,
+  read: (property: Property, value: unknown) => T,
+): T[] {
+  if (!block.lines.has(name)) return [];
+  return propertiesOf(block, name).flatMap((property) =>
+    property.slice(3).map((value) => read(property, value)),
+  );
+}
+
+function revisionOf(block: Block): () => string {
+  return () => textOf(block, 'sequence').padStart(10, '0') + textOf(block, 'dtstamp');
+}
+
+function readEvent(block: Block, context: Context): IcsEvent {
+  if (!block.closed) throw new EventError('cutOff');
+  const replaced = propertyOf(block, 'recurrence-id');
+  const begins = propertyOf(block, 'dtstart') ?? replaced;
   if (!begins) throw new EventError('time');
-  const start = stampOf(begins);
-  const zone = start.zone ?? local;
-  const lengthOf = (from: Stamp, property: Property, end = property[3]): IcsEvent['length'] => {
-    const instantOf = (stamp: Stamp): number => (stamp.zone ?? zone).toInstant(stamp.wall);
-    const until = (to: Stamp): IcsEvent['length'] =>
-      from.isDate
-        ? { days: Math.ceil((to.wall - from.wall) / DAY), milliseconds: 0 }
-        : { days: 0, milliseconds: instantOf(to) - instantOf(from) };
-    const length = /^\+?P/.test(String(end)) ? readDuration(end) : until(stampOf(property, end));
-    const total = length.days * DAY + length.milliseconds;
-    if (!(total >= 0 && total <= LONGEST_EVENT)) throw new EventError('time');
-    return length;
-  };
-  const ends = first('dtend') ?? first('duration');
-  const length = ends ? lengthOf(start, ends) : { days: 0, milliseconds: 0 };
+  const start = stampOf(context, begins);
+  const zone = start.zone ?? context.local;
+  const ends = propertyOf(block, 'dtend') ?? propertyOf(block, 'duration');
+  const length = ends ? lengthOf(context, zone, start, ends) : { days: 0, milliseconds: 0 };
 
   return {
     uid: textOf(block, 'uid'),
-    revision: () => textOf(block, 'sequence').padStart(10, '0') + textOf(block, 'dtstamp'),
-    title: textOf(block, 'summary').normalize('NFC'),
-    location: textOf(block, 'location').normalize('NFC'),
+    revision: revisionOf(block),
+    title: textOf(block, 'summary'),
+    location: textOf(block, 'location'),
     point: readPoint(block),
     start: start.wall,
     zone,
-    allDay: start.isDate || /true/i.test(textOf(block, 'x-microsoft-cdo-alldayevent')),
+    allDay: start.isDate || says(block, 'x-microsoft-cdo-alldayevent', /true/i),
     length: start.isDate ? { days: length.days || 1, milliseconds: 0 } : length,
-    cancelled: cancels || /cancel/i.test(textOf(block, 'status')),
-    rules: each('rrule', (_, value) => readRule(value)),
-    added: each('rdate', (property, value) => {
+    cancelled: context.cancels || says(block, 'status', /cancel/i),
+    rules: eachValue(block, 'rrule', (_, value) => readRule(value)),
+    added: eachValue(block, 'rdate', (property, value) => {
       const [from, to] = [value].flat();
-      const stamp = stampOf(property, from);
-      return { start: stamp, length: to ? lengthOf(stamp, property, to) : undefined };
+      const stamp = stampOf(context, property, from);
+      return {
+        start: stamp,
+        length: to ? lengthOf(context, zone, stamp, property, to) : undefined,
+      };
     }),
-    excluded: each('exdate', stampOf),
+    excluded: eachValue(block, 'exdate', (property, value) => stampOf(context, property, value)),
     replaces: replaced && {
-      start: stampOf(replaced),
+      start: stampOf(context, replaced),
       andLater: /future/i.test(replaced[1].range ?? ''),
     },
     record: textOf(block, RECORD_PROPERTY) || undefined,
@@ -133,7 +165,7 @@ export function* readIcs(text: string, localZone: string): Job<IcsFile> {
   const broken: BrokenEvent[] = [];
   let done = 0;
   for (const block of blocks) {
-    if (block.name === 'vcalendar') context.cancels = /cancel/i.test(textOf(block, 'method'));
+    if (block.name === 'vcalendar') context.cancels = says(block, 'method', /cancel/i);
     if (block.name === 'vevent') {
       const event = unlessBroken(
         () => textOf(block, 'summary'),

@@ -68,23 +68,26 @@ function inWeeks(wanted: number[], day: Wall, weekStart: number): boolean {
   return names(wanted, (week - first) / (7 * DAY), (next - first) / (7 * DAY));
 }
 
+/** A day's index in its month or its year, and how many days that has. */
+function placeIn(span: 'month' | 'year', day: Wall): [index: number, count: number] {
+  const date = new Date(day);
+  const year = date.getUTCFullYear();
+  const month = span === 'month' ? date.getUTCMonth() : 0;
+  const first = Date.UTC(year, month);
+  return [(day - first) / DAY, (Date.UTC(year, span === 'month' ? month + 1 : 12) - first) / DAY];
+}
+
 function includesDay(rule: Rule, day: Wall): boolean {
   const { byDay, byMonth, byMonthDay, byYearDay, byWeekNo } = rule;
   const weekday = weekdayAt(day);
   if (byDay && !byDay.some((each) => each.weekday === weekday)) return false;
-  const date = new Date(day);
-  const [year, month] = [date.getUTCFullYear(), date.getUTCMonth()];
-  const placeIn = (firstMonth: number, months: number): [index: number, count: number] => {
-    const first = Date.UTC(year, firstMonth);
-    return [(day - first) / DAY, (Date.UTC(year, firstMonth + months) - first) / DAY];
-  };
-  if (byMonth && !byMonth.includes(month + 1)) return false;
-  if (byMonthDay && !names(byMonthDay, ...placeIn(month, 1))) return false;
-  if (byYearDay && !names(byYearDay, ...placeIn(0, 12))) return false;
+  if (byMonth && !byMonth.includes(new Date(day).getUTCMonth() + 1)) return false;
+  if (byMonthDay && !names(byMonthDay, ...placeIn('month', day))) return false;
+  if (byYearDay && !names(byYearDay, ...placeIn('year', day))) return false;
   if (byWeekNo && !inWeeks(byWeekNo, day, rule.weekStart)) return false;
   if (!byDay || FIXED_PERIODS[rule.freq]) return true;
 
-  const [index, count] = rule.freq === 'MONTHLY' || byMonth ? placeIn(month, 1) : placeIn(0, 12);
+  const [index, count] = placeIn(rule.freq === 'MONTHLY' || byMonth ? 'month' : 'year', day);
   const ordinals = [0, Math.floor(index / 7) + 1, -Math.ceil((count - index) / 7)];
   return byDay.some((each) => each.weekday === weekday && ordinals.includes(each.nth));
 }

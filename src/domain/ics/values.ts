@@ -14,14 +14,14 @@ export const UTC: Zone = { name: 'UTC', toInstant: (wall) => wall, toWall: (inst
 /** ical.js leaves `T::` after a date that is not marked as one. */
 const STAMP = /^(\d{4})-(\d\d)-(\d\d)(?:T::|T([01]\d|2[0-4]):([0-5]\d):([0-6]\d)?(Z)?)?$/;
 
-export function readStamp(value: unknown, zone?: () => Zone): Stamp {
+export function readStamp(value: unknown): Stamp {
   const match = STAMP.exec(String(value));
   if (!match) throw new EventError('time');
   const midnight = Date.UTC(+match[1], +match[2] - 1, +match[3]);
   if (new Date(midnight).getUTCMonth() !== +match[2] - 1) throw new EventError('time');
   if (!match[4]) return { wall: midnight, isDate: true };
   const seconds = +match[4] * 3600 + +match[5] * 60 + Number(match[6] ?? 0);
-  return { wall: midnight + seconds * 1000, zone: match[7] ? UTC : zone?.(), isDate: false };
+  return { wall: midnight + seconds * 1000, zone: match[7] ? UTC : undefined, isDate: false };
 }
 
 export function readDuration(value: unknown): IcsEvent['length'] {

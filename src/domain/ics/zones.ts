@@ -11,7 +11,7 @@ import {
   SEOUL,
   type Day,
 } from '../time';
-import { propertiesOf, textOf, type Block } from './blocks';
+import { propertiesOf, propertyOf, textOf, type Block } from './blocks';
 import { EventError, type Wall, type Zone } from './event';
 import { expandRule } from './recurrence';
 import { readRule, readStamp, UTC } from './values';
@@ -46,7 +46,7 @@ function offsetIn(text: string): number {
 /** A zone that the file spells out in a VTIMEZONE. */
 function definedZone({ children }: Block): Zone {
   const observances = children.map((block) => ({
-    start: readStamp(textOf(block, 'dtstart')).wall,
+    start: readStamp(propertyOf(block, 'dtstart')?.[3]).wall,
     before: offsetIn(textOf(block, 'tzoffsetfrom')),
     after: offsetIn(textOf(block, 'tzoffsetto')),
     rules: propertiesOf(block, 'rrule').map((property) => readRule(property[3])),

@@ -1,3 +1,4 @@
+import { overlaps } from '../ics/instances';
 import { DAY, dayOf, minuteOfDay, SEOUL, weekdayOf } from '../time';
 import { addGroup, type Happening, type Pattern } from './items';
 import type { Job } from './job';
@@ -51,9 +52,7 @@ export function* batchFromPhone(
       (a, b) =>
         Number(a.repeat === 'changed') - Number(b.repeat === 'changed') || a.start - b.start,
     );
-    const coming = all.filter(
-      ({ start, end }) => start < context.to && (end > context.from || start >= context.from),
-    );
+    const coming = all.filter((instance) => overlaps(instance, context.from, context.to));
     const happenings = coming.filter(({ allDay }) => !allDay);
     if (happenings.length < coming.length) batch.allDay++;
     const repeats = all.length > 1 || all[0].repeat !== 'none';

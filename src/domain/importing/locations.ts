@@ -11,6 +11,7 @@ const ONLINE =
   /^(?:zoom|줌|(?:microsoft|ms)?teams|googlemeet|구글밋|webex|skype|discord|디스코드|facetime|online|온라인|비대면|화상|전화|phone)?(?:meeting|call|모임|회의|미팅|수업|강의)?$/;
 const ROOM =
   /\s(?:(?:지하\s?|[a-z]-?)?\d+(?:-\d+)?\s?(?:호|층|f\b|번\s?출구)|(?:room|rm\.?|floor|exit)\s?\w?\d).*/i;
+const MAP_LINK = /map|naver\.me|kko\.|place/i;
 const SEPARATOR = /[\n,;()]/;
 
 /** A name without its case, spacing and punctuation. */
@@ -19,7 +20,11 @@ export function plainName(name: string): string {
 }
 
 export function isOnline(location: string): boolean {
-  return location !== '' && ONLINE.test(plainName(location.replace(LINK, '')));
+  return (
+    location !== '' &&
+    !MAP_LINK.test(location) &&
+    ONLINE.test(plainName(location.replace(LINK, '')))
+  );
 }
 
 /** Keeps a location's lines apart, since calendars put the name on one and the address on the next. */
@@ -57,6 +62,9 @@ type Candidate = Place & { kind?: string };
 
 /** Kinds of place whose names are given out once. Any two cafés can share theirs. */
 const UNIQUELY_NAMED = ['station', 'school', 'landmark', 'address'];
+/** A whole city, or what every campus and office has. Some place on the map bears each name. */
+const VAGUE =
+  /^(?:서울|부산|인천|대구|대전|광주|울산|수원|seoul|busan|incheon|(?:우리)?집|본가|회사|본사|학교|학원|병원|치과|교회|카페|식당|헬스장|대?강당|도서관|체육관|운동장|(?:본|별|신|공학|과학|인문|경영|학생회)관|.{0,3}(?:회의|강의|사무|세미나)실.?|home|office|work|school|gym|library)$/;
 const shortRegions = (address: string): string =>
   plainName(address.replace(/특별시|광역시|특별자치[시도]|(?<=^경기)도|(?<=^서울)시/, ''));
 
@@ -75,7 +83,7 @@ export function confidentMatch(query: string, found: readonly Candidate[]): Plac
   const spots = found.filter(({ kind }) => kind !== 'area');
   const matches = spots.filter((place) => isNamed(place, query) || hasAddress(place));
   const [best] = matches;
-  if (!best) return undefined;
+  if (!best || VAGUE.test(plainName(query))) return undefined;
   const isUnique = UNIQUELY_NAMED.includes(best.kind ?? '');
   // A shop named after a station is no rival to it, but a chain's other branches are to a shop.
   const rivals = isUnique

@@ -47,6 +47,8 @@ function tidy(text: string): string {
       // A copied KakaoTalk message begins with its sender and the time it was sent.
       .replace(/^\[[^\]\n]*\] \[[^\]\n]*\d:\d\d[^\]\n]*\]/gm, '')
       .replace(/https?:\/\/\S+|[\r\n]+/g, ` ${GAP} `)
+      // In "7시 말고 8시", the first is what was turned down.
+      .replace(/[^\s¦]+(?: 반)? ?(?:말고|아니고) /g, '')
       .replace(/[–—∼〜]/g, '~')
       .replace(/’/g, "'")
       .replace(/\s+/g, ' ')

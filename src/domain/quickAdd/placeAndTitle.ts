@@ -1,3 +1,4 @@
+import { isOnline } from '../importing/locations';
 import { GAP, guessed, pattern, sure, type Line, type Reading } from './line';
 import {
   ACTIVITY,
@@ -17,6 +18,7 @@ const PREPOSITION = /^(?:at|in|near|@)$/i;
 const CONNECTIVE = /^(?:at|in|near|@|with|w\/|for|to|on|from|about|and|by|is|the)$/i;
 const AT_PARTICLE =
   /(?:에서|(?<=역|앞|대)서|(?<=역|학교|센터)(?:으로|로|에)|(?<=앞|공항|병원|공원)(?:으로|에))$/;
+const DECORATION = /[^가-힣a-z\d/]+$/i;
 const LONGEST_NAME_WORDS = 4;
 
 /** The words from `from` up to `to` name the place. */
@@ -26,19 +28,20 @@ interface Span {
   sure: boolean;
 }
 
-const isKorean = (word: string): boolean => /[가-힣]/.test(word);
-
 function mayNamePlace(words: string[], index: number): boolean {
-  const word = words[index];
-  if (!word || !/[가-힣a-z\d]/i.test(word)) return false;
-  if (/^(?:with|w\/|and|meet)$/i.test(words[index - 1] ?? '')) return false;
+  const word = words[index]?.replace(DECORATION, '');
+  if (!word || isOnline(word)) return false;
+  if (/^(?:with|w\/|and|meet|call)$/i.test(words[index - 1] ?? '')) return false;
   return ![ACTIVITY, COMPANION, CHATTER, CONNECTIVE].some((kind) => kind.test(word));
 }
 
 /** Widens a name's last word to the whole name, and to the exit or floor that follows it. */
 function around(words: string[], last: number, isSure: boolean): Span {
   let [from, to] = [last, last + 1];
-  while (last - from + 1 < LONGEST_NAME_WORDS && mayNamePlace(words, from - 1)) from--;
+  // A station's name is one word.
+  const isWhole = (): boolean =>
+    last - from + 1 === LONGEST_NAME_WORDS || /..역(?:에?서|으로|에)?$/.test(words[from]);
+  while (!isWhole() && mayNamePlace(words, from - 1)) from--;
   const isRoad = /(?:로|길)$/.test(words[last]);
   while (to < words.length && (SPOT.test(words[to]) || (isRoad && /^[\d-]+$/.test(words[to]))))
     to++;
@@ -74,6 +77,7 @@ function findPlace(words: string[], isKnown: (name: string) => boolean): Span | 
   let named = candidates.find((index) => PLACE_ENDING.test(words[index]));
   if (named !== undefined) {
     while (endsName(named + 1)) named++;
+    if (words[named + 1] === 'of' && mayNamePlace(words, named + 2)) named += 2;
     return around(words, named, true);
   }
   const known = candidates.find((index) => isKnown(words[index]));
@@ -85,7 +89,7 @@ function findPlace(words: string[], isKnown: (name: string) => boolean): Span | 
   const from = candidates.find((index) => words[index - 1] === GAP) ?? candidates.at(0);
   if (from === undefined || /^[\d:/.-]+$/.test(words[from])) return undefined;
   let to = from + 1;
-  while (mayNamePlace(words, to) && (!isKorean(words[to]) || SPOT.test(words[to]))) to++;
+  while (to - from < LONGEST_NAME_WORDS && mayNamePlace(words, to)) to++;
   return { from, to, sure: false };
 }
 

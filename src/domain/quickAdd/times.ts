@@ -10,15 +10,16 @@ import {
   type Line,
   type Reading,
 } from './line';
+import { ENGLISH_WEEKDAY } from './weekdays';
 
 const HALF_DAY = MINUTES_PER_DAY / 2;
 
 const KOREAN_PERIOD = '오전|오후|아침|점심|저녁|새벽|낮|밤';
 const ENGLISH_PERIOD = String.raw`[ap]\.?m\b\.?|(?:in the|this) (?:morning|afternoon|evening)|at night`;
 const KOREAN_CLOCK = String.raw`(?:\d\d?|${KOREAN_NUMBER})\s?시(?!간|청|장|험)(?:\s?반(?![가-힣])|\s?반(?=에|쯤|까지|부터|경)|\s?\d\d?\s?분|\s?[0-5]\d(?![\d가-힣/.:a-z]))?`;
-const CLOCK = String.raw`(?:(?:${KOREAN_PERIOD}|\b[ap]m)\s?)?(?:${KOREAN_CLOCK}|(?:\d\d?(?::\d\d){1,2}|\d\d?\.\d\d(?=\s?[ap]m)|\d\d?|\b(?:${ENGLISH_NUMBER})\b)(?!\d)(?:\s?o'?clock)?(?:\s?(?:${ENGLISH_PERIOD}))?|정오|자정|\bnoon\b|\bmidnight\b)`;
+const CLOCK = String.raw`(?:(?:${KOREAN_PERIOD}|\b[ap]m)\s?)?(?:${KOREAN_CLOCK}|(?:(?:half past|quarter (?:past|to))\s)?(?:\d\d?(?::\d\d){1,2}|\d\d?\.\d\d(?=\s?[ap]m)|\d\d?|\b(?:${ENGLISH_NUMBER})\b)(?!\d)(?:\s?o'?clock|-?ish\b)?(?:\s?(?:${ENGLISH_PERIOD}))?|정오|자정|\bnoon\b|\bmidnight\b)`;
 const LEAD = String.raw`(\b(?:at|from|around|by)\s|@\s?)?(?<![\d:/])(?<!\d[.-])`;
-const TAIL = String.raw`(?:\s?(?:까지|부터|쯤에?|경에?|정각에?|에는?|엔)(?![가-힣])|\s?(?:-?ish|sharp)\b)?`;
+const TAIL = String.raw`(?:\s?(?:까지|부터|쯤에?|경에?|정각에?|에는?|엔)(?![가-힣])|\ssharp\b)?`;
 const RANGE = pattern`${LEAD}(${CLOCK})\s?(?:[~-]|부터|에서|to|until|till?)\s?(?:(?:익일|다음\s?날)\s?)?(${CLOCK})(?!\s?시간)${TAIL}`;
 const SINGLE = pattern`${LEAD}(${CLOCK})${TAIL}`;
 
@@ -39,6 +40,12 @@ const BARE_NUMBER = new RegExp(String.raw`^(?:\d+|${ENGLISH_NUMBER})$`, 'i');
 const AFTER_BARE_HOUR =
   /^\s*(?:$|[,.!?@¦]|(?:at|in|on|near|with|for|to|this|next|every|tmr|mon|tue|wed|thu|fri|sat|sun))/i;
 
+const BEFORE_BARE_HOUR = new RegExp(
+  String.raw`\b(?:${ENGLISH_WEEKDAY}|today|tonight|tomorrow)\s$`,
+  'i',
+);
+const STARTS_DATE = /^(?:\S|\s(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec))/i;
+
 type Period = 'am' | 'pm' | 'midday' | 'night';
 const PERIOD_WORDS: [Period, RegExp][] = [
   ['am', /오전|아침|새벽|(?<![a-z])a\.?m\b|morning/i],
@@ -50,12 +57,21 @@ const PERIOD_HINTS: [Period, RegExp][] = [
   ['am', /조찬|조식|조조|출근|등교|등산|breakfast|hik(?:e|ing)/i],
   [
     'pm',
-    /회식|(?<![가-힣])술|맥주|치맥|한잔|뒤풀이|야식|퇴근|송년회|파티|dinner|drinks|beer|party/i,
+    /회식|(?<![가-힣])술|맥주|치맥|한잔|뒤풀이|야식|심야|퇴근|송년회|파티|dinner|drinks|beer|party/i,
   ],
-  ['midday', /브런치|lunch|brunch/i],
+  [
+    'midday',
+    /브런치|수업|강의|시험|검진|회의|미팅|비행기|평일|lunch|brunch|class|exam|meeting|flight|weekday/i,
+  ],
 ];
 const periodIn = (text: string, words = PERIOD_WORDS): Period | undefined =>
   words.find(([, search]) => search.test(text))?.[0];
+
+const SPOKEN_MINUTES: [RegExp, number][] = [
+  [/반|half past/i, 30],
+  [/quarter past/i, 15],
+  [/quarter to/i, -15],
+];
 
 interface Clock {
   minute: number;
@@ -71,8 +87,9 @@ function readClock(text: string): Clock | undefined {
   if (!written) return undefined;
   const hour = numberFrom(written[0]);
   const after = text.slice(written.index + written[0].length);
-  const minutes = after.includes('반') ? 30 : Number(/\d+/.exec(after) ?? 0);
-  if (hour > 24 || minutes > 59) return undefined;
+  const spoken = SPOKEN_MINUTES.find(([search]) => search.test(text));
+  const minutes = spoken?.[1] ?? Number(/\d+/.exec(after) ?? 0);
+  if (hour > 24 || minutes > 59 || hour * 60 + minutes < 0) return undefined;
   const period = periodIn(text);
   const exact = hour > 12 || (!period && written[0].startsWith('0'));
   return { minute: hour * 60 + minutes, period, exact };
@@ -85,7 +102,8 @@ function inPeriod({ minute, exact }: Clock, period: Period | undefined): number 
   if (period === 'am') return morning;
   if (period === 'pm') return morning + HALF_DAY;
   if (period === 'night') return morning + (morning < 5 * 60 ? MINUTES_PER_DAY : HALF_DAY);
-  return morning < 8 * 60 ? morning + HALF_DAY : morning;
+  // People meet at 8 in the evening, and have classes and flights at 8 in the morning.
+  return morning < (period === 'midday' ? 8 : 9) * 60 ? morning + HALF_DAY : morning;
 }
 
 /** Minutes from `start` until the clock next reads `end`. */
@@ -113,7 +131,10 @@ function takeClocks(line: Line): { from: Clock; to?: Clock } | undefined {
       return from && { from };
     }) ??
     line.take(SINGLE, ({ 0: whole, 1: lead, 2: text, index, input }) => {
-      const isHour = lead && AFTER_BARE_HOUR.test(input.slice(index + whole.length));
+      const [before, after] = [input.slice(0, index), input.slice(index + whole.length)];
+      const isHour = BEFORE_BARE_HOUR.test(before)
+        ? !!lead || (+text <= 12 && !STARTS_DATE.test(after))
+        : !!lead && AFTER_BARE_HOUR.test(after);
       const from = isHour ? readClock(text) : undefined;
       return from && { from };
     })

@@ -10,12 +10,13 @@ export const ACTIVITY = new RegExp(
     연극 뮤지컬 콘서트 전시 전시회 관람 쇼핑 데이트 소개팅 생일 생파 파티 결혼식 돌잔치 집들이 상견례 동창회
     송년회 신년회 환영회 송별회 뒤풀이 졸업식 입학식 예배 미사 봉사 진료 검진 검사 치료 예약 접종 커트 염색
     네일 촬영 여행 피크닉 나들이 픽업 마중 출발 출국 비행기 기차 방문 구경 하기 보기 먹기 가기
+    고기 삼겹살 곱창 족발 치킨 피자 파스타 초밥 마라탕 국밥 냉면 와인 와인바 술집 맛집 카페 게임 노래방 총회
   `)}$|^${anyOf(`
     breakfast brunch lunch dinner coffee drinks? beers? meeting meetup call interview class lecture lesson
     study exam seminar workshop conference standup review presentation work shift workout yoga pilates swim
     swimming run running hike hiking walk tennis soccer football futsal climbing game movie film concert
     show exhibition shopping date party birthday wedding appointment checkup haircut picnic flight train
-    practice session trip team family club group pt ktx srt
+    visit meet catch up gym dentist doctor bbq practice session trip team family club group pt ktx srt
   `)}$`,
   'i',
 );
@@ -23,7 +24,9 @@ export const ACTIVITY = new RegExp(
 export const COMPANION = new RegExp(
   `.(?:랑|하고|님|[들님]과|와)$|^${anyOf(`
     엄마 아빠 부모님 언니 오빠 누나 형 동생 가족 친구들? 동기들? 선배 후배 팀 거래처 함께 같이
+    mom mum dad parents friends?
   `)}과?$`,
+  'i',
 );
 
 /** Endings that only a place's name has. */
@@ -52,6 +55,7 @@ export const CHATTER = new RegExp(
     [ㄱ-ㅎㅏ-ㅣ]+ 우리 그럼 그러면 그냥 혹시 일단 다들 얘들아 야 자 네 응 꼭 콜 고고 어때요? 어떠세요 괜찮아요?
     보자 봐요? 볼까요? 볼래요? 봅시다 봬요 뵐게요 뵙겠습니다 만나요? 만나자 만날까요? 만날래요? 만나기로 보기로
     모여요? 모이자 모입니다 집합 와 와줘 오세요 가자 갈래요? 갈까 하자 할까요? 할래요? 해요 합니다 먹자 먹을래요?
-    먹을까 있어요? 있음 있습니다 입니다 진행합니다 했어 함 늦지마 잊지마
+    먹을까 있어요? 있음 있습니다 입니다 진행합니다 했어 함 늦지마 잊지마 보는 걸로 가능 퇴근 후에? 끝나고
+    (?:오전|오후|밤|낮)에? (?:아침|점심|저녁)에
   `)}$`,
 );

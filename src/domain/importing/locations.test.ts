@@ -1,0 +1,57 @@
+import { expect, it } from 'vitest';
+import { confidentMatch, isOnline, locationQueries } from './locations';
+
+const place = (name, kind, km = 0, more = {}) => ({
+  name,
+  kind,
+  address: '',
+  lat: 37.5 + km / 111,
+  lng: 127,
+  ...more,
+});
+
+it.each([
+  ['코엑스 3층 B홀', ['코엑스']],
+  ['강남역 11번 출구', ['강남역']],
+  ['봄식당, 대한민국 서울특별시 강남구 테헤란로 152', ['봄식당', '서울특별시 강남구 테헤란로 152']],
+  ['Spring Cafe, Seoul, South Korea', ['Spring Cafe']],
+  ['코엑스 https://example.com/map?pin=1', ['코엑스']],
+  ['302호', []],
+  ['https://zoom.us/j/1?pwd=secret', []],
+])('searches for %s as %j', (location, queries) =>
+  expect(locationQueries(location)).toEqual(queries),
+);
+
+it('tells a video call from a place', () => {
+  expect(
+    ['Zoom', 'Microsoft Teams 모임', 'https://meet.google.com/abc', '온라인'].every(isOnline),
+  ).toBe(true);
+  expect(
+    ['', '줌바댄스 학원', '회의실', '코엑스 (Zoom 병행)', 'https://naver.me/abc'].some(isOnline),
+  ).toBe(false);
+});
+
+it.each([
+  ['강남', [place('강남역', 'station'), place('강남', 'food', 9)], '강남역'],
+  ['gangnam station', [place('강남역', 'station', 0, { nameEn: 'Gangnam Station' })], '강남역'],
+  ['연세대', [place('연세대학교', 'school')], '연세대학교'],
+  [
+    '서울특별시 강남구 테헤란로 152',
+    [place('센터', 'other', 0, { address: '서울 강남구 테헤란로 152' })],
+    '센터',
+  ],
+  [
+    '스타벅스 강남역점',
+    [place('스타벅스 강남역점', 'food'), place('스타벅스 역삼점', 'food', 1)],
+    '스타벅스 강남역점',
+  ],
+  ['스타벅스', [place('스타벅스', 'food'), place('스타벅스 역삼점', 'food', 1)], undefined],
+  ['시청역', [place('시청역', 'station'), place('시청역', 'station', 300)], undefined],
+  ['강남구', [place('강남구', 'area')], undefined],
+  ['서울', [place('서울역', 'station')], undefined],
+  ['회의실', [place('회의실', 'other')], undefined],
+  ['공학관', [place('공학관', 'school')], undefined],
+  ['해운대 모르는가게', [place('해운대역', 'station')], undefined],
+])('matches %s only when it can mean one place', (query, found, name) => {
+  expect(confidentMatch(query, found)?.name).toBe(name);
+});

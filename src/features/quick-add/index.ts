@@ -1,0 +1,1 @@
+export { QuickAddField } from './components/QuickAddField';
