@@ -1,11 +1,5 @@
-import {
-  keyOf,
-  KNOWN_LOCALLY,
-  MAX_KEY_LENGTH,
-  offsetOf,
-  suffixAt,
-  type NameArrays,
-} from '../../functions/src/places/pack';
+import { keyOf, MAX_KEY_LENGTH, offsetOf, suffixAt } from '../../functions/src/places/nameIndex';
+import { KNOWN_LOCALLY, type NameArrays } from '../../functions/src/places/pack';
 import { fold, wordsOf } from '../../functions/src/places/text';
 import type { Entry } from './entry';
 import { shortForms } from './shortForms';

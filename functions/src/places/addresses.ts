@@ -18,7 +18,8 @@ interface LocatedHouse {
 }
 
 const HOUSE_NUMBERS = new RegExp(HOUSE_NUMBER, 'gi');
-const MAX_ROAD_NAME = 40;
+const MAX_NUMBERS_TRIED = 5;
+const ROAD_NAME = /^[가-힣a-z\d]{1,40}(로|길|거리|ro|gil)$/;
 /** Numbers rise by two every 20 m along a road, so these are about 600 m and 100 m. */
 const MAX_NUMBERS_BETWEEN = 60;
 const MAX_NUMBERS_BEYOND = 10;
@@ -29,7 +30,7 @@ function housesOn({ arrays: { houseRoads } }: Gazetteer, road: number): [number,
 }
 
 const roadsNamed = (places: Gazetteer, text: string): number[] =>
-  /(로|길|거리|ro|gil)$/.test(text) && text.length <= MAX_ROAD_NAME
+  ROAD_NAME.test(text)
     ? places.index.named(text).filter((place) => places.kind(place) === 'address')
     : [];
 
@@ -73,7 +74,7 @@ function roadAtStart(places: Gazetteer, text: string): Omit<TypedAddress, 'house
 /** The road address in a query. A floor, a unit or a building's name after it is passed over. */
 export function readAddress(places: Gazetteer, query: string): TypedAddress | undefined {
   const text = query.normalize('NFKC');
-  for (const number of text.matchAll(HOUSE_NUMBERS)) {
+  for (const number of [...text.matchAll(HOUSE_NUMBERS)].slice(0, MAX_NUMBERS_TRIED)) {
     const after = text.slice(number.index + number[0].length);
     const road =
       roadAtEnd(places, text.slice(0, number.index)) ??

@@ -36,8 +36,6 @@ export function wordFit(places: Gazetteer, word: string): Fit {
   const { parents, dongs } = places.arrays;
   const patterns = [patternOf(word), ...(word.length > 1 ? unfinishedPatterns(word) : [])];
   const closeness = surroundingsOf(places, word);
-  const mentions = (place: number): boolean =>
-    patterns.some((pattern) => places.index.mentions(place, pattern));
 
   const knownAreas = new Map([[NO_PLACE, false]]);
   function isInAddress(area: number): boolean {
@@ -50,7 +48,9 @@ export function wordFit(places: Gazetteer, word: string): Fit {
   }
 
   return (place) => {
-    if (mentions(place)) return IN_NAME + (1 - IN_NAME) * closeness(place);
+    for (const pattern of patterns) {
+      if (places.index.mentions(place, pattern)) return IN_NAME + (1 - IN_NAME) * closeness(place);
+    }
     const floor = isInAddress(dongs[place]) || isInAddress(parents[place]) ? IN_ADDRESS : 0;
     return Math.max(floor, closeness(place));
   };

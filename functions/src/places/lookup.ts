@@ -6,6 +6,7 @@ import { localityFit, wordFit, type Fit } from './locality';
 import { KNOWN_WIDELY } from './pack';
 import { misspeltPatterns, patternOf, unfinishedPatterns, type Pattern } from './pattern';
 import { distancePenalty, PENALTY, Shortlist, WHOLE_NAME } from './ranking';
+import { hasInitials } from './text';
 
 interface Terms {
   penalty?: number;
@@ -13,13 +14,17 @@ interface Terms {
   minMatch?: number;
   /** Words that the place has to fit besides. */
   locality?: string[];
+  maxCandidates?: number;
 }
 
 /** Half the country lives around here, so it settles ties for a caller who gives no position. */
 const SEOUL_CITY_HALL: Point = { lat: 37.5663, lng: 126.9779 };
 const ASSUMED_POSITION_WEIGHT = 0.3;
-/** Text that is in more names than this says too little to be worth narrowing down. */
-const MAX_CANDIDATES = 20_000;
+/** How many places one search may check against its other words, which bounds its time. */
+const MAX_CANDIDATES = 30_000;
+/** 장수초등 is a name as it stands, so the thousands of 초등 need not be checked against 장수. */
+const MAX_LONG_SHOTS = 1000;
+const MAX_UNSPACED_LENGTH = 30;
 /** A road and a number leave no doubt, so they outrank any name. */
 const ADDRESS_SCORE = { building: 3 * WHOLE_NAME, nearby: 2.5 * WHOLE_NAME, tenant: WHOLE_NAME };
 const WHOLE_AND_WELL_KNOWN: Terms = { minMatch: WHOLE_NAME, minProminence: KNOWN_WIDELY };
@@ -27,6 +32,7 @@ const WHOLE_AND_WELL_KNOWN: Terms = { minMatch: WHOLE_NAME, minProminence: KNOWN
 /** One search: each way of reading the query offers its places to the same shortlist. */
 export class Lookup {
   private readonly shortlist = new Shortlist<number | FoundPlace>();
+  private candidatesLeft = MAX_CANDIDATES;
 
   constructor(
     private readonly places: Gazetteer,
@@ -74,6 +80,7 @@ export class Lookup {
     this.offerUnfinished(text, terms);
 
     const narrowed = { ...terms, penalty: penalty + PENALTY.split };
+    if (words.length === 1 && !this.foundNothing) narrowed.maxCandidates = MAX_LONG_SHOTS;
     for (const [first, second] of splitsOf(words)) {
       const [head, tail] = [first.join(''), second.join('')];
       if (head.length > 1) this.offer(patternOf(head), { ...narrowed, locality: second });
@@ -117,9 +124,13 @@ export class Lookup {
     const { penalty = 0, minProminence = 0, minMatch = 0, locality } = terms;
     const { places, shortlist } = this;
     const { prominences } = places.arrays;
-    if (locality && places.index.countMatches(pattern) > MAX_CANDIDATES) return;
+    const matches = places.index.find(pattern);
+    if (locality) {
+      if (matches.count > Math.min(this.candidatesLeft, terms.maxCandidates ?? Infinity)) return;
+      this.candidatesLeft -= matches.count;
+    }
     let fitOf: Fit | undefined;
-    places.index.eachMatch(pattern, (place, match) => {
+    places.index.eachMatch(matches, (place, match) => {
       let score = match + prominences[place] - penalty;
       if (score <= shortlist.threshold) return;
       if (match < minMatch || prominences[place] < minProminence) return;
@@ -141,6 +152,7 @@ function splitsOf(words: string[]): [string[], string[]][] {
     return words.slice(1).map((_, i) => [words.slice(0, i + 1), words.slice(i + 1)]);
   }
   const [word = ''] = words;
+  if (word.length > MAX_UNSPACED_LENGTH || hasInitials(word)) return [];
   const cuts = word.matchAll(/(?<=..)((?<=[가-힣])|(?=[가-힣]))(?=..)/g);
   return [...cuts].map(({ index }) => [[word.slice(0, index)], [word.slice(index)]]);
 }

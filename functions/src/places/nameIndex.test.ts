@@ -24,7 +24,7 @@ it('finds exactly the names that a plain scan finds', () => {
       );
       const pattern = patternOf(fold(query));
       const found = new Set<number>();
-      index.eachMatch(pattern, (place) => found.add(place));
+      index.eachMatch(index.find(pattern), (place) => found.add(place));
       const where = (test: (name: string) => boolean) =>
         new Set(names.flatMap((name, place) => (test(name) ? place : [])));
 

@@ -1,39 +1,58 @@
 import { bisect } from './bisect';
-import { keyOf, offsetOf, startsWord, type NameArrays } from './pack';
+import type { NameArrays } from './pack';
 import { patternOf, type Pattern } from './pattern';
 import { matchScore } from './ranking';
 
+export const MAX_KEY_LENGTH = 63;
+
+/** A place in a key where a match may begin, as one number. */
+export const suffixAt = (key: number, offset: number, startsWord: boolean): number =>
+  key * 128 + offset * 2 + Number(startsWord);
+export const keyOf = (suffix: number): number => suffix >>> 7;
+export const offsetOf = (suffix: number): number => (suffix >>> 1) & MAX_KEY_LENGTH;
+const startsWord = (suffix: number): boolean => (suffix & 1) === 1;
+
 /** A stretch of the suffix array. */
 type Run = [from: number, to: number];
+
+interface Matches {
+  runs: Run[];
+  count: number;
+  /** Of the pattern. */
+  length: number;
+}
 
 /** Finds text anywhere in any place's names, through a suffix array. */
 export class NameIndex {
   constructor(private readonly arrays: NameArrays) {}
 
+  find(pattern: Pattern): Matches {
+    const runs: Run[] = [];
+    if (pattern.length > 0) this.narrow(pattern, 0, [0, this.arrays.suffixes.length], runs);
+    const count = runs.reduce((sum, [from, to]) => sum + to - from, 0);
+    return { runs, count, length: pattern.length };
+  }
+
   /** Visits each occurrence, so a place may come up more than once. */
-  eachMatch(pattern: Pattern, visit: (place: number, match: number) => void): void {
+  eachMatch({ runs, length }: Matches, visit: (place: number, match: number) => void): void {
     const { suffixes, keyTextStarts, keyPlaces } = this.arrays;
-    for (const [from, to] of this.runs(pattern)) {
+    for (const [from, to] of runs) {
       for (let position = from; position < to; position++) {
         const suffix = suffixes[position];
         const offset = offsetOf(suffix);
-        if (offset > 0 && pattern.length === 1) continue;
+        if (offset > 0 && length === 1) continue;
         const key = keyOf(suffix);
-        const share = pattern.length / (keyTextStarts[key + 1] - keyTextStarts[key]);
+        const share = length / (keyTextStarts[key + 1] - keyTextStarts[key]);
         visit(keyPlaces[key], matchScore(offset, startsWord(suffix), share));
       }
     }
-  }
-
-  countMatches(pattern: Pattern): number {
-    return this.runs(pattern).reduce((count, [from, to]) => count + to - from, 0);
   }
 
   /** The places that have exactly this folded text as a name. */
   named(text: string): number[] {
     const places: number[] = [];
     const endsThere: Pattern = [...patternOf(text), [0, 0]];
-    for (const [from, to] of this.runs(endsThere)) {
+    for (const [from, to] of this.find(endsThere).runs) {
       for (const suffix of this.arrays.suffixes.subarray(from, to)) {
         if (offsetOf(suffix) === 0) places.push(this.arrays.keyPlaces[keyOf(suffix)]);
       }
@@ -70,26 +89,23 @@ export class NameIndex {
     return index < keyTextStarts[key + 1] ? keyText[index] : 0;
   }
 
-  private runs(pattern: Pattern): Run[] {
-    const runs: Run[] = [];
-    const after = (code: number, depth: number, from: number, to: number): number =>
-      bisect(from, to, (position) => this.codeAt(position, depth) > code);
+  /** The first position in a run whose character at that depth is above `code`. */
+  private after(code: number, depth: number, from: number, to: number): number {
+    return bisect(from, to, (position) => this.codeAt(position, depth) > code);
+  }
 
-    const narrow = (depth: number, from: number, to: number): void => {
-      let start = after(pattern[depth][0] - 1, depth, from, to);
-      const end = after(pattern[depth][1], depth, start, to);
-      if (depth === pattern.length - 1) {
-        if (start < end) runs.push([start, end]);
-        return;
-      }
-      // The next character is in order only among suffixes that share this one.
-      while (start < end) {
-        const next = after(this.codeAt(start, depth), depth, start, end);
-        narrow(depth + 1, start, next);
-        start = next;
-      }
-    };
-    if (pattern.length > 0) narrow(0, 0, this.arrays.suffixes.length);
-    return runs;
+  private narrow(pattern: Pattern, depth: number, [from, to]: Run, found: Run[]): void {
+    let start = this.after(pattern[depth][0] - 1, depth, from, to);
+    const end = this.after(pattern[depth][1], depth, start, to);
+    if (depth === pattern.length - 1) {
+      if (start < end) found.push([start, end]);
+      return;
+    }
+    // The next character is in order only among suffixes that share this one.
+    while (start < end) {
+      const next = this.after(this.codeAt(start, depth), depth, start, end);
+      this.narrow(pattern, depth + 1, [start, next], found);
+      start = next;
+    }
   }
 }

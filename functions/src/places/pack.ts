@@ -68,11 +68,3 @@ export const NO_PLACE = -1;
 export const KNOWN_LOCALLY = 16;
 /** From here up, a place's name also stands for its surroundings, as in `홍대 스타벅스`. */
 export const KNOWN_WIDELY = 30;
-
-export const MAX_KEY_LENGTH = 63;
-
-export const suffixAt = (key: number, offset: number, startsWord: boolean): number =>
-  key * 128 + offset * 2 + Number(startsWord);
-export const keyOf = (suffix: number): number => suffix >>> 7;
-export const offsetOf = (suffix: number): number => (suffix >>> 1) & MAX_KEY_LENGTH;
-export const startsWord = (suffix: number): boolean => (suffix & 1) === 1;

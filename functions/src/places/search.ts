@@ -5,12 +5,18 @@ import type { PlacesPack } from './pack';
 import { positionNamer } from './position';
 import { PENALTY } from './ranking';
 import { spelledOut } from './shorthand';
-import { koreanLayoutReadings, wordsOf } from './text';
+import { hasInitials, koreanLayoutReadings, wordsOf } from './text';
 
 /** The work grows with the square of the words, and those past this many add nothing. */
 const MAX_WORDS = 8;
 
-const queryWords = (query: string): string[] => wordsOf(query).slice(0, MAX_WORDS);
+/** Initials match so widely that each word of them costs many times more. */
+const MAX_WORDS_WITH_INITIALS = 3;
+
+function queryWords(query: string): string[] {
+  const words = wordsOf(query);
+  return words.slice(0, hasInitials(words.join('')) ? MAX_WORDS_WITH_INITIALS : MAX_WORDS);
+}
 
 /** Answers with the best places first. An empty query with `near` names that position. */
 export function createPlaceSearch(

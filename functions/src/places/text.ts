@@ -29,6 +29,9 @@ export function wordsOf(text: string): string[] {
 /** Korean spacing is a matter of taste, so keys have none. */
 export const fold = (text: string): string => wordsOf(text).join('');
 
+/** Whether folded text has a lone consonant, other than one that is still being typed. */
+export const hasInitials = (folded: string): boolean => /[\u1100-\u1112]./.test(folded);
+
 /** What these keys would have spelled on the Korean layout: `rkdskadur` is 강남역. */
 export function koreanLayoutReadings(text: string): string[] {
   if (!/[a-z]{2}/i.test(text)) return [];
