@@ -15,6 +15,8 @@ import { dayOf, HOUR, minuteOfDay, MINUTES_PER_DAY, type Day, type Instant } fro
 export interface Draft extends Omit<EventFields, 'place'> {
   place: Place | null;
   choices: Choices;
+  /** Where the series begins, when `when` is one of its later dates. */
+  seriesFrom?: Day;
 }
 
 export interface CheckedDraft {
@@ -51,7 +53,8 @@ export function blankDraft(day: Day, settings: Settings, now: Instant, zone: str
 }
 
 export function draftOf({ title, place, when, choices, appointment }: Occurrence): Draft {
-  return { title, place, when, choices, repeat: appointment.event.repeat };
+  const { repeat, when: first } = appointment.event;
+  return { title, place, when, choices, repeat, ...(repeat && { seriesFrom: first.day }) };
 }
 
 /** Longer than this, an end before the start is more likely a slip than a night shift. */
@@ -79,7 +82,8 @@ export function areThingsWithinLimits(things: string[]): boolean {
   return choicesSchema.shape.bring.safeParse(things).success;
 }
 
-export function draftErrors({ title, place, when, repeat, choices }: Draft): DraftErrors {
+export function draftErrors(draft: Draft): DraftErrors {
+  const { title, place, when, repeat, choices, seriesFrom = when.day } = draft;
   const errors: DraftErrors = {};
   if (title.trim() === '') errors.title = 'titleMissing';
   else if (!eventSchema.shape.title.safeParse(title).success) errors.title = 'titleTooLong';
@@ -87,7 +91,7 @@ export function draftErrors({ title, place, when, repeat, choices }: Draft): Dra
   if (when.durationMinutes <= 0) errors.time = 'endNotAfterStart';
   if (when.durationMinutes > MAX_DURATION_MINUTES) errors.time = 'tooLong';
   if (repeat?.rule === 'weekly' && repeat.weekdays.length === 0) errors.weekdays = 'weekdayMissing';
-  else if (repeat && !firstRepeatDay(repeat, when.day)) errors.until = 'untilTooEarly';
+  else if (repeat && !firstRepeatDay(repeat, seriesFrom)) errors.until = 'untilTooEarly';
   const { prepMinutes, typedTravel } = choicesSchema.shape;
   if (!prepMinutes.safeParse(choices.prepMinutes).success) errors.prep = 'prepOutOfRange';
   if (!typedTravel.safeParse(choices.typedTravel).success) errors.travel = 'travelOutOfRange';

@@ -35,8 +35,9 @@ function isFirstDate({ event }: Appointment, day: Day): boolean {
 }
 
 /** The choices worth offering. A guest cannot split a series, and one date has no repeat. */
-export function scopesFor({ appointment }: Occurrence, edit?: Edit): Scope[] {
-  if (!appointment.event.repeat) return ['all'];
+export function scopesFor({ appointment, originalDay }: Occurrence, edit?: Edit): Scope[] {
+  const endsSooner = (edit?.event.repeat?.until ?? originalDay) < originalDay;
+  if (!appointment.event.repeat || endsSooner) return ['all'];
   if (appointment.invite) return ['this', 'all'];
   return edit && 'repeat' in edit.event ? ['following', 'all'] : [...SCOPES];
 }
@@ -63,10 +64,24 @@ export function movedRepeat(repeat: Repeat | null, from: Day, to: Day): Repeat |
   return { ...repeat, weekdays: repeat.weekdays.map((it) => (it === before ? after : it)) };
 }
 
+/** A series begins on another day only if the move takes its first date along. */
+function movedFirstDay(repeat: Repeat, seriesFrom: Day, from: Day, to: Day): Day {
+  const first = firstRepeatDay(repeat, seriesFrom) ?? seriesFrom;
+  const days = daysBetween(from, to);
+  const movesWithIt =
+    repeat.rule === 'weekly' && weekdayOf(first) === weekdayOf(from) && Math.abs(days) < 7;
+  return days !== 0 && (first === from || movesWithIt) ? shiftDay(first, days) : seriesFrom;
+}
+
+/** A series that is moved past its own end keeps the moved date. */
+function endingNoSoonerThan(day: Day, repeat: Repeat | null): Repeat | null {
+  return repeat?.until && repeat.until < day ? { ...repeat, until: day } : repeat;
+}
+
 function movedWhen({ event }: Appointment, occurrence: Occurrence, edit: Edit): When {
   const edited = edit.event.when ?? occurrence.when;
   if (!event.repeat || edit.event.repeat === null) return edited;
-  const day = shiftDay(event.when.day, daysBetween(occurrence.when.day, edited.day));
+  const day = movedFirstDay(event.repeat, event.when.day, occurrence.when.day, edited.day);
   return { ...event.when, ...changedFields(occurrence.when, edited), day };
 }
 
@@ -75,7 +90,8 @@ function editEveryDate(appointment: Appointment, occurrence: Occurrence, edit: E
   const { event, choices, exceptions, dayChoices } = appointment;
   const day = occurrence.originalDay;
   const movedTo = (edit.event.when ?? occurrence.when).day;
-  const repeat = movedRepeat(event.repeat, occurrence.when.day, movedTo);
+  const { repeat = movedRepeat(event.repeat, occurrence.when.day, movedTo) } = edit.event;
+  const when = movedWhen(appointment, occurrence, edit);
   const except = <T extends object>(map: Record<Day, T>, changed: object): Record<Day, T> =>
     map[day]
       ? withEntry(
@@ -86,7 +102,7 @@ function editEveryDate(appointment: Appointment, occurrence: Occurrence, edit: E
       : map;
   return {
     ...appointment,
-    event: { ...event, repeat, ...edit.event, when: movedWhen(appointment, occurrence, edit) },
+    event: { ...event, ...edit.event, when, repeat: endingNoSoonerThan(when.day, repeat) },
     choices: { ...choices, ...edit.choices },
     exceptions: except(exceptions, edit.event),
     dayChoices: except(dayChoices, edit.choices),

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { Tap } from '@/components/Press';
 import { Text } from '@/components/Text';
+import { useWaitingCount } from '@/features/friends';
 import { useWords } from '@/stores/hooks';
 import { usePalette } from '@/theme/ThemeProvider';
 import { radius, space } from '@/theme/tokens';
@@ -18,7 +19,8 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useWords();
-  const { surface, border, accent, muted } = usePalette();
+  const { surface, border, accent, muted, danger } = usePalette();
+  const waiting = useWaitingCount();
   return (
     <View
       role="tablist"
@@ -45,6 +47,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           >
             <View style={[styles.pill, isSelected && { backgroundColor: accent.soft }]}>
               <Icon name={ICONS[tab]} size={24} color={color} />
+              {tab === 'Friends' && waiting > 0 && (
+                <Text
+                  variant="small"
+                  center
+                  maxScale={1}
+                  color={danger.onSolid}
+                  style={[styles.badge, { backgroundColor: danger.solid }]}
+                >
+                  {waiting}
+                </Text>
+              )}
             </View>
             <Text variant="small" maxScale={1.35} color={color}>
               {t(`common.tab.${tab}`)}
@@ -59,6 +72,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  badge: {
+    position: 'absolute',
+    top: 0,
+    right: 6,
+    minWidth: 16,
+    paddingHorizontal: 3,
+    borderRadius: 8,
+    overflow: 'hidden',
+  },
   pill: {
     width: 56,
     height: 30,

@@ -134,7 +134,11 @@ export const paletteFor = remembered((themeColor, dark): Palette => {
       soft: dark ? SLATE[700] : SLATE[200],
       text: dark ? SLATE[200] : SLATE[700],
     },
-    warning: toneFor(SWATCHES.amber, dark),
+    // Amber turns muddy when it is darkened enough to read, so light screens write in burnt orange.
+    warning: {
+      ...toneFor(dark ? SWATCHES.amber : '#C2570A', dark),
+      soft: toneFor(SWATCHES.amber, dark).soft,
+    },
     success: toneFor(SWATCHES.green, dark),
     danger: toneFor('#DC2626', dark),
     saturday: toneFor(SWATCHES.blue, dark).text,

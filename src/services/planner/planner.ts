@@ -31,7 +31,7 @@ interface Parts {
 }
 
 /** The window widens until it fills the phone, so a lone appointment months away gets its alerts. */
-const WINDOW_DAYS = [1, 5, 30, 400];
+const WIDEST_WINDOW = 400 * DAY;
 /** A night summary lists the whole of the next day. */
 const SUMMARY_REACH = 27 * HOUR;
 /** The last train can go hours after its appointment ends. */
@@ -41,15 +41,19 @@ export function createPlanner(base: Base, parts: Parts): Planner {
   const { appointments, routes, plans, statuses, alerts, mirrors } = parts;
   const window = createStore<{ plans: Plan[] | null }>(() => ({ plans: null }));
 
+  let width = DAY;
+
   const apply = coalesce(async () => {
-    for (const days of WINDOW_DAYS) {
+    for (; ; width = Math.min(WIDEST_WINDOW, width * 4)) {
       const now = base.platform.clock.now();
-      const horizon = now + days * DAY;
+      const horizon = now + width;
       const span = [now - LOOK_BACK, horizon + SUMMARY_REACH] as const;
       await Promise.all([plans.load(...span), statuses.table.loadBetween(now - 7 * DAY, span[1])]);
       const planned = plansBetween(plans.inputs.getState(), ...span);
       const decision = alerts.decide(planned, horizon);
-      if (!decision.isFull && days !== WINDOW_DAYS.at(-1)) continue;
+      if (!decision.isFull && width < WIDEST_WINDOW) continue;
+      if (decision.isFull)
+        width = 1.25 * (decision.upcoming[decision.upcoming.length - 1].fireAt - now) + HOUR;
 
       window.setState({ plans: decision.plans });
       await alerts.apply(decision);

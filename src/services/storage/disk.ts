@@ -42,6 +42,8 @@ async function failingAs<T>(problem: StorageError['problem'], io: () => Promise<
 export class Disk {
   /** Committed in the journal, and not yet under their own keys. */
   private journal = new Map<string, string | null>();
+  /** Damaged values that are still under their own keys. */
+  private readonly damaged = new Map<string, string>();
   private isStamped = false;
 
   constructor(private readonly platform: Pick<Platform, 'storage' | 'clock'>) {}
@@ -72,6 +74,7 @@ export class Disk {
     if (changes.length === 0) return;
     await failingAs('unwritable', async () => {
       await this.settleJournal();
+      await this.moveDamaged();
       if (!this.isStamped) await this.apply([[FORMAT_KEY, `${FORMAT_VERSION}`]]);
       this.isStamped = true;
       if (changes.length === 1) return this.apply(changes);
@@ -83,11 +86,10 @@ export class Disk {
   }
 
   /** Moves a value that cannot be understood to where nothing will overwrite it. */
-  setAside(key: string, text: string): Promise<void> {
-    return this.write([
-      [`${SET_ASIDE_PREFIX}${this.platform.clock.now()}:${key}`, text],
-      [key, null],
-    ]);
+  async setAside(key: string, text: string): Promise<void> {
+    this.damaged.set(key, text);
+    // On a full disk it stays where it is, and the next write moves it first.
+    await this.moveDamaged().catch(() => undefined);
   }
 
   async erase(): Promise<void> {
@@ -97,7 +99,16 @@ export class Disk {
       await storage.multiRemove([JOURNAL_KEY, ...keys.filter((key) => /^seulseul[:/]/.test(key))]);
     });
     this.journal.clear();
+    this.damaged.clear();
     this.isStamped = false;
+  }
+
+  private async moveDamaged(): Promise<void> {
+    for (const [key, text] of this.damaged) {
+      await this.apply([[`${SET_ASIDE_PREFIX}${this.platform.clock.now()}:${key}`, text]]);
+      await this.apply([[key, null]]);
+      this.damaged.delete(key);
+    }
   }
 
   private async settleJournal(): Promise<void> {

@@ -151,7 +151,7 @@ export class Table<T> {
   }
 
   private async discard(key: string, text: string): Promise<void> {
-    if (this.options.isCache) return this.host.disk.write([[key, null]]);
+    if (this.options.isCache) return this.host.disk.write([[key, null]]).catch(() => undefined);
     await this.host.disk.setAside(key, text);
     this.host.onDamaged();
   }

@@ -29,6 +29,6 @@ export function useModeMinutes(plan: Plan | undefined): (mode: Mode) => string |
     const caveat = travel.route?.caveat;
     if (caveat === 'noService' || caveat === 'noRoad') return t(`editor.${caveat}`);
     const value = duration(travel.travelMinutes);
-    return isEstimate(travel) ? t('common.about', { value }) : value;
+    return isEstimate(travel) ? t('editor.roughly', { value }) : value;
   };
 }

@@ -10,7 +10,7 @@ import { usePalette } from '@/theme/ThemeProvider';
 import { radius, space } from '@/theme/tokens';
 import type { Headline } from '../hooks/useHeadline';
 
-const NO_TIME = '––:––';
+const NO_TIME = '--:--';
 
 /** It keeps its size on an empty day, so that the date strip stays under the thumb. */
 export function NextCard({ card, day }: { card: Headline['card']; day: Day }): ReactNode {
