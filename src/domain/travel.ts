@@ -32,6 +32,8 @@ const legSchema = z.object({
   /** The line's official colour, `#RRGGBB`. */
   color: z.string().optional(),
   towards: namedSchema.optional(),
+  /** The train's last stop, which its sign shows. A loop has none. */
+  bound: namedSchema.optional(),
   stops: z.number().int().optional(),
   express: z.boolean().optional(),
   /** The car and door nearest to the next transfer, `5-2`. */
@@ -65,8 +67,9 @@ export const routeSchema = z.object({
   /**
    * `noService`: nothing runs then, so the times are a taxi's. `farFromStop`: one stretch is
    * estimated. `uncovered`: the data does not reach a place. `noRoad`: the sea lies between.
+   * `nightBus`: no train runs then, but a bus does.
    */
-  caveat: z.enum(['noService', 'farFromStop', 'uncovered', 'noRoad']).optional(),
+  caveat: z.enum(['noService', 'nightBus', 'farFromStop', 'uncovered', 'noRoad']).optional(),
   /** What this answer rests on. */
   datasets: z.array(datasetSchema).default([]),
 });

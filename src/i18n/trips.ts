@@ -12,6 +12,13 @@ export function lineText({ kind, line = '', lineEn, express }: Leg, words: Words
   return express ? words.t('common.expressLine', { name }) : name;
 }
 
+/** What the signs on the platform and the train say. */
+export function directionText(ride: Leg, { t, name }: Words): string {
+  return (['towards', 'bound'] as const)
+    .flatMap((sign) => (ride[sign] ? t(`common.${sign}`, { name: name(ride[sign]) }) : []))
+    .join(' · ');
+}
+
 /** A headway or an old timetable gives no exact departure. */
 export function departureText({ departAt, approximate }: Leg, { t, clock }: Words): string {
   const time = clock(Date.parse(departAt));

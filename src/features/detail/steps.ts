@@ -4,7 +4,7 @@ import { minutesBetween } from '@/domain/late';
 import { isRide, type Plan } from '@/domain/plan';
 import type { Instant } from '@/domain/time';
 import type { Leg } from '@/domain/travel';
-import { lineText, originText, wayText } from '@/i18n/trips';
+import { directionText, lineText, originText, wayText } from '@/i18n/trips';
 import type { Words } from '@/i18n/words';
 import type { ToneName } from '@/theme/palette';
 
@@ -58,7 +58,7 @@ function rideStep(ride: Leg, words: Words): Step {
     mark: { ride },
     title: t('detail.board', { line: lineText(ride, words), stop: name(ride.from) }),
     notes: notesOf(
-      ride.towards && t('detail.towards', { name: name(ride.towards) }),
+      directionText(ride, words),
       !!ride.stops &&
         t(ride.kind === 'rail' ? 'detail.stations' : 'detail.stops', { count: ride.stops }),
       ride.boardAt && t('detail.door', { door: ride.boardAt }),

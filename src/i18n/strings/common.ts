@@ -47,12 +47,15 @@ export const common = bilingual({
     startFrom: { previous: 'From there', home: 'From home' },
     caveat: {
       noService: 'No train or bus runs then. These times are for a taxi.',
+      nightBus: 'No train runs then, so this goes by night bus. Its times are rough.',
       farFromStop: 'One end is far from any stop we know, so that stretch is an estimate.',
       uncovered:
         'Our maps and timetables don’t cover this trip, so the time is an estimate. You can type your own minutes.',
       noRoad: 'No road joins these places. Check flights or ferries, and type your own minutes.',
     },
     noTrain: 'No train: by taxi',
+    bound: 'For {{name}}',
+    towards: 'Towards {{name}}',
     busLine: 'Bus {{name}}',
     expressLine: '{{name}} express',
     ride: '{{line}} from {{stop}}, {{time}}',
@@ -147,6 +150,7 @@ export const common = bilingual({
     startFrom: { previous: '거기서 바로', home: '집에서' },
     caveat: {
       noService: '그 시간에는 열차나 버스가 다니지 않아요. 택시 기준으로 계산했어요.',
+      nightBus: '그 시간에는 열차가 없어 심야버스로 안내해요. 시간은 대략적이에요.',
       farFromStop: '가까운 역이나 정류장을 찾지 못한 구간이 있어 그 구간은 추정했어요.',
       uncovered:
         '지도와 시간표가 없는 구간이라 시간을 추정했어요. 이동 시간을 직접 입력할 수도 있어요.',
@@ -154,6 +158,8 @@ export const common = bilingual({
         '두 곳을 잇는 도로가 없어요. 항공편이나 배편을 확인하고 이동 시간을 직접 입력해 주세요.',
     },
     noTrain: '열차 없음: 택시로',
+    bound: '{{name}}행',
+    towards: '{{name}} 방면',
     busLine: '{{name}}번 버스',
     expressLine: '{{name}} 급행',
     ride: '{{stop}} {{time}} {{line}}',

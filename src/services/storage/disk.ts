@@ -4,6 +4,8 @@ import type { Platform } from '../platform';
 const FORMAT_VERSION = 1;
 const FORMAT_KEY = 'seulseul:format';
 const JOURNAL_KEY = 'seulseul:journal';
+/** Outside the erased prefix, so that the next start finishes what a kill interrupted. */
+const ERASING_KEY = 'seulseul-erasing';
 const SET_ASIDE_PREFIX = 'seulseul:damaged:';
 
 export class StorageError extends Error {
@@ -51,6 +53,7 @@ export class Disk {
   /** Returns every key. */
   async open(): Promise<string[]> {
     const keys = new Set(await failingAs('unreadable', () => this.platform.storage.getAllKeys()));
+    if (keys.has(ERASING_KEY)) return this.erase().then(() => []);
     const [format, journal] = await this.read([FORMAT_KEY, JOURNAL_KEY]);
     if (Number(format) > FORMAT_VERSION) throw new StorageError('newerFormat');
     this.isStamped = format !== null;
@@ -95,8 +98,11 @@ export class Disk {
   async erase(): Promise<void> {
     const { storage } = this.platform;
     await failingAs('unwritable', async () => {
+      // Erasing must also work on a disk too full for the mark.
+      await storage.multiSet([[ERASING_KEY, '1']]).catch(() => undefined);
       const keys = await storage.getAllKeys();
       await storage.multiRemove([JOURNAL_KEY, ...keys.filter((key) => /^seulseul[:/]/.test(key))]);
+      await storage.multiRemove([ERASING_KEY]);
     });
     this.journal.clear();
     this.damaged.clear();
