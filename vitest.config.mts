@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
@@ -13,6 +14,8 @@ const patience = {
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
   test: {
+    // Emulator and browser tests mostly wait, so two workers pay even on two cores.
+    maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
     projects: [
       {
         extends: true,
@@ -39,6 +42,8 @@ export default defineConfig({
           include: ['test/browser/**/*.test.ts'],
           globalSetup: ['test/support/startStack.ts', 'test/browser/support/exportPage.ts'],
           setupFiles: ['test/support/emulatorHosts.ts', 'test/browser/support/eachTest.ts'],
+          // Last, so that the page is built while the others run.
+          sequence: { groupOrder: 1 },
           ...patience,
         },
       },

@@ -1,14 +1,13 @@
-import { browserLocalPersistence } from 'firebase/auth';
-import { setLogLevel } from 'firebase/firestore';
-import { type Core, createCore } from '@/services/core';
+import type { Core } from '@/services/core';
 import type { Platform } from '@/services/platform';
-import { connectFirebase } from '../connectFirebase';
+import { DemoActor } from '../demo/actor';
 import { demoCalendars } from '../demo/calendars';
 import { SimulatedPhone } from '../phone/phone';
 import type { PermissionName, PermissionState, PhoneSetup } from '../phone/state';
-import { FUNCTIONS_PATH, phoneKey, type StackInfo } from '../stack';
+import { phoneKey, type StackInfo } from '../stack';
 import { obeyAirplaneMode } from './airplane';
 import { browserDisk } from './disk';
+import { launchApp } from './launch';
 import { Person } from './person';
 import { changeTraffic, clock } from './world';
 
@@ -21,17 +20,6 @@ declare global {
 
 export const SIMULATOR_READY = 'simulatorready';
 
-function serverFor(name: string, { emulators }: StackInfo): Partial<Platform> {
-  if (!emulators) return {};
-  // Firestore logs an error whenever it is offline, which is no fault here.
-  setLogLevel('silent');
-  let connected: ReturnType<typeof connectFirebase> | undefined;
-  return {
-    functionsUrl: location.origin + FUNCTIONS_PATH,
-    firebase: () => (connected ??= connectFirebase(name, emulators, browserLocalPersistence)),
-  };
-}
-
 function withoutTheApp(state: PhoneSetup): PhoneSetup {
   const { os, language, fontScale, zone, position, airplane, calendars } = state;
   return { os, language, fontScale, zone, position, airplane, calendars };
@@ -40,6 +28,8 @@ function withoutTheApp(state: PhoneSetup): PhoneSetup {
 /** A simulated phone that lives in this page. The page is the app's process: a kill reloads it. */
 export class Simulator {
   readonly phone: SimulatedPhone<Core>;
+  /** Made here and not in the panel, because Firestore refuses objects from another page. */
+  readonly demo: DemoActor;
   readonly person = new Person();
   readonly changeTraffic = changeTraffic;
   private readonly key: string;
@@ -58,9 +48,10 @@ export class Simulator {
       clock,
       disk: browserDisk(this.key),
       user: this.person.user,
-      launch: (platform) => createCore({ ...platform, ...serverFor(this.key, stack) }),
+      launch: (platform) => launchApp(platform, this.key, stack.emulators),
     });
     this.phone = phone;
+    this.demo = new DemoActor(phone);
 
     obeyAirplaneMode(phone);
     phone.changes.on(() => (this.saveTimer ??= setTimeout(() => this.save(phone.state))));

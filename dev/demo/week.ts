@@ -24,7 +24,7 @@ export function demoWeek(first: Day, korean: boolean): Record<string, Sketch> {
       alreadyOut: true,
     },
     dinner: {
-      title: say('준이랑 저녁', 'Dinner with Jun'),
+      title: say('삼겹살 저녁', 'Barbecue dinner'),
       place: '홍대입구',
       day: first,
       start: '19:30',

@@ -22,7 +22,7 @@ function DemoWeek({ stack, simulators, onSecondPhone }: Props): ReactNode {
   useEffect(() => {
     if (step !== 'waiting' || !a || (withFriend && !b)) return;
     setStep('loading');
-    loadDemoWeek(a.phone, withFriend ? b?.phone : undefined)
+    loadDemoWeek(a, withFriend ? b : undefined)
       .then(
         () => setOutcome('Loaded. Now jump to the next alert.'),
         (error: Error) => setOutcome(`The demo week did not finish loading: ${error.message}`),
@@ -63,7 +63,7 @@ export function DemoTab(props: Props): ReactNode {
       </Section>
       <Section
         title="People"
-        note="Sign in from the app’s Settings. Kakao, Naver and Apple are stand-ins that offer these logins."
+        note="Sign in from the app’s Settings. The simulated Kakao, Naver and Apple pages offer these logins."
       >
         <div className="card">
           <Toggle

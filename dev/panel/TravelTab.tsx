@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { type Point, pointKey } from '@/domain/geo';
+import { metersBetween, type Point } from '@/domain/geo';
 import { changeTraffic, currentWorld } from '../browser/world';
 import { centerOf, isInside } from '../phone/location';
 import type { SimulatedPhone } from '../phone/phone';
@@ -21,14 +21,17 @@ const TROUBLES = {
   cancelled: { cancelled: true },
 };
 
+const northOf = ({ lat, lng }: Point, meters: number): Point => ({
+  lat: lat + meters / METERS_PER_DEGREE_NORTH,
+  lng,
+});
+
 function PositionSection({ phone }: { phone: SimulatedPhone }): ReactNode {
   const { position, geofences } = phone.state;
-  const station = STATIONS.find((each) => pointKey(each) === pointKey(position));
+  const metersTo = (station: Point): number => metersBetween(position, station);
+  const [nearest] = STATIONS.toSorted((a, b) => metersTo(a) - metersTo(b));
+  const meters = metersTo(nearest);
   const regions = Object.values(geofences).flat();
-  const northOf = ({ lat, lng }: Point, meters: number): Point => ({
-    lat: lat + meters / METERS_PER_DEGREE_NORTH,
-    lng,
-  });
   return (
     <Section
       title="Position"
@@ -39,7 +42,7 @@ function PositionSection({ phone }: { phone: SimulatedPhone }): ReactNode {
           icon="crosshairs-gps"
           label="The phone is at"
           options={STATION_OPTIONS}
-          value={station?.name ?? `${position.lat.toFixed(4)}, ${position.lng.toFixed(4)}`}
+          value={meters < 1 ? nearest.name : `${Math.round(meters)} m from ${nearest.nameEn}`}
           onChange={(name) => phone.moveTo(sampleStation(name))}
         />
         {regions.map((region, index) => {

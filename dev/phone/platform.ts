@@ -6,7 +6,7 @@ import { locationCalls } from './location';
 import { notificationCalls } from './notifications';
 import type { SimulatedPhone } from './phone';
 import type { AppProcess } from './process';
-import { webBrowserCalls } from './signIn';
+import { signInPrompts } from './signIn';
 
 const DEVICES = {
   ios: { manufacturer: 'Simulated', modelName: 'iPhone', osVersion: '26.0' },
@@ -97,7 +97,7 @@ export function createPlatform(phone: SimulatedPhone, process: AppProcess): Plat
     backgroundTask: process.whileAlive(backgroundTaskCalls(phone)),
     calendar: process.whileAlive(calendarCalls(phone)),
     files: { pick: () => phone.user.picksFile(), share: (file) => phone.user.savesFile(file) },
-    webBrowser: process.whileAlive(webBrowserCalls(phone)),
+    signIn: signInPrompts(phone, process),
     widget: process.whileAlive<Platform['widget']>({
       show: async (widget) => phone.change({ widget }),
     }),

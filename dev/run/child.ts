@@ -4,6 +4,7 @@ import { relative } from 'node:path';
 import { stripVTControlCharacters } from 'node:util';
 
 const STOP_PATIENCE_MS = 30_000;
+const LAST_OUTPUT_MS = 1000;
 const REMEMBERED_CHARACTERS = 4000;
 
 interface ChildOptions {
@@ -42,7 +43,9 @@ export function startChild(command: string, args: string[], options: ChildOption
   process.once('exit', interrupt);
 
   const ended = new Promise<void>((resolve) => {
-    child.once('exit', () => resolve());
+    child.once('close', () => resolve());
+    // A grandchild that outlives it would hold its output open for ever.
+    child.once('exit', () => setTimeout(resolve, LAST_OUTPUT_MS).unref());
     child.once('error', (error) => {
       recent = `Error: ${error.message}`;
       resolve();

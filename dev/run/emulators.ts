@@ -1,6 +1,6 @@
-import { mkdirSync, mkdtempSync, rmSync, unwatchFile, watchFile, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { basename, join, relative } from 'node:path';
 import getPort from 'get-port';
 import { FUNCTIONS_REGION } from '@/api/schemas/http';
 import { bundleFunctions } from '../../functions/build/bundle';
@@ -9,7 +9,7 @@ import { type Child, startChild } from './child';
 import { DEV_FOLDER, ROOT } from './paths';
 
 interface EmulatorOptions {
-  /** Holds this run's configuration, function bundle and logs. */
+  /** Holds this run's configuration, data and logs. */
   folder: string;
   ports: EmulatorPorts;
   packsDir: string;
@@ -25,21 +25,21 @@ export const freePort = (): Promise<number> => getPort({ host: HOST });
 
 const writeJson = (path: string, value: object): void => writeFileSync(path, JSON.stringify(value));
 
-async function writeConfig(folder: string, ports: EmulatorPorts, hubPort: number): Promise<void> {
+async function writeConfig(folder: string, source: string, ports: EmulatorPorts): Promise<void> {
   const at = (port: number): object => ({ host: HOST, port });
-  mkdirSync(join(folder, 'functions'), { recursive: true });
-  writeJson(join(folder, 'functions/package.json'), {
+  mkdirSync(source, { recursive: true });
+  writeJson(join(source, 'package.json'), {
     main: 'index.js',
     dependencies: { 'firebase-admin': '*', 'firebase-functions': '*' },
   });
   writeJson(join(folder, 'firebase.json'), {
     firestore: { rules: join(ROOT, 'firestore.rules') },
-    functions: { source: 'functions', runtime: 'nodejs22' },
+    functions: { source: relative(folder, source), runtime: 'nodejs22' },
     emulators: {
       auth: at(ports.auth),
       firestore: { ...at(ports.firestore), websocketPort: await freePort() },
       functions: at(ports.functions),
-      hub: at(hubPort),
+      hub: at(await freePort()),
       logging: at(await freePort()),
       eventarc: at(await freePort()),
       tasks: at(await freePort()),
@@ -47,13 +47,6 @@ async function writeConfig(folder: string, ports: EmulatorPorts, hubPort: number
       singleProjectMode: false,
     },
   });
-}
-
-/** The emulator watches no dot folder, but it loads the code again when triggers come back on. */
-async function reloadFunctions(hubPort: number): Promise<void> {
-  for (const step of ['disableBackgroundTriggers', 'enableBackgroundTriggers']) {
-    await fetch(`http://${HOST}:${hubPort}/functions/${step}`, { method: 'PUT' });
-  }
 }
 
 /** The emulator allows everything when it finds no rules, which would hide every leak. */
@@ -65,10 +58,10 @@ async function proveRulesHold({ firestore }: EmulatorPorts): Promise<void> {
   }
 }
 
-/** The CLI says "ready" even when the code failed to load. Asking also warms these two up. */
+/** The CLI says "ready" even when the code failed to load. Asking also warms them up. */
 async function proveFunctionsAnswer(ports: EmulatorPorts): Promise<void> {
   const answers = await Promise.all(
-    ['plan', 'places'].map((name) =>
+    ['plan', 'places', 'friends', 'sharing', 'account'].map((name) =>
       fetch(`${functionsUrl(ports)}/${name}`, { method: 'OPTIONS' }),
     ),
   );
@@ -80,11 +73,12 @@ async function proveFunctionsAnswer(ports: EmulatorPorts): Promise<void> {
 /** Returns once they are launched, so that they can be stopped before they are `ready`. */
 export async function startEmulators(options: EmulatorOptions): Promise<Child> {
   const { folder, ports, packsDir, lasting } = options;
-  const hubPort = await freePort();
-  await writeConfig(folder, ports, hubPort);
+  // The emulator does not watch a dot folder for new code.
+  const source = lasting ? join(ROOT, 'dist', basename(folder)) : join(folder, 'functions');
+  await writeConfig(folder, source, ports);
 
   const entry = join(DEV_FOLDER, 'functions/index.ts');
-  const outfile = join(folder, 'functions/index.js');
+  const outfile = join(source, 'index.js');
   const stopBundling = await bundleFunctions({ entry, outfile, watch: lasting });
 
   const scratch = mkdtempSync(join(tmpdir(), 'seulseul-'));
@@ -107,7 +101,6 @@ export async function startEmulators(options: EmulatorOptions): Promise<Child> {
   });
 
   async function stop(): Promise<void> {
-    unwatchFile(outfile);
     await Promise.allSettled([stopBundling(), child.stop()]);
     rmSync(scratch, { recursive: true, force: true });
   }
@@ -120,8 +113,6 @@ export async function startEmulators(options: EmulatorOptions): Promise<Child> {
       await stop();
       throw error;
     }
-    if (!lasting) return;
-    watchFile(outfile, { interval: 500 }, () => reloadFunctions(hubPort).catch(console.error));
   }
 
   return { ready: becomeReady(), failed: child.failed, stop };

@@ -10,7 +10,7 @@ export function Banner({ phone }: { phone: SimulatedPhone }): ReactNode {
     () => phone.notifications.shown.on((shown) => phone.state.app === 'active' && setAlert(shown)),
     [phone],
   );
-  if (!alert || !phone.state.tray.includes(alert)) return null;
+  if (!alert || phone.state.app !== 'active' || !phone.state.tray.includes(alert)) return null;
   return (
     <div key={alert.id} className="banner" role="status" onAnimationEnd={() => setAlert(undefined)}>
       <NotificationCard phone={phone} alert={alert} />

@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 export function StatusBar({ phone }: { phone: SimulatedPhone }): ReactNode {
   const { zone, airplane, tray } = phone.state;
   // The time is drawn by CSS, so that a test looking for a time in the app never finds this one.
-  return (
+  const bar = (
     <div className="status-bar" aria-hidden>
       <span data-time={clockText(phone.clock.now(), zone)}>
         {tray.length > 0 && <Icon name="bell" size={13} />}
@@ -17,5 +17,12 @@ export function StatusBar({ phone }: { phone: SimulatedPhone }): ReactNode {
         <Icon name="battery" size={17} />
       </span>
     </div>
+  );
+  // The first inverts whatever the app draws behind it, and the second takes out the colour.
+  return (
+    <>
+      {bar}
+      {bar}
+    </>
   );
 }

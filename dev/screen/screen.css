@@ -48,6 +48,9 @@ body:has(.system) * {
   mix-blend-mode: difference;
   pointer-events: none;
 }
+.status-bar + .status-bar {
+  mix-blend-mode: saturation;
+}
 .android .status-bar {
   padding: 2px 20px 0 24px;
   font-size: 14px;
@@ -65,14 +68,13 @@ body:has(.system) * {
   inset: auto calc(50% - 67px) 0;
   width: 134px;
   height: 24px;
-  mix-blend-mode: difference;
 }
 .home-bar::before {
   content: '';
   display: block;
   height: 5px;
   border-radius: 3px;
-  background: #ffffff;
+  backdrop-filter: invert(1) grayscale(1) contrast(9);
 }
 
 .banner {

@@ -37,6 +37,7 @@ export async function newContext({ at = TEST_START, ...options }: WindowOptions)
     executablePath: findChromium(),
     args: [
       '--disable-quic',
+      '--font-render-hinting=none',
       `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}, EXCLUDE localhost`,
     ],
   });

@@ -1,7 +1,11 @@
 import { join } from 'node:path';
-import { afterAll, afterEach, expect } from 'vitest';
+import { afterAll, afterEach, beforeAll, expect } from 'vitest';
+import { MINUTE } from '@/domain/time';
 import { CACHE_FOLDER } from '../../../dev/run/paths';
 import { closeBrowser, openContexts, takeConsoleErrors } from './chromium';
+import { pageExported } from './exportPage';
+
+beforeAll(pageExported, 15 * MINUTE);
 
 afterEach(async ({ task }) => {
   const errors = takeConsoleErrors();
