@@ -4,11 +4,12 @@ import { createWalker } from '../../../functions/src/travel/walk/walker';
 import type { Stop, Timetable } from '../timetable';
 import { createCatalog, type StopNode } from './catalog';
 import { stationGates, type Entrance } from './gates';
-import { packLeastMinutes } from './leastMinutes';
+import { leastMinutes } from './leastMinutes';
 import { packLinks } from './links';
 import { packRoutes } from './routes';
 import { packRuns } from './runs';
 import { column } from './tables';
+import { zoneNodes } from './zones';
 
 interface Streets {
   entrances?: Entrance[];
@@ -28,9 +29,8 @@ export function buildTransitPack(
   const nodes = catalog.nodes.items;
   const railNodes = nodes.filter((node) => node.kind === 'rail').length;
 
-  const stopsAt = (some: StopNode[]): Stop[] => [
-    ...new Set(some.map((node) => timetable.stops[catalog.stop(node.stopId)])),
-  ];
+  const stopOf = (node: StopNode): Stop => timetable.stops[catalog.stop(node.stopId)];
+  const stopsAt = (some: StopNode[]): Stop[] => [...new Set(some.map(stopOf))];
   const railGates = stationGates(stopsAt(nodes.slice(0, railNodes)), entrances, catalog);
   const busGates = stopsAt(nodes.slice(railNodes)).map(({ id, lat, lng }) => ({
     lat,
@@ -39,9 +39,9 @@ export function buildTransitPack(
     seconds: 0,
   }));
   const links = packLinks(timetable, catalog, { railGates, busGates }, walker);
-  const nodeStop = column(nodes, (node) => catalog.stop(node.stopId));
-  const { callArrival, callDeparture } = runs.arrays;
-  const lastArrival = callArrival.reduce((last, time) => Math.max(last, time), 0);
+  const network = { ...runs.arrays, ...routes, ...links };
+  const { nodeZone, zones } = zoneNodes(nodes.map(stopOf));
+  const times = runs.arrays.callArrival.slice().sort();
 
   return {
     meta: {
@@ -59,23 +59,20 @@ export function buildTransitPack(
       railGates,
       busGates,
       doors: catalog.doors.items,
+      zones,
       railNodes,
       firstHeadwayNode,
-      firstDeparture: callDeparture.reduce((first, time) => Math.min(first, time), lastArrival),
-      lastArrival,
+      firstDeparture: times.at(0) ?? 0,
+      lastArrival: times.at(-1) ?? 0,
     },
     arrays: {
-      nodeStop,
+      nodeStop: column(nodes, (node) => catalog.stop(node.stopId)),
       nodeLetsOn: column(nodes, (node) => (node.only === 'off' ? 0 : 1)),
       nodeLetsOff: column(nodes, (node) => (node.only === 'on' ? 0 : 1)),
-      ...runs.arrays,
-      ...routes,
-      ...links,
-      ...packLeastMinutes(
-        { ...runs.arrays, ...links },
-        nodeStop.subarray(0, railNodes),
-        timetable.stops.length,
-      ),
+      ...network,
+      nodeZone,
+      leastMinutes: leastMinutes(network, nodeZone, zones),
+      leastRailMinutes: leastMinutes(network, nodeZone.subarray(0, railNodes), zones),
     },
   };
 }

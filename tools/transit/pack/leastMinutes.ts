@@ -1,88 +1,95 @@
 import FlatQueue from 'flatqueue';
 import { LATE_AT_TRANSFER } from '../../../functions/src/travel/transit/allowances';
-import type {
-  LeastMinutes,
-  LinkArrays,
-  RunArrays,
+import {
+  DAY_TYPES,
+  type Column,
+  type LinkArrays,
+  type RouteArrays,
+  type RunArrays,
 } from '../../../functions/src/travel/transit/pack';
-import { groupBy } from '../../groupBy';
+import { occurrences, starts } from './tables';
 
 const MOST_MINUTES = 255;
 
-/** For each state, the quickest way to each next one. A node has two: leaving it and reaching it. */
-type Graph = [next: number, seconds: number][][];
+type Network = RunArrays & RouteArrays & LinkArrays;
+type Graph = Record<'first' | 'next' | 'seconds', Int32Array>;
+
+// A rider is leaving a node, reaching one, or on a bus at one of its visits.
 const leaving = (node: number): number => 2 * node;
 const reaching = (node: number): number => 2 * node + 1;
 
-function railGraphs(arrays: RunArrays & LinkArrays, railNodes: number): Graph[] {
-  const { runFirstCall, runContinues, callNode, callArrival, callDeparture } = arrays;
-  const { nodeFirstOnward, onwardNode, onwardSeconds } = arrays;
-  const [onward, backward] = [0, 1].map(() =>
-    Array.from({ length: 2 * railNodes }, () => new Map<number, number>()),
-  );
+/** The quickest step from each state to each next one, at any time of any day. */
+function quickestSteps(network: Network, nodes: number): Graph {
+  const { runFirstCall, runContinues, callNode, callArrival, callDeparture } = network;
+  const { visitRoute, visitNode, visitOffset, periodHeadway } = network;
+  const { nodeFirstOnward, onwardNode, onwardSeconds } = network;
+  const aboard = (visit: number): number => 2 * nodes + visit;
+  const steps = Array.from({ length: aboard(visitNode.length) }, () => new Map<number, number>());
   function join(from: number, to: number, seconds: number): void {
-    if (seconds >= (onward[from].get(to) ?? Infinity)) return;
-    onward[from].set(to, seconds);
-    backward[to].set(from, seconds);
+    steps[from].set(to, Math.min(seconds, steps[from].get(to) ?? Infinity));
   }
-  const stay = (call: number, next: number): void =>
-    join(
-      reaching(callNode[call]),
-      leaving(callNode[next]),
-      callDeparture[next] - callArrival[call],
-    );
 
-  for (let run = 0; callNode[runFirstCall[run]] < railNodes; run++) {
-    const [first, last] = [runFirstCall[run], runFirstCall[run + 1] - 1];
-    if (runContinues[run]) stay(first - 1, first);
-    for (let call = first; call < last; call++) {
-      if (call > first) stay(call, call);
-      const seconds = callArrival[call + 1] - callDeparture[call];
-      join(leaving(callNode[call]), reaching(callNode[call + 1]), seconds);
+  for (let run = 0; callNode[runFirstCall[run]] < nodes; run++) {
+    for (let call = runFirstCall[run]; call + 1 < runFirstCall[run + 1]; call++) {
+      const before = call === runFirstCall[run] && runContinues[run] ? call - 1 : call;
+      const here = leaving(callNode[call]);
+      if (call > runFirstCall[run] || runContinues[run]) {
+        join(reaching(callNode[before]), here, callDeparture[call] - callArrival[before]);
+      }
+      join(here, reaching(callNode[call + 1]), callArrival[call + 1] - callDeparture[call]);
     }
   }
-  for (let node = 0; node < railNodes; node++) {
-    for (let link = nodeFirstOnward[node]; link < nodeFirstOnward[node + 1]; link++) {
-      if (onwardNode[link] >= railNodes) break;
+  for (let visit = 0; visitNode[visit] < nodes; visit++) {
+    const route = visitRoute[visit];
+    const headways = periodHeadway.slice(route * DAY_TYPES.length, (route + 1) * DAY_TYPES.length);
+    const wait = Math.min(MOST_MINUTES * 60, ...headways.filter(Boolean));
+    join(leaving(visitNode[visit]), aboard(visit), wait);
+    join(aboard(visit), reaching(visitNode[visit]), 0);
+    if (visitRoute[visit + 1] === route) {
+      join(aboard(visit), aboard(visit + 1), visitOffset[visit + 1] - visitOffset[visit]);
+    }
+  }
+  for (let node = 0; node < nodes; node++) {
+    const end = nodeFirstOnward[node + 1];
+    for (let link = nodeFirstOnward[node]; link < end && onwardNode[link] < nodes; link++) {
       join(reaching(node), leaving(onwardNode[link]), onwardSeconds[link] + LATE_AT_TRANSFER);
     }
   }
-  return [onward, backward].map((graph) => graph.map((edges) => [...edges]));
+
+  const targets = steps.map((from) => [...from.keys()]);
+  return {
+    first: starts(targets),
+    next: Int32Array.from(targets.flat()),
+    seconds: Int32Array.from(steps.flatMap((from) => [...from.values()])),
+  };
 }
 
-function leastSeconds(graph: Graph, starts: number[]): Int32Array {
-  const seconds = new Int32Array(graph.length).fill(MOST_MINUTES * 60);
+function leastSeconds({ first, next, seconds }: Graph, origins: number[]): Int32Array {
+  const least = new Int32Array(first.length).fill(MOST_MINUTES * 60);
   const queue = new FlatQueue<number>();
-  for (const start of starts) queue.push(start, (seconds[start] = 0));
-  for (let state = queue.pop(); state !== undefined; state = queue.pop()) {
-    for (const [next, cost] of graph[state]) {
-      const total = seconds[state] + cost;
-      if (total < seconds[next]) queue.push(next, (seconds[next] = total));
+  for (const origin of origins) queue.push(origin, (least[origin] = 0));
+  while (queue.length > 0) {
+    const time = queue.peekValue()!;
+    const state = queue.pop()!;
+    if (time > least[state]) continue;
+    for (let step = first[state]; step < first[state + 1]; step++) {
+      const total = time + seconds[step];
+      if (total < least[next[step]]) queue.push(next[step], (least[next[step]] = total));
     }
   }
-  return seconds;
+  return least;
 }
 
-export function packLeastMinutes(
-  arrays: RunArrays & LinkArrays,
-  railNodeStops: Int32Array,
-  stopCount: number,
-): LeastMinutes {
-  const nodes = railNodeStops.length;
-  const [onward, backward] = railGraphs(arrays, nodes);
-  const platforms = [...groupBy(railNodeStops.keys(), (node) => railNodeStops[node])];
-  const stopRailRow = new Int32Array(stopCount);
-  const leastMinutesFrom = new Uint8Array(platforms.length * nodes);
-  const leastMinutesTo = leastMinutesFrom.slice();
-
-  platforms.forEach(([stop, sides], row) => {
-    stopRailRow[stop] = row;
-    const from = leastSeconds(onward, sides.map(leaving));
-    const to = leastSeconds(backward, sides.map(reaching));
-    for (let node = 0; node < nodes; node++) {
-      leastMinutesFrom[row * nodes + node] = Math.floor(from[reaching(node)] / 60);
-      leastMinutesTo[row * nodes + node] = Math.floor(to[leaving(node)] / 60);
+/** From each zone to each zone, using only the nodes that `nodeZone` lists. */
+export function leastMinutes(network: Network, nodeZone: Column, zones: number): Uint8Array {
+  const graph = quickestSteps(network, nodeZone.length);
+  const table = new Uint8Array(zones * zones).fill(MOST_MINUTES);
+  occurrences(nodeZone, zones).forEach((members, zone) => {
+    const least = leastSeconds(graph, members.map(leaving));
+    for (let node = 0; node < nodeZone.length; node++) {
+      const cell = zone * zones + nodeZone[node];
+      table[cell] = Math.min(table[cell], Math.floor(least[reaching(node)] / 60));
     }
   });
-  return { stopRailRow, leastMinutesFrom, leastMinutesTo };
+  return table;
 }

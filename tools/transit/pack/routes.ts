@@ -40,6 +40,6 @@ export function packRoutes(routes: HeadwayRoute[], catalog: Catalog): RouteArray
     visitNode,
     visitOffset: column(visits, (visit) => visit.offset),
     nodeFirstVisit: starts(visitsByNode),
-    nodeVisits: Int32Array.from(visitsByNode.flat()),
+    nodeVisits: column(visitsByNode.flat()),
   };
 }

@@ -65,10 +65,10 @@ export function packRuns(
       runDataset: column(runs, (run) => catalog.datasets.of(run.dataset)),
       runExpress: column(runs, (run) => (run.express ? 1 : 0)),
       runContinues: column(runs, (run, index) => (chained[index - 1]?.next === run ? 1 : 0)),
-      callNode: Int32Array.from(nodes),
+      callNode: column(nodes),
       callArrival: column(calls, (call) => call.arrival),
       callDeparture: column(calls, (call) => call.departure),
-      callSequence: Int32Array.from(
+      callSequence: column(
         runs.flatMap((run) => run.calls.map((call, index) => call.sequence ?? index + 1)),
       ),
     },

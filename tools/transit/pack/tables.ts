@@ -1,3 +1,5 @@
+import type { Column } from '../../../functions/src/travel/transit/pack';
+
 /** Numbers things in the order in which they are first seen. */
 export class Numbering<T> {
   readonly items: T[] = [];
@@ -22,8 +24,12 @@ export function indexById(items: { id: string }[], kind: string): (id: string) =
   };
 }
 
-export function column<T>(rows: T[], value: (row: T, index: number) => number): Int32Array {
-  return Int32Array.from(rows.map(value));
+/** In the narrowest array that holds the values. */
+export function column<T>(rows: T[], value: (row: T, index: number) => number = Number): Column {
+  const values = Int32Array.from(rows.map(value));
+  const bits = 32 - Math.clz32(values.reduce((all, one) => all | one, 0));
+  if (bits > 16) return values;
+  return bits > 8 ? new Uint16Array(values) : new Uint8Array(values);
 }
 
 /** Where each group starts once they are laid end to end, and where the last one ends. */

@@ -89,8 +89,8 @@ export function predictDay(
   const { runFirstCall, runContinues, callArrival, callDeparture } = pack.arrays;
   const midnightSeconds = instantAt(day, 0, SEOUL) / SECOND;
   const live: LiveDay = {
-    callArrival: callArrival.slice(),
-    callDeparture: callDeparture.slice(),
+    callArrival: new Int32Array(callArrival),
+    callDeparture: new Int32Array(callDeparture),
     skippedCalls: new Set(),
     cancelledRuns: new Set(),
     predictedCalls: new Set(),

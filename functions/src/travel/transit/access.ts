@@ -8,7 +8,8 @@ import { nearbyFinder } from './nearby';
 import type { Gate, TransitPack } from './pack';
 import type { StopTime } from './router';
 
-const BUS_STOP_METERS = 600;
+/** With no station close by, the nearest stop may have only a rare bus, so one walks farther. */
+const BUS_STOP_METERS = { nearStation: 600, otherwise: 1200 };
 /** Stations this near are always worth a look, and so are those little farther than the nearest. */
 const STATION_METERS = { always: 1000, beyondNearest: 500, farthest: 2000 };
 const UNMAPPED_METERS = { always: 0, beyondNearest: 2000, farthest: 20_000 };
@@ -62,8 +63,18 @@ export function createAccess(
 
   return (point, time) => {
     const stations = stationsAround(point, STATION_METERS);
-    const gates = [...stations, ...busGatesNear(point, BUS_STOP_METERS)];
-    const meters = Math.max(STATION_METERS.always, metersBetween(point, stations.at(-1) ?? point));
+    const nearStation = stations.some(
+      (gate) => metersBetween(point, gate) <= STATION_METERS.always,
+    );
+    const busStops = busGatesNear(
+      point,
+      BUS_STOP_METERS[nearStation ? 'nearStation' : 'otherwise'],
+    );
+    const gates = [...stations, ...busStops];
+    const meters = Math.max(
+      STATION_METERS.always,
+      ...gates.map((gate) => metersBetween(point, gate)),
+    );
     const walks = walker.secondsToEach(point, gates, meters * SLOWEST_SECONDS_PER_METER);
     const onFoot = quickestByStop(gates, walks, false);
 

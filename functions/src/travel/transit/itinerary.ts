@@ -4,11 +4,13 @@ import type { Dataset, Route, Waypoint } from '@/domain/travel';
 import { toRoute, tripEnds } from '../answer';
 import type { Trip, Walker } from '../types';
 import type { Access } from './access';
-import { SECOND } from './calendar';
+import { DAY_SECONDS, HOUR_SECONDS, SECOND } from './calendar';
 import type { TransitPack } from './pack';
 import { headwayStep, runStep, type RideStep, type Step } from './rideLeg';
 import type { Journey } from './router';
 import type { LiveDays } from './timeline';
+
+const NO_TRAINS = { from: HOUR_SECONDS, until: 5 * HOUR_SECONDS };
 
 export interface Ends {
   origins: Access[];
@@ -70,6 +72,14 @@ function atGate(stop: Waypoint, { gate }: Access): Waypoint {
   return { ...stop, lat: gate.lat, lng: gate.lng, exit: gate.exit };
 }
 
+function isByNightBus(steps: Step[]): boolean {
+  const [{ depart }, { arrive }] = [steps[0], steps.at(-1)!];
+  const atNight = [0, DAY_SECONDS].some(
+    (midnight) => depart < midnight + NO_TRAINS.until && arrive > midnight + NO_TRAINS.from,
+  );
+  return atNight && steps.every((step) => step.kind !== 'rail');
+}
+
 /** An answer is only as sure as its least sure part. */
 function basisOf(journey: Journey, steps: Step[], unmapped: boolean): Route['basis'] {
   if (unmapped) return 'distance';
@@ -97,6 +107,7 @@ export function describeJourney(setting: Setting, trip: Trip, journey: Journey):
     arriveAt: instant(last.step.arrive + egress.seconds),
     trainDeparture: first.step.approximate ? undefined : instant(journey.rides[0].board),
     basis: basisOf(journey, steps, unmapped),
+    ...(isByNightBus(middle) && { caveat: 'nightBus' }),
     ...(unmapped && { caveat: 'farFromStop' }),
     legs: steps.map(({ depart, arrive, ...leg }) => ({
       ...leg,

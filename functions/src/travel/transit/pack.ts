@@ -10,7 +10,8 @@ export type Service =
   | { dayTypes: DayType[] }
   | { weekdays: number[]; from: Day; until: Day; added: Day[]; removed: Day[] };
 
-type Columns<Name extends string> = Record<Name, Int32Array>;
+export type Column = Uint8Array | Uint16Array | Int32Array;
+type Columns<Name extends string> = Record<Name, Column>;
 
 /**
  * A node is where one boards: a stop and, for a run, the stop it calls at next, since a transfer's
@@ -62,9 +63,8 @@ export type LinkArrays = Columns<
   | 'backwardSeconds'
 >;
 
-/** By rail, if no train had to be waited for: a row for each platform, a column for each node. */
-export type LeastMinutes = Columns<'stopRailRow'> &
-  Record<'leastMinutesFrom' | 'leastMinutesTo', Uint8Array>;
+/** The minutes from each zone to each zone if no train had to be waited for, row by row. */
+type ZoneArrays = Columns<'nodeZone' | 'leastMinutes' | 'leastRailMinutes'>;
 
 /** A gate is where the street meets a stop: a station's exit, or the stop itself. */
 export interface Gate extends Point {
@@ -85,11 +85,12 @@ export interface TransitPack {
     busGates: Gate[];
     /** The empty one stands for none. */
     doors: string[];
+    zones: number;
     railNodes: number;
     firstHeadwayNode: number;
     /** The first and last time of any run, in seconds from its service day's midnight. */
     firstDeparture: number;
     lastArrival: number;
   };
-  arrays: NodeArrays & RunArrays & RouteArrays & LinkArrays & LeastMinutes;
+  arrays: NodeArrays & RunArrays & RouteArrays & LinkArrays & ZoneArrays;
 }

@@ -43,6 +43,7 @@ describe('by train', () => {
         lineEn: 'Red Line',
         color: '#D4003B',
         towards: { name: 'B', nameEn: 'B Town' },
+        bound: { name: 'C', nameEn: 'C Town' },
         stops: 2,
         path: ['A', 'B', 'C'].map((id) => [stop(id).lat, stop(id).lng]),
       },
@@ -99,6 +100,12 @@ describe('by train', () => {
     const route = await plannerFor(timetableOf(runs))('A', 'D', { arriveBy: at('15:00') });
     expect(ridesOf(route)).toEqual(['A 14:30 → D 14:45']);
     expect(route.legs[1].stops).toBe(3);
+  });
+
+  test('a loop is ridden round, and shows no last stop', async () => {
+    const plan = plannerFor(timetableOf([run('1', 'A 14:20, B 14:25, C 14:30, A 14:40')]));
+    const route = await plan('B', 'A', { arriveBy: at('15:00') });
+    expect([route.legs[1].towards.name, route.legs[1].bound]).toEqual(['C', undefined]);
   });
 
   test("a transfer takes its own direction's time and names the door", async () => {
@@ -191,6 +198,13 @@ describe('when no train will do', () => {
       expect(await plan('A', 'C', time)).toEqual({ ...byCar, caveat: 'noService' });
     },
   );
+
+  test('a night bus is offered with the word that no train runs', async () => {
+    const headwayRoutes = [bus(['A2', 'B2', 'C2'], '23:30', '28:00')];
+    const plan = plannerFor(timetableOf(allDay(), { headwayRoutes }));
+    const route = await plan('A', 'C', { arriveBy: at('04:30') });
+    expect(route).toMatchObject({ caveat: 'nightBus', leaveAt: at('03:51'), trainDeparture: null });
+  });
 
   test('nobody is left overnight at a transfer', async () => {
     const runs = [...allDay(), run('1', 'C2 05:00, D 05:05'), run('2', 'C2 15:00, D 15:05')];

@@ -12,7 +12,7 @@ import { planUncovered } from './uncovered';
 
 /** Nobody waits for a bus to save a walk this short. */
 const ALWAYS_WALK_MINUTES = 15;
-/** When nothing runs, a walk up to this long is a better answer than a taxi. */
+/** A walk up to this long is a better answer than a taxi, a night bus or a guess. */
 const RATHER_WALK_MINUTES = 30;
 const WALKABLE_METERS = 3000;
 
@@ -89,7 +89,7 @@ export function createTransitPlanner(
     if (walk.travelMinutes <= ALWAYS_WALK_MINUTES) return walk;
 
     const route = await ride(trip, lastTrain);
-    if (route.caveat) return walk.travelMinutes <= RATHER_WALK_MINUTES ? walk : route;
+    if (route.caveat && walk.travelMinutes <= RATHER_WALK_MINUTES) return walk;
     return !lastTrain && isNoWorse(trip, walk, route) ? walk : route;
   };
 }

@@ -1,41 +1,36 @@
 import { FORWARD, NEVER, type Direction } from './connections';
-import type { TransitPack } from './pack';
+import type { Column, TransitPack } from './pack';
 
 /** The least time that can remain from each node to a search's targets, to steer it by. */
 export class Remaining {
-  private readonly none: Uint8Array;
-  private readonly nearest: Uint8Array;
-  private minutes: Uint8Array;
-  private lastStretch = 0;
+  private readonly nodeZone: Column;
+  private readonly seconds: Int32Array;
 
   constructor(private readonly pack: TransitPack) {
-    this.minutes = this.none = new Uint8Array(pack.arrays.nodeStop.length);
-    this.nearest = new Uint8Array(pack.meta.railNodes);
+    this.nodeZone = pack.arrays.nodeZone;
+    this.seconds = new Int32Array(pack.meta.zones);
   }
 
   aim(targets: Map<number, number>, direction: Direction, nodes: number): void {
-    const { nodeStop, stopRailRow, leastMinutesTo, leastMinutesFrom } = this.pack.arrays;
-    const { nearest } = this;
-    this.lastStretch = Math.min(NEVER, ...targets.values());
-    // The tables know only the railways, which a bus may beat.
-    this.minutes = nodes > nearest.length ? this.none : nearest;
-    if (this.minutes === this.none) return;
+    const { seconds, nodeZone } = this;
+    const { zones, railNodes } = this.pack.meta;
+    const table = this.pack.arrays[nodes > railNodes ? 'leastMinutes' : 'leastRailMinutes'];
+    const lastStretches = new Map<number, number>();
+    for (const [node, stretch] of targets) {
+      const zone = nodeZone[node];
+      lastStretches.set(zone, Math.min(stretch, lastStretches.get(zone) ?? NEVER));
+    }
 
-    const table = direction === FORWARD ? leastMinutesTo : leastMinutesFrom;
-    const rows = new Set<number>();
-    for (const target of targets.keys()) {
-      const row = stopRailRow[nodeStop[target]] * nodes;
-      if (rows.size === 0) nearest.set(table.subarray(row, row + nodes));
-      else if (!rows.has(row)) {
-        for (let node = 0; node < nodes; node++) {
-          nearest[node] = Math.min(nearest[node], table[row + node]);
-        }
+    seconds.fill(NEVER);
+    const [targetStep, zoneStep] = direction === FORWARD ? [1, zones] : [zones, 1];
+    for (const [target, stretch] of lastStretches) {
+      for (let zone = 0, cell = target * targetStep; zone < zones; zone++, cell += zoneStep) {
+        seconds[zone] = Math.min(seconds[zone], table[cell] * 60 + stretch);
       }
-      rows.add(row);
     }
   }
 
   from(node: number): number {
-    return this.minutes[node] * 60 + this.lastStretch;
+    return this.seconds[this.nodeZone[node]];
   }
 }

@@ -1,6 +1,7 @@
 import { subMonths } from 'date-fns';
 import { dateToDay, DAY, dayOf, dayToDate, SEOUL, type Instant } from '@/domain/time';
 import type { Dataset, Leg, Named, Waypoint } from '@/domain/travel';
+import { bisect } from '../../places/bisect';
 import { SLOW_BUS_FACTOR } from './allowances';
 import { DAY_SECONDS } from './calendar';
 import type { TransitPack } from './pack';
@@ -71,20 +72,31 @@ export function headwayStep(pack: TransitPack, ride: Ride, atStop: number): Ride
   };
 }
 
+function runOf({ arrays: { runFirstCall } }: TransitPack, call: number): number {
+  return bisect(0, runFirstCall.length, (run) => runFirstCall[run] > call) - 1;
+}
+
+/** A train that goes on under a new number, or ends where it began, shows no last stop. */
+function boundOf({ arrays, meta }: TransitPack, run: number): Named | undefined {
+  const { runFirstCall, runContinues, callNode, nodeStop } = arrays;
+  const first = nodeStop[callNode[runFirstCall[run]]];
+  const last = nodeStop[callNode[runFirstCall[run + 1] - 1]];
+  return runContinues[run + 1] || first === last ? undefined : namedOf(meta.stops[last]);
+}
+
 export function runStep(
   pack: TransitPack,
   ride: Ride,
   midnight: Instant,
   liveDays: LiveDays | undefined,
 ): RideStep {
-  const { runFirstCall, runLine, runDataset, runExpress, callNode, callDeparture, callArrival } =
-    pack.arrays;
+  const { runLine, runDataset, runExpress, callNode, callDeparture, callArrival } = pack.arrays;
   const daysAway = Math.round((ride.board - callDeparture[ride.from]) / DAY_SECONDS);
   const serviceDay = dayOf(midnight + daysAway * DAY, SEOUL);
   const live = liveDays?.get(serviceDay);
   const expected = live ?? pack.arrays;
 
-  const run = runFirstCall.findIndex((call) => call > ride.from) - 1;
+  const run = runOf(pack, ride.from);
   const nodes = [...callNode.subarray(ride.from, ride.to + 1)].filter(
     (_, index) => !live?.skippedCalls.has(ride.from + index),
   );
@@ -102,6 +114,7 @@ export function runStep(
       ...leg,
       depart: expected.callDeparture[ride.from] + daysAway * DAY_SECONDS,
       arrive: expected.callArrival[ride.to] + daysAway * DAY_SECONDS,
+      bound: boundOf(pack, runOf(pack, ride.to)),
       ...(runExpress[run] === 1 && { express: true }),
       ...((outdated || leg.kind === 'bus') && { approximate: true }),
       ...(predicted && { delaySeconds: lateLeaving || lateArriving }),
