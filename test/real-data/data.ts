@@ -7,6 +7,7 @@ export const dataFolder = resolve(process.env.OPEN_DATA_DIR ?? '../shared/data')
 export const hasData = existsSync(dataFolder);
 
 export const referenceFile = (name: string) => join(dataFolder, '../reference', name);
+export const hasReference = hasData && existsSync(referenceFile(''));
 
 export const BUILT = resolve('.cache/real-data');
 

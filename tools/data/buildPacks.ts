@@ -41,7 +41,7 @@ export async function buildPacks(folder: string, log: ImportLog): Promise<Packs>
   }
 
   // The timetable has already reported on the station files.
-  const stations = await readStations(folder, silentLog);
+  const stations = await readStations(folder, silentLog, timetable);
   const places = await importPlaces(folder, { stations, mapPlaces, map }, log);
 
   const packs = { transit, roads, walk, places };

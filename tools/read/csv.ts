@@ -23,7 +23,7 @@ const AS_SAVED: Options = {
   relax_column_count: true,
   relax_quotes: true,
   skip_empty_lines: true,
-  ltrim: true,
+  trim: true,
 };
 
 /** The separator is the one under which the header has the most of the wanted columns. */

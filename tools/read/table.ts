@@ -6,6 +6,8 @@ export interface Columns<Column extends string> {
   columns: readonly Column[];
   /** Columns that read as empty when the file lacks them. */
   optional?: readonly Column[];
+  /** Otherwise a header with nothing under it is taken for a failed download. */
+  mayBeEmpty?: boolean;
 }
 
 /** How far down a header may lie beneath titles and notes. */
@@ -42,7 +44,7 @@ export interface Table<Column extends string> {
 export function toTable<Column extends string>(
   file: string,
   grid: string[][],
-  { columns, optional = [] }: Columns<Column>,
+  { columns, optional = [], mayBeEmpty }: Columns<Column>,
 ): Table<Column> {
   const filled = grid.filter((cells) => cells.some(Boolean));
   if (filled.length === 0) throw new DataError(file, 'the file is empty');
@@ -59,6 +61,7 @@ export function toTable<Column extends string>(
     return { column, position };
   });
   const cells = filled.slice(index + 1).filter((row) => row.some((cell, i) => cell !== header[i]));
+  if (cells.length === 0 && !mayBeEmpty) throw new DataError(file, 'it has a header but no rows');
   const rows = cells.map((values) => {
     const row = {} as Row<Column>;
     for (const { column, position } of positions) row[column] = values[position] ?? '';

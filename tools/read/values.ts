@@ -5,6 +5,8 @@ import { DataError } from './dataError';
 
 const DAY_TEXT = /^(\d{4})(?:(\d\d)(\d\d)|[-_./년]\s*(\d\d?)[-_./월]\s*(\d\d?))(?!\d)/;
 const CLOCK_TEXT = /^(\d{1,3}):([0-5]\d)(?::([0-5]\d))?$/;
+/** As Korea writes them. Any other comma is a decimal one. */
+const THOUSANDS = /^[-+]?[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
 const NUMBER_TEXT = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i;
 
 /** A date written year first: `20260901`, `2026-09-01` or `2026. 9. 1.` */
@@ -32,7 +34,8 @@ export function clockCell(file: string, text: string): number | undefined {
 
 /** Unlike `Number`, this does not take an empty cell for zero. */
 export function parseNumber(text: string): number | undefined {
-  return NUMBER_TEXT.test(text) ? Number(text) : undefined;
+  const plain = text.replaceAll(',', THOUSANDS.test(text) ? '' : '.');
+  return NUMBER_TEXT.test(plain) ? Number(plain) : undefined;
 }
 
 /** Files write 0, 0 for a position that nobody has surveyed. */

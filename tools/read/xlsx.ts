@@ -1,16 +1,14 @@
 import readWorkbook from 'read-excel-file/node';
 import { DataError } from './dataError';
 import { toTable, type Columns, type Row } from './table';
+import { plainText } from './text';
 
 const EXCEL_EPOCH = Date.UTC(1899, 11, 30);
 /** Excel keeps a time as a fraction of a day, so 25:10 is a date just after its epoch. */
 const LONGEST_TIME_SECONDS = 72 * 3600;
 
 function cellText(cell: unknown): string {
-  if (!(cell instanceof Date))
-    return String(cell ?? '')
-      .trim()
-      .normalize();
+  if (!(cell instanceof Date)) return plainText(String(cell ?? '').trim());
   const seconds = Math.round((cell.getTime() - EXCEL_EPOCH) / 1000);
   const iso = new Date(EXCEL_EPOCH + seconds * 1000).toISOString();
   if (seconds >= LONGEST_TIME_SECONDS) return iso.slice(0, 10);

@@ -1,6 +1,6 @@
 import type { Point } from '@/domain/geo';
-import type { Day } from '@/domain/time';
 import type { Dataset, Named } from '@/domain/travel';
+import type { DayType, Service } from '../../functions/src/travel/transit/pack';
 
 /** What every transit importer produces and the pack builder takes. Ids are unique nationwide. */
 export interface Timetable {
@@ -25,12 +25,7 @@ export interface Stop extends Named, Point {
   depthMeters?: number;
 }
 
-export type DayType = 'weekday' | 'saturday' | 'holiday';
-
-/** Korean day types, or a GTFS calendar (Monday is 1). */
-export type Service =
-  | { dayTypes: DayType[] }
-  | { weekdays: number[]; from: Day; until: Day; added: Day[]; removed: Day[] };
+export type { DayType, Service };
 
 /** Times are seconds from the service day's midnight, and may pass 24 hours. */
 export interface Call {

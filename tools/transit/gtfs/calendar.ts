@@ -1,5 +1,5 @@
 import type { Day } from '@/domain/time';
-import { parseDay } from '../../read/values';
+import { parseDay, parseNumber } from '../../read/values';
 import type { Service } from '../timetable';
 import type { Feed } from './feed';
 
@@ -23,10 +23,18 @@ export function readCalendars(feed: Feed): Map<string, Calendar> {
     throw feed.error(table, `"${text}" is not a date such as 20260901`);
   }
 
+  function isOne(table: string, text: string, otherwise: number): boolean {
+    const value = parseNumber(text);
+    if (value === 1 || value === otherwise) return value === 1;
+    throw feed.error(table, `"${text}" stands where 1 or ${otherwise} must`);
+  }
+
   const calendars = new Map<string, Calendar>();
   for (const row of feed.rows('calendar', ['service_id', 'start_date', 'end_date', ...WEEKDAYS])) {
     calendars.set(row.service_id, {
-      weekdays: WEEKDAYS.flatMap((name, index) => (Number(row[name]) === 1 ? index + 1 : [])),
+      weekdays: WEEKDAYS.flatMap((name, index) =>
+        isOne('calendar', row[name], 0) ? index + 1 : [],
+      ),
       from: day('calendar', row.start_date),
       until: day('calendar', row.end_date),
       added: [],
@@ -43,9 +51,9 @@ export function readCalendars(feed: Feed): Map<string, Calendar> {
       removed: [],
     };
     calendars.set(row.service_id, calendar);
-    calendar[Number(row.exception_type) === 1 ? 'added' : 'removed'].push(date);
+    calendar[isOne('calendar_dates', row.exception_type, 2) ? 'added' : 'removed'].push(date);
   }
   if (calendars.size === 0)
-    throw feed.error('calendar', 'it is missing, and so is calendar_dates.txt');
+    throw feed.error('calendar', 'it is missing or empty, and so is calendar_dates.txt');
   return calendars;
 }

@@ -57,7 +57,9 @@ export async function openFeed(file: DataFile, log: ImportLog): Promise<Feed> {
   return {
     rows(table, columns, optional) {
       const bytes = tables.get(table);
-      return bytes ? parseCsv(label(table), bytes, { columns, optional }).rows : [];
+      return bytes
+        ? parseCsv(label(table), bytes, { columns, optional, mayBeEmpty: true }).rows
+        : [];
     },
     id: (local) => `${prefix}:${local}`,
     drop: (table, reason, rows) => log.dropped(label(table), reason, rows),

@@ -25,11 +25,12 @@ export function readStops(feed: Feed): Map<string, Stop> {
     }
     stops.set(row.stop_id, {
       id: feed.id(row.stop_id),
-      name: parent?.stop_name || row.stop_name,
+      name: parent?.stop_name || row.stop_name || row.stop_id,
       ...point,
       ...(parent && { stationId: feed.id(parent.stop_id) }),
     });
   }
+  if (stops.size === 0) throw feed.error('stops', 'no stop has a position');
   return stops;
 }
 

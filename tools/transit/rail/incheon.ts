@@ -12,7 +12,7 @@ const DATA_SETS = [
   { number: /150512(08|10)/, line: '인천 2호선', days: '평일' },
   { number: /1505120[79]/, line: '인천 2호선', days: '토요일+휴일' },
 ];
-const NOT_A_STATION = /^(시발역|종착역|열차번호|순번|비고|)$/;
+const NUMBERING = /번호|순번|^$/;
 
 /** A row per train, and a column of departures per station in running order. */
 export async function readIncheonTrains(files: DataFile[]): Promise<UndatedTrain[]> {
@@ -26,12 +26,16 @@ export async function readIncheonTrains(files: DataFile[]): Promise<UndatedTrain
       columns: ['시발역', '종착역'],
       optional: ['열차번호', '순번'],
     });
-    rows.forEach((row, i) => {
-      const calls = header.flatMap((station, column) =>
-        NOT_A_STATION.test(station)
-          ? []
-          : { station, departure: clockCell(file, cells[i][column] ?? '') },
+    const stations = header
+      .map((station, column) => ({ station, times: cells.map((row) => row[column] ?? '') }))
+      .filter(
+        ({ station, times }) => !NUMBERING.test(station) && times.some((text) => /^\d/.test(text)),
       );
+    rows.forEach((row, i) => {
+      const calls = stations.map(({ station, times }) => ({
+        station,
+        departure: clockCell(file, times[i]),
+      }));
       const number = row.열차번호 || `${row.종착역}-${row.순번}`;
       trains.push({ file, number, line: dataSet.line, days: dataSet.days, calls });
     });

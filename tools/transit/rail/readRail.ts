@@ -28,7 +28,7 @@ function chooseTrains(own: Train[], national: Train[]): Train[] {
 
 async function readTrains(folder: string, log: ImportLog): Promise<Train[]> {
   const seoulFile = findSource(folder, 'rail/seoul-metro-timetable*.csv', log);
-  const seoul = seoulFile ? await readSeoulTrains(seoulFile) : [];
+  const seoul = seoulFile ? await readSeoulTrains(seoulFile, log) : [];
   const nationalFile = findSource(folder, 'rail/kric-timetable*.xlsx', log);
   const national = nationalFile ? await readKricTrains(nationalFile, log) : [];
   return chooseTrains([...seoul, ...(await readOperatorTrains(folder, national, log))], national);

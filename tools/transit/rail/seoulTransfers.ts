@@ -2,6 +2,7 @@ import type { ImportLog } from '../../importLog';
 import { readCsv } from '../../read/csv';
 import type { DataFile } from '../../read/files';
 import { railLine } from '../stations/lines';
+import { stationCode } from '../stations/listings';
 import type { Network } from '../stations/network';
 import type { Transfer } from '../timetable';
 
@@ -32,7 +33,7 @@ export async function readSeoulTransfers(
     const time = MINUTES_AND_SECONDS.exec(row.소요시간);
     const from = network.find(railLine(row['환승시작 호선']), row.환승시작역);
     // 환승종료역 is the station after boarding, and the only thing that names the second line.
-    const toNext = network.platforms.find(({ code }) => code === row.환승종료역.padStart(4, '0'));
+    const toNext = network.platforms.find(({ code }) => code === stationCode(row.환승종료역));
     const to = network.platforms.find(
       ({ line, stationId }) => line === toNext?.line && stationId === from?.stationId,
     );

@@ -2,6 +2,7 @@ import type { Day } from '@/domain/time';
 import type { Dataset } from '@/domain/travel';
 import { groupBy } from '../../groupBy';
 import type { ImportLog } from '../../importLog';
+import { DataError } from '../../read/dataError';
 import { parseDayTypes } from '../dayTypes';
 import { inServiceDay } from '../serviceDay';
 import { railLine } from '../stations/lines';
@@ -80,14 +81,27 @@ function toRun(train: Train, network: Network, log: ImportLog): RailRun | string
   };
 }
 
+function runsOfFile(file: string, trains: Train[], network: Network, log: ImportLog): RailRun[] {
+  const results = trains.map((train) => toRun(train, network, log));
+  const reasons = results.filter((result) => typeof result === 'string');
+  if (reasons.length > trains.length / 2) {
+    const [[commonest]] = [...groupBy(reasons, String).values()].sort(
+      (a, b) => b.length - a.length,
+    );
+    throw new DataError(
+      file,
+      `${reasons.length} of its ${trains.length} trains are unusable: ${commonest}`,
+    );
+  }
+  for (const reason of reasons) log.dropped(file, reason);
+  return results.filter((result) => typeof result !== 'string');
+}
+
 /** Checks each train against the stations, and logs the ones that cannot be used. */
 export function toRuns(trains: Train[], network: Network, log: ImportLog): RailRun[] {
-  const runs = trains.flatMap((train) => {
-    const run = toRun(train, network, log);
-    if (typeof run !== 'string') return run;
-    log.dropped(train.file, run);
-    return [];
-  });
+  const runs = [...groupBy(trains, ({ file }) => file)].flatMap(([file, ofFile]) =>
+    runsOfFile(file, ofFile, network, log),
+  );
   // On a line with no Saturday timetable, 휴일 includes Saturdays.
   for (const ofLine of groupBy(runs, ({ lineId }) => lineId).values()) {
     if (ofLine.some(({ service }) => service.dayTypes.includes('saturday'))) continue;

@@ -44,7 +44,7 @@ const ENTRIES: Entry[] = [
 
 /** `01호선`, `1` and `서울 도시철도 1호선` all come to `1`. */
 const lineKey = (spelling: string): string =>
-  spelling.replace(/\s|수도권|서울|(경량)?도시철도|광역철도|지하철|경전철|호?선$|^0/g, '');
+  spelling.replace(/\s|수도권|서울|(경량)?도시철도|광역철도|지하철|경전철|호?선$|^0|\.0$/g, '');
 
 const LINES = new Map(
   ENTRIES.flatMap(([id, name, nameEn, color, otherSpellings]) => {

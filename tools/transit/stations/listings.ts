@@ -23,6 +23,9 @@ export interface Listing extends Named {
 /** On the 경원 track these are served by 경의중앙선, and the rest by line 1. */
 const RIVERSIDE = new Set(['용산', '이촌', '서빙고', '한남', '옥수', '응봉', '왕십리']);
 
+/** The list puts this on the subway's 동래, 1.5 km away, and no second list covers Busan. */
+const CORRECTED = new Map([['donghae:동래', { lat: 35.197, lng: 129.092 }]]);
+
 export async function readNationalListings(file: DataFile, log: ImportLog): Promise<Listing[]> {
   const rows = await readXlsx(file.path, {
     columns: ['역사명', '노선명', '영문역사명', '역위도', '역경도', '역사도로명주소'],
@@ -38,11 +41,16 @@ export async function readNationalListings(file: DataFile, log: ImportLog): Prom
     return {
       ...names,
       line,
-      nameEn: englishName(row.영문역사명),
-      point: parsePoint(row.역위도, row.역경도),
+      nameEn: englishName(row.영문역사명, names.name),
+      point: CORRECTED.get(`${line.id}:${names.name}`) ?? parsePoint(row.역위도, row.역경도),
       address: row.역사도로명주소.replace(/\s+/g, ' '),
     };
   });
+}
+
+/** `0150`, which a spreadsheet saves as 150 or 150.0. */
+export function stationCode(text: string): string {
+  return text.replace(/\.0$/, '').padStart(4, '0');
 }
 
 async function readApiRows<Row>(file: DataFile, row: z.ZodType<Row>): Promise<Row[]> {
@@ -55,7 +63,7 @@ const cell = z.union([
   z.number().transform(String),
   z.null().transform(() => ''),
 ]);
-const code = cell.transform((text) => text.padStart(4, '0'));
+const code = cell.transform(stationCode);
 const nameRow = z.object({
   STATION_CD: code,
   LINE_NUM: cell,
@@ -76,15 +84,16 @@ export async function readCapitalListings(folder: string, log: ImportLog): Promi
       log.dropped(namesFile.name, `unknown line ${row.LINE_NUM}`);
       return [];
     }
+    const { name } = splitName(row.STATION_NM);
     // A platform that two lines share has a position under the first line's code only.
     const position =
       positions.find(({ BLDN_ID }) => BLDN_ID === row.STATION_CD) ??
-      positions.find(({ BLDN_NM }) => nameKey(BLDN_NM) === nameKey(row.STATION_NM));
+      positions.find(({ BLDN_NM }) => nameKey(BLDN_NM) === nameKey(name));
     return {
       line,
       code: row.STATION_CD,
-      name: splitName(row.STATION_NM).name,
-      nameEn: englishName(row.STATION_NM_ENG),
+      name,
+      nameEn: englishName(row.STATION_NM_ENG, name),
       // The list of positions still has the old names of renamed stations.
       aliases: position ? [splitName(position.BLDN_NM).name] : [],
       point: position && parsePoint(position.LAT, position.LOT),

@@ -19,8 +19,18 @@ export function splitName(published: string): { name: string; aliases: string[] 
   return { name: KEEPS_SUFFIX.has(bare) ? `${bare}역` : bare, aliases: isNote ? [] : [alias] };
 }
 
-export function englishName(published: string): string | undefined {
-  return published.normalize('NFKC').replace(BRACKETS, '').replace(/\s+/g, ' ').trim() || undefined;
+/** It says "Station" only where the Korean name keeps its 역. */
+export function englishName(published: string, korean: string): string | undefined {
+  const bare = published
+    .normalize('NFKC')
+    .replace(BRACKETS, '')
+    .replace(/[`‘’]/g, "'")
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/ station$/i, '')
+    .replace(/^[a-z]/, (initial) => initial.toUpperCase());
+  if (!bare) return undefined;
+  return korean.endsWith('역') ? `${bare} Station` : bare;
 }
 
 /** Equal for every full spelling of one name. */

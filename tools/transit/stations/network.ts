@@ -65,7 +65,7 @@ function mergeListings(
       id: `${line.id}:${name}`,
       line,
       name,
-      nameEn: local?.nameEn ?? listing.nameEn,
+      nameEn: (local?.name === name && local.nameEn) || listing.nameEn,
       aliases: [...names].slice(1),
       ...point,
       address,
@@ -74,18 +74,20 @@ function mergeListings(
   });
 }
 
-/** Namesakes that are a short walk apart are one station, with one English spelling. */
-function joinStations(platforms: Platform[]): void {
+/** Namesakes that are a short walk apart are one station. */
+export function shareStation(a: Platform, b: Platform): boolean {
+  return metersBetween(a, b) <= SAME_STATION_METERS && areNamesakes(a, b);
+}
+
+/** Gives each station's platforms one `stationId` and one English spelling. */
+export function joinStations(platforms: Platform[]): void {
   for (const first of platforms) {
     if (first.stationId) continue;
     const station = new Set([first]);
     for (const member of station) {
       member.stationId = `station:${first.id}`;
       if (member.name === first.name) member.nameEn = first.nameEn ?? member.nameEn;
-      for (const other of platforms) {
-        const isNear = metersBetween(member, other) <= SAME_STATION_METERS;
-        if (isNear && areNamesakes(member, other)) station.add(other);
-      }
+      for (const other of platforms) if (shareStation(member, other)) station.add(other);
     }
   }
 }
