@@ -17,7 +17,7 @@ const EVERYDAY_NAMES: [official: RegExp, korean: string, english: string][] = [
   [/^3ㆍ1절/, '삼일절', 'March 1st Day'],
   [/^노동절/, '노동절', 'Labour Day'],
   [/^어린이날/, '어린이날', "Children's Day"],
-  [/^부처님/, '부처님 오신 날', "Buddha's Birthday"],
+  [/^부처님/, '부처님 오신날', "Buddha's Birthday"],
   [/^현충일/, '현충일', 'Memorial Day'],
   [/^제헌절/, '제헌절', 'Constitution Day'],
   [/^광복절/, '광복절', 'Liberation Day'],

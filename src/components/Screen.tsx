@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/theme/ThemeProvider';
-import { space } from '@/theme/tokens';
+import { radius, space } from '@/theme/tokens';
 import { HeroStatusBar, useHasRoomForHero } from './Headers';
 
 interface Props {
@@ -32,7 +32,8 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: background }]}>
       {header}
-      {hero && (pinsHero ? hero : <HeroStatusBar />)}
+      {hero &&
+        (pinsHero ? <View style={scroll && styles.overlapping}>{hero}</View> : <HeroStatusBar />)}
       {scroll ? (
         <ScrollView
           ref={scrollRef}
@@ -40,7 +41,7 @@ export function Screen({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.grow}
         >
-          {!pinsHero && hero}
+          {hero && (pinsHero ? <View style={styles.underHero} /> : hero)}
           <View style={[styles.content, { paddingBottom: space.xl + (footer ? 0 : bottom) }]}>
             {children}
           </View>
@@ -68,6 +69,9 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // Content slides under the hero's round corners.
+  overlapping: { zIndex: 1, marginBottom: -radius.header },
+  underHero: { height: radius.header },
   grow: { flexGrow: 1 },
   content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.lg, paddingTop: space.md },
   footer: {

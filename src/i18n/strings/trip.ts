@@ -3,6 +3,8 @@ import { bilingual } from '../bilingual';
 export const trip = bilingual({
   en: {
     untilTheDoor: 'Until you’re out the door',
+    timeToGo: 'Time to leave',
+    now: 'Now',
     toCatch: 'The one to catch',
     wholePlan: 'See the whole plan',
     minutesLeft: '{{duration}} left to get ready',
@@ -23,6 +25,8 @@ export const trip = bilingual({
   },
   ko: {
     untilTheDoor: '문을 나서기까지',
+    timeToGo: '출발할 시간',
+    now: '지금',
     toCatch: '이걸 타세요',
     wholePlan: '전체 계획 보기',
     minutesLeft: '준비할 시간이 {{duration}} 남았어요',

@@ -85,6 +85,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   line: { flex: 1, height: 1 },
-  nowLine: { height: 1.5, opacity: 0.7 },
+  nowLine: { height: 1.5, opacity: 0.4 },
   dot: { width: 8, height: 8, borderRadius: 4 },
 });

@@ -36,12 +36,12 @@ export function Countdown({ step }: { step: NextStep }): ReactNode {
   return (
     <View style={styles.countdown}>
       <Text center color={header.muted}>
-        {t(isMoving ? 'today.arriving' : phase === 'leave' ? 'today.leave' : 'trip.untilTheDoor')}
+        {t(isMoving ? 'today.arriving' : phase === 'leave' ? 'trip.timeToGo' : 'trip.untilTheDoor')}
       </Text>
       <Text variant="giant" role="timer" color={header.text}>
-        {isMoving ? words.clock(arrival.arriveAt) : countdownText(left)}
+        {isMoving ? words.clock(arrival.arriveAt) : left > 0 ? countdownText(left) : t('trip.now')}
       </Text>
-      {!isMoving && (
+      {!arrival && (
         <>
           <View style={[styles.track, { backgroundColor: header.glassBorder }]}>
             <View

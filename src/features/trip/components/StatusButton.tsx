@@ -1,30 +1,37 @@
-import { useRef, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import type { Plan } from '@/domain/plan';
 import { stepFrom } from '@/domain/status';
+import { HOUR } from '@/domain/time';
 import { useCore, useNow, useWords } from '@/stores/hooks';
 import { useStatusOf } from '@/stores/planHooks';
 
 /** The button turns into the next step, which a double tap must not take as well. */
 const DOUBLE_TAP = 600;
+/** Any sooner, a tap would be a slip, and would cancel that day's alert. */
+const OFFERED_FROM = 12 * HOUR;
 
 export function StatusButton({ plan }: { plan: Plan }): ReactNode {
   const { statuses, track } = useCore();
   const { t } = useWords();
   const now = useNow();
   const status = useStatusOf()(plan);
-  const pressedAt = useRef(-Infinity);
   const skipsPreparing = status === 'idle' && (plan.prepMinutes === 0 || now >= plan.leaveAt);
   const next = skipsPreparing ? 'moving' : stepFrom(status, 1);
-  if (!next || next === 'idle' || now >= plan.occurrence.end) return null;
+  const shown = useRef({ next, since: -Infinity });
+  useLayoutEffect(() => {
+    if (shown.current.next !== next) shown.current = { next, since: performance.now() };
+  }, [next]);
+
+  const isNear = now >= plan.prepStartAt - OFFERED_FROM && now < plan.occurrence.end;
+  if (!next || next === 'idle' || !isNear) return null;
   return (
     <Button
       label={t(`common.statusAction.${next}`)}
       style={styles.button}
       onPress={() => {
-        if (performance.now() - pressedAt.current < DOUBLE_TAP) return;
-        pressedAt.current = performance.now();
+        if (performance.now() - shown.current.since < DOUBLE_TAP) return;
         void track(statuses.advance(plan, next));
       }}
     />

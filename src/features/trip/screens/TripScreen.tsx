@@ -9,6 +9,7 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { firstRide } from '@/domain/plan';
+import { Participants } from '@/features/sharing';
 import { wayText } from '@/i18n/trips';
 import type { StackProps } from '@/navigation/routes';
 import { useWords } from '@/stores/hooks';
@@ -81,6 +82,7 @@ export function TripScreen({ route, navigation }: StackProps<'Trip'>): ReactNode
         </Card>
       )}
       {phase !== 'moving' && <PackingList plan={plan} />}
+      <Participants occurrence={plan.occurrence} />
       <Card list>
         <Row
           icon="map-marker-path"
