@@ -1,10 +1,10 @@
 import { metersBetween } from '@/domain/geo';
 import type { Dataset, Named } from '@/domain/travel';
-import { isBusy, quickestPaces } from '../../functions/src/travel/road/landmarks';
 import type { RoadPack } from '../../functions/src/travel/road/pack';
 import type { ImportLog } from '../importLog';
-import { landmarkTable } from './landmarkTable';
-import { toGraph, type Street } from './network/draft';
+import { findHubs } from './hubs';
+import { landmarkTables } from './landmarkTables';
+import type { Street } from './network/draft';
 import { restrictTurns } from './network/restrictTurns';
 import { splitStreets } from './network/splitStreets';
 import { toNetwork } from './network/toNetwork';
@@ -12,8 +12,6 @@ import { ROAD_CLASSES, speedTable, type RoadClass, type Speeds, type WayLinks } 
 import type { MappedWay, StreetMap } from './streetCollector';
 import { carsCanStop, drivingDirections, roadClassOf } from './tags';
 
-const ANY_HOUR_LANDMARKS = 8;
-const BUSY_HOUR_LANDMARKS = 8;
 const MOST_ROAD_NAMES = 0xffff;
 const NO_SPEEDS: Speeds = { links: new Map(), ways: new Map(), classes: new Map() };
 const MAP = 'OpenStreetMap';
@@ -118,8 +116,7 @@ export function buildRoadPack(
 
   const { usualSpeed, slowSpeed } = speedTable(classByLink, speeds);
   const { roadNames, nameByWay } = nameRoads(roads);
-  const backward = toGraph(draft, 'backward').graph;
-  const [anyHour, busyHour] = [quickestPaces(usualSpeed), quickestPaces(usualSpeed, isBusy)];
+  const hubs = findHubs(draft);
   return {
     meta: { datasets: speeds.dataset ? [map, speeds.dataset] : [map], linkIds, roadNames },
     arrays: {
@@ -127,8 +124,8 @@ export function buildRoadPack(
       roadName: new Uint16Array(draft.arcs.map(({ street }) => nameByWay.get(street.id) ?? 0)),
       usualSpeed,
       slowSpeed,
-      anyHourLandmarks: landmarkTable(network, backward, anyHour, ANY_HOUR_LANDMARKS),
-      busyHourLandmarks: landmarkTable(network, backward, busyHour, BUSY_HOUR_LANDMARKS),
+      ...hubs,
+      landmarks: landmarkTables(draft, hubs.hubNode, usualSpeed),
     },
   };
 }

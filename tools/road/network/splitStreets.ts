@@ -4,7 +4,7 @@ import { cornersOf, pointAlong } from '../../../functions/src/travel/road/networ
 import type { Draft, Street } from './draft';
 
 /** Arcs cut bends by up to this much on the map, but keep the street's true length. */
-const SHAPE_TOLERANCE_METERS = 12;
+const SHAPE_TOLERANCE_METERS = 15;
 const LONGEST_ARC_METERS = 60_000;
 
 function junctionsOf(streets: Street[]): Set<number> {

@@ -1,6 +1,6 @@
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
-import { HOUR, type Instant } from '@/domain/time';
+import { HOUR, MINUTE, type Instant } from '@/domain/time';
 import { isoTimeSchema } from '@/domain/travel';
 import { isFresh } from '../conditions/feed';
 import type { RoadPack } from './pack';
@@ -10,8 +10,9 @@ import { mix, momentAt } from './week';
 const FASTEST_KMH = 150;
 /** Even a standstill moves in the end. */
 const CRAWL_KMH = 3;
-const HOLDS_FOR = HOUR;
-const GONE_AFTER = 3 * HOUR;
+const JAM = { holdsFor: HOUR, goneAfter: 3 * HOUR };
+/** Counting on clear roads that then fill up would make someone late, so they count for less. */
+const CLEAR = { holdsFor: 15 * MINUTE, goneAfter: 45 * MINUTE };
 
 const rowSchema = z.object({
   link_id: z.string().min(1),
@@ -30,7 +31,7 @@ export interface LiveTraffic {
   isMeasured: Uint8Array;
 }
 
-/** Leaves out rows that it cannot use, and throws on a body that is not CSV. */
+/** Leaves out rows that it cannot use, and throws if that is all of them. */
 export function parseRoadSpeeds(body: Uint8Array): Readings {
   const rows: unknown[] = parse(new TextDecoder().decode(body), {
     columns: (header: string[]) => header.map((name) => name.toLowerCase()),
@@ -48,6 +49,8 @@ export function parseRoadSpeeds(body: Uint8Array): Readings {
     if (measuredAt < (readings.get(data.link_id)?.measuredAt ?? -Infinity)) continue;
     readings.set(data.link_id, { kmh: Math.max(CRAWL_KMH, data.speed_kmh), measuredAt });
   }
+  const issue = readings.size === 0 && rows[0] && rowSchema.safeParse(rows[0]).error?.issues[0];
+  if (issue) throw new Error(`road speeds, ${issue.path.join()}: ${issue.message}`);
   return readings;
 }
 
@@ -61,23 +64,26 @@ export function liveTraffic(
   const usual = pacesAt(pack.arrays.usualSpeed, momentAt(now));
   const measured = new Float32Array(usual.length);
   const isMeasured = new Uint8Array(usual.length);
-  let logSum = 0;
   linkIds.forEach((id, link) => {
     const reading = readings.get(id);
     if (!reading || !isFresh(reading.measuredAt, now)) return;
     measured[link] = paceOf(reading.kmh) / usual[link];
     isMeasured[link] = 1;
-    logSum += Math.log(measured[link]);
   });
   if (!isMeasured.includes(1)) return undefined;
   // When snow slows the whole city, the side streets that nobody measures are no way round it.
-  const citywide = Math.max(1, Math.exp(logSum / linkIds.length));
+  const sorted = measured.slice(0, linkIds.length).sort();
+  const citywide = Math.max(1, sorted[(sorted.length - 1) >> 1]);
   return { at: now, slowdown: measured.map((slowdown) => slowdown || citywide), isMeasured };
 }
 
 /** How much the traffic of now says about another time, from 1 down to 0. */
-export function bearingOn(live: LiveTraffic, instant: Instant): number {
-  const fading = (GONE_AFTER - Math.abs(instant - live.at)) / (GONE_AFTER - HOLDS_FOR);
+export function bearingOn(
+  live: LiveTraffic,
+  instant: Instant,
+  { holdsFor, goneAfter } = JAM,
+): number {
+  const fading = (goneAfter - Math.abs(instant - live.at)) / (goneAfter - holdsFor);
   return Math.max(0, Math.min(1, fading));
 }
 
@@ -86,5 +92,7 @@ export function slowdownAt(
   profile: number,
   instant: Instant,
 ): number {
-  return live ? mix(1, live.slowdown[profile], bearingOn(live, instant)) : 1;
+  if (!live) return 1;
+  const slowdown = live.slowdown[profile];
+  return mix(1, slowdown, bearingOn(live, instant, slowdown > 1 ? JAM : CLEAR));
 }

@@ -17,9 +17,12 @@ export interface RoadPack {
     usualSpeed: Uint16Array;
     /** The speeds of the slowest day in ten. */
     slowSpeed: Uint16Array;
-    /** Times to and from the landmarks, which hold at any hour. */
-    anyHourLandmarks: Uint16Array;
-    /** Longer times that hold in busy hours, when the others would guide a search poorly. */
-    busyHourLandmarks: Uint16Array;
+    /** 1 for the junctions that through traffic must choose at. Only they have landmark times. */
+    isHub: Uint8Array;
+    hubNode: Uint32Array;
+    /** The hubs that lead to each node. A hub's are itself. */
+    gates: Uint32Array;
+    /** By band of hours, then by hub. */
+    landmarks: Uint16Array;
   };
 }

@@ -1,14 +1,14 @@
 import type { Point } from '@/domain/geo';
 import type { Instant } from '@/domain/time';
 import type { Named } from '@/domain/travel';
-import { isBusy, landmarkBound, quickestPaces } from './landmarks';
+import { BAND_BY_SLOT, bandPaces, landmarkGuide, levelOf } from './landmarks';
 import { slowdownAt, type LiveTraffic } from './liveSpeeds';
 import { gapMeters, metersByArc } from './network/path';
 import { Search, type Path } from './network/search';
 import { snap, type Reach, type Snap } from './network/snap';
 import type { RoadPack } from './pack';
-import { paceAt, paceOf, pacesAt } from './speeds';
-import { momentAt } from './week';
+import { paceAt, paceOf, pacesIn } from './speeds';
+import { momentAt, slotAt } from './week';
 
 const REACH: Reach = { maxMeters: 2000, slackMeters: 20 };
 /** Over unmapped lanes, as the crow flies. */
@@ -24,39 +24,36 @@ export interface RoadTime {
 /** Finds and times routes on a road pack. */
 export class Roads {
   private readonly search: Search;
-  private readonly anyHourPaces: Float32Array;
-  private readonly busyHourPaces: Float32Array;
+  private readonly pacesBySlot: Float32Array[] = [];
+  private readonly quickestByBand: Float32Array[] = [];
 
   constructor(readonly pack: RoadPack) {
     this.search = new Search(pack.arrays);
-    this.anyHourPaces = quickestPaces(pack.arrays.usualSpeed);
-    this.busyHourPaces = quickestPaces(pack.arrays.usualSpeed, isBusy);
   }
 
   snap(point: Point): Snap[] {
     return snap(this.pack.arrays, point, REACH);
   }
 
-  /** The quickest route at the speeds of one instant. */
+  /** The quickest route at the speeds of this instant's hour. */
   route(starts: Snap[], goals: Snap[], instant: Instant, live?: LiveTraffic): Path | undefined {
     if (starts.length === 0 || goals.length === 0) return undefined;
-    const { arrays } = this.pack;
-    const moment = momentAt(instant);
-    const [table, quickest] =
-      isBusy(moment.earlier) && isBusy(moment.later)
-        ? [arrays.busyHourLandmarks, this.busyHourPaces]
-        : [arrays.anyHourLandmarks, this.anyHourPaces];
-    const usual = pacesAt(arrays.usualSpeed, moment);
-    // The landmarks' bound holds only while no road beats the pace they were measured at.
-    const byProfile = live
-      ? usual.map((pace, i) => Math.max(quickest[i], pace * slowdownAt(live, i, instant)))
-      : usual;
-    const ends = goals.map(({ tail, arc, along, gapMeters: gap }) => ({
-      node: tail,
-      seconds: along * arrays.meters[arc] * byProfile[arrays.profile[arc]] + gap * GAP_PACE,
-    }));
-    const bound = landmarkBound(table, arrays.lat.length, ends);
-    return this.search.quickest(starts, goals, { byProfile, gap: GAP_PACE }, bound);
+    const { usualSpeed } = this.pack.arrays;
+    const slot = slotAt(instant);
+    const band = BAND_BY_SLOT[slot];
+    let byProfile = (this.pacesBySlot[slot] ??= pacesIn(usualSpeed, slot));
+    let level = levelOf(slot);
+    if (live) {
+      // The landmarks' bound holds only while no road beats the pace they were measured at.
+      const quickest = (this.quickestByBand[band] ??= bandPaces(usualSpeed, band));
+      byProfile = byProfile.map((pace, i) =>
+        Math.max(quickest[i] * level, pace * slowdownAt(live, i, instant)),
+      );
+      level = byProfile.reduce((least, pace, i) => Math.min(least, pace / quickest[i]), Infinity);
+    }
+    const paces = { byProfile, gap: GAP_PACE };
+    const guide = landmarkGuide(this.pack, { band, level }, this.search, goals, paces);
+    return this.search.quickest(starts, goals, paces, guide);
   }
 
   /** Takes each road at the speed of the time at which the car gets there. */

@@ -18,3 +18,6 @@ export function pacesAt(speeds: Uint16Array, moment: Moment): Float32Array {
   }
   return paces;
 }
+
+export const pacesIn = (speeds: Uint16Array, slot: number): Float32Array =>
+  pacesAt(speeds, { earlier: slot, later: slot, laterShare: 0 });

@@ -23,7 +23,7 @@ export interface Moment {
   laterShare: number;
 }
 
-function slotAt(instant: Instant): number {
+export function slotAt(instant: Instant): number {
   const day = dayOf(instant, SEOUL);
   const weekday = weekdayOf(day);
   const dayType = weekday === SUNDAY || holidayOn(day) ? 2 : weekday === SATURDAY ? 1 : 0;

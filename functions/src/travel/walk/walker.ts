@@ -7,7 +7,7 @@ import {
   type Network,
 } from '../road/network/network';
 import { outline } from '../road/network/path';
-import { Search, type Paces, type Remaining } from '../road/network/search';
+import { Search, type Guide, type Paces } from '../road/network/search';
 import { snap, type Reach, type Snap } from '../road/network/snap';
 import { paceOf } from '../road/speeds';
 import type { Walk, Walker } from '../types';
@@ -39,14 +39,15 @@ function secondsByDistance(from: Point, to: Point, maxSeconds: number): number {
   return seconds <= maxSeconds ? seconds : Infinity;
 }
 
-function straightLineTo({ lat, lng }: Network, goal: Point): Remaining {
+function straightLineTo({ lat, lng }: Network, goal: Point): Guide {
   const eastScale = eastScaleAt(goal.lat);
-  return (node) => {
+  const remaining = (node: number): number => {
     const north = lat[node] / UNITS_PER_DEGREE - goal.lat;
     const east = (lng[node] / UNITS_PER_DEGREE - goal.lng) * eastScale;
     const meters = Math.sqrt(north * north + east * east) * METERS_PER_DEGREE;
     return (meters + Math.max(0, meters - EXACT_WITHIN_METERS) * (FAR_GREED - 1)) * BEST_PACE;
   };
+  return { remaining };
 }
 
 const DISTANCE_WALKER: CreditedWalker = {

@@ -17,8 +17,12 @@ export interface Path {
   seconds: number;
 }
 
-/** Seconds from a node to the goal. The path found is the quickest if this never overstates them. */
-export type Remaining = (node: number) => number;
+export interface Guide {
+  /** Seconds from a node to the goal. The path found is the quickest if this never overstates them. */
+  remaining(node: number): number;
+  /** 1 for the nodes it can be asked about, if not all. The search runs straight through the rest. */
+  knows?: Uint8Array;
+}
 
 interface Finish {
   seconds: number;
@@ -27,7 +31,7 @@ interface Finish {
   start?: Snap;
 }
 
-const UNGUIDED: Remaining = () => 0;
+const UNGUIDED: Guide = { remaining: () => 0 };
 const SETTLED = 1;
 const BEFORE_GOAL = 2;
 
@@ -42,6 +46,9 @@ export class Search {
   private readonly reached: Uint32Array;
   private reachedCount = 0;
   private readonly queue = new FlatQueue<number>();
+  /** Nodes that skip the queue. */
+  private readonly passing: number[] = [];
+  private guide = UNGUIDED;
 
   constructor(private readonly graph: Graph) {
     const nodes = graph.firstArc.length - 1;
@@ -52,16 +59,9 @@ export class Search {
     this.reached = new Uint32Array(nodes);
   }
 
-  quickest(starts: Snap[], goals: Snap[], paces: Paces, remaining: Remaining): Path | undefined {
-    this.beginAt(starts, paces, remaining);
-    for (const { tail } of goals) this.flags[tail] |= BEFORE_GOAL;
-    let finish = this.bestFinish(starts, goals, paces);
-    while (this.settleUntilGoal(finish.seconds, paces.byProfile, remaining)) {
-      finish = this.bestFinish(starts, goals, paces);
-    }
-    for (const { tail } of goals) this.flags[tail] = 0;
-
-    const { seconds, goal, start } = finish;
+  quickest(starts: Snap[], goals: Snap[], paces: Paces, guide: Guide): Path | undefined {
+    this.beginAt(starts, paces, guide);
+    const { seconds, goal, start } = this.finishAt(starts, goals, paces);
     if (!goal) return undefined;
     const arcs = [goal.arc];
     if (start) return { start, goal, arcs, seconds };
@@ -70,10 +70,15 @@ export class Search {
     return { start: starts[~node], goal, arcs: arcs.reverse(), seconds };
   }
 
+  secondsFrom(node: number, goals: Snap[], paces: Paces): number {
+    this.beginAtNode(node);
+    return this.finishAt([], goals, paces).seconds;
+  }
+
   /** Seconds to each target, or `Infinity` where that is over the limit. */
   secondsToEach(starts: Snap[], targets: Snap[][], paces: Paces, maxSeconds: number): number[] {
     this.beginAt(starts, paces, UNGUIDED);
-    this.settleUntilGoal(maxSeconds, paces.byProfile, UNGUIDED);
+    this.settleUntilGoal(maxSeconds, paces.byProfile);
     return targets.map((goals) => {
       const { seconds } = this.bestFinish(starts, goals, paces);
       return seconds <= maxSeconds ? seconds : Infinity;
@@ -82,56 +87,65 @@ export class Search {
 
   /** Fills `seconds` for the whole graph. */
   spreadFrom(node: number, pace: Float32Array): void {
-    this.clear();
-    this.reach(node, 0, ~0, 0, UNGUIDED);
-    this.settleUntilGoal(Infinity, pace, UNGUIDED);
+    this.beginAtNode(node);
+    this.settleUntilGoal(Infinity, pace);
   }
 
-  private clear(): void {
+  private reset(guide: Guide): void {
     for (let i = 0; i < this.reachedCount; i++) this.seconds[this.reached[i]] = Infinity;
     this.reachedCount = 0;
     this.queue.clear();
+    this.guide = guide;
   }
 
   private arcSeconds(arc: number, paces: Paces): number {
     return this.graph.meters[arc] * paces.byProfile[this.graph.profile[arc]];
   }
 
-  private beginAt(starts: Snap[], paces: Paces, remaining: Remaining): void {
-    this.clear();
+  private beginAtNode(node: number): void {
+    this.reset(UNGUIDED);
+    this.reach(node, 0, ~0, 0);
+  }
+
+  private beginAt(starts: Snap[], paces: Paces, guide: Guide): void {
+    this.reset(guide);
     starts.forEach(({ arc, along, gapMeters }, index) => {
       const node = this.graph.head[arc];
       const seconds = gapMeters * paces.gap + (1 - along) * this.arcSeconds(arc, paces);
-      if (seconds < this.seconds[node]) this.reach(node, seconds, ~index, arc, remaining);
+      if (seconds < this.seconds[node]) this.reach(node, seconds, ~index, arc);
     });
   }
 
-  private reach(
-    node: number,
-    seconds: number,
-    from: number,
-    arc: number,
-    remaining: Remaining,
-  ): void {
+  private finishAt(starts: Snap[], goals: Snap[], paces: Paces): Finish {
+    for (const { tail } of goals) this.flags[tail] |= BEFORE_GOAL;
+    let finish: Finish;
+    do finish = this.bestFinish(starts, goals, paces);
+    while (this.settleUntilGoal(finish.seconds, paces.byProfile));
+    for (const { tail } of goals) this.flags[tail] = 0;
+    return finish;
+  }
+
+  private reach(node: number, seconds: number, from: number, arc: number): void {
     if (this.seconds[node] === Infinity) this.reached[this.reachedCount++] = node;
     this.seconds[node] = seconds;
     this.previous[node] = from;
     this.arcInto[node] = arc;
     this.flags[node] &= ~SETTLED;
-    this.queue.push(node, seconds + remaining(node));
+    if (this.guide.knows?.[node] === 0) this.passing.push(node);
+    else this.queue.push(node, seconds + this.guide.remaining(node));
   }
 
   /** True on settling a node before a goal; false when nothing under the limit is left. */
-  private settleUntilGoal(limit: number, pace: Float32Array, remaining: Remaining): boolean {
+  private settleUntilGoal(limit: number, pace: Float32Array): boolean {
     const { firstArc, head, meters, profile } = this.graph;
-    const { seconds, flags, queue } = this;
-    while ((queue.peekValue() ?? Infinity) < limit) {
-      const node = queue.pop() as number;
+    const { seconds, flags, queue, passing } = this;
+    while (passing.length > 0 || (queue.length > 0 && (queue.peekValue() as number) < limit)) {
+      const node = (passing.length > 0 ? passing.pop() : queue.pop()) as number;
       if (flags[node] & SETTLED) continue;
       flags[node] |= SETTLED;
       for (let arc = firstArc[node], end = firstArc[node + 1]; arc < end; arc++) {
         const arrival = seconds[node] + meters[arc] * pace[profile[arc]];
-        if (arrival < seconds[head[arc]]) this.reach(head[arc], arrival, node, arc, remaining);
+        if (arrival < seconds[head[arc]]) this.reach(head[arc], arrival, node, arc);
       }
       if (flags[node] & BEFORE_GOAL) return true;
     }
