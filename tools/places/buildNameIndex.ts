@@ -1,5 +1,5 @@
 import { keyOf, MAX_KEY_LENGTH, offsetOf, suffixAt } from '../../functions/src/places/nameIndex';
-import { KNOWN_LOCALLY, type NameArrays } from '../../functions/src/places/pack';
+import { KNOWN_WIDELY, type NameArrays } from '../../functions/src/places/pack';
 import { fold, wordsOf } from '../../functions/src/places/text';
 import type { Entry } from './entry';
 import { shortForms } from './shortForms';
@@ -12,7 +12,9 @@ interface Key {
   wordStarts: number[];
 }
 
-const SHOPS_IN_A_CHAIN = 5;
+const SHOPS_IN_A_CHAIN = 20;
+/** Nobody looks for 테헤란로87길 by its middle. */
+const SIDE_ROAD = /\d[가-힣]{0,2}길$|\d[a-z]*gil$/;
 
 function keysOf({ name, nameEn, aliases = [], context = [], kind }: Entry, place: number): Key[] {
   const names = [...new Set([name, nameEn ?? name, ...aliases])];
@@ -39,7 +41,7 @@ function matchStarts({ text, wordStarts }: Key, siblings: Key[], isKnown: boolea
   const offsets = [0];
   const holdsIt = (other: Key): boolean =>
     other.wordStarts.length > 0 && other.text !== text && other.text.includes(text);
-  if (!/[a-z]/.test(text) && siblings.some(holdsIt)) return offsets;
+  if (SIDE_ROAD.test(text) || (!isKnown && siblings.some(holdsIt))) return offsets;
   for (let offset = 1; offset < text.length - 1; offset++) {
     const insideWord = isKnown ? /^\d\d/ : /^(\d\d|[a-z]{2})/;
     if (wordStarts.includes(offset) || !insideWord.test(text.slice(offset - 1, offset + 1))) {
@@ -71,7 +73,7 @@ export function buildNameIndex(entries: Entry[]): NameArrays {
   const uses = new Map<string, number>();
   for (const text of texts) uses.set(text, (uses.get(text) ?? 0) + 1);
   const isKnown = ({ text, place }: Key): boolean =>
-    entries[place].prominence >= KNOWN_LOCALLY || (uses.get(text) ?? 0) >= SHOPS_IN_A_CHAIN;
+    entries[place].prominence >= KNOWN_WIDELY || (uses.get(text) ?? 0) >= SHOPS_IN_A_CHAIN;
 
   const suffixes = keys.flatMap((key, index) =>
     matchStarts(key, keysByPlace[key.place], isKnown(key)).map((offset) =>
@@ -81,7 +83,6 @@ export function buildNameIndex(entries: Entry[]): NameArrays {
   return {
     keyText,
     keyTextStarts,
-    keyPlaces: Uint32Array.from(keys, ({ place }) => place),
     placeKeyStarts: startsOf(keysByPlace),
     suffixes: Uint32Array.from(suffixes.sort(compare)),
   };

@@ -87,6 +87,11 @@ describe('the map', () => {
     ]);
   });
 
+  it('keeps a palace apart from the station that is named after it', async () => {
+    const { find } = await imported(mapOf([100, { tourism: 'attraction', name: '한빛' }]));
+    expect(find('한빛').map(({ kind }) => kind)).toEqual(['station', 'landmark']);
+  });
+
   it('leaves out names that mean nothing outside one complex', async () => {
     const { find } = await imported(mapOf([0, { building: 'apartments', name: '101동' }]));
     expect(find('101동')).toEqual([]);

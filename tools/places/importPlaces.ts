@@ -1,4 +1,4 @@
-import type { Point } from '@/domain/geo';
+import { pointKey, type Point } from '@/domain/geo';
 import type { Dataset } from '@/domain/travel';
 import { boundaryFinder } from '../../functions/src/places/boundaries';
 import type { PlacesPack } from '../../functions/src/places/pack';
@@ -14,6 +14,7 @@ import type { PlaceCollector } from './placeCollector';
 import { readAreas } from './readAreas';
 import { readLists } from './readLists';
 import { RoadBook } from './roads';
+import { middleOf } from './shapes';
 import { exitEntries, stationDataset, stationEntry } from './stations';
 
 interface AlreadyRead {
@@ -68,6 +69,18 @@ function assignAddresses(
   return book.finish().map((road) => Object.assign(road, { dong: dongAt(road) }));
 }
 
+/**
+ * The middle of a 동 may be a hilltop or a river, so it moves to the middle of the places in it,
+ * and so does a district that was placed at that 동.
+ */
+function moveToWherePeopleAre(areas: Entry[], places: Entry[]): void {
+  const byPosition = groupBy(areas, pointKey);
+  for (const [dong, members] of groupBy(places, (place) => place.dong)) {
+    const middle = middleOf(members);
+    for (const area of (dong && byPosition.get(pointKey(dong))) ?? []) Object.assign(area, middle);
+  }
+}
+
 function report(entries: Entry[], merged: number, log: ImportLog): void {
   const count = (items: unknown[]): string => items.length.toLocaleString('en');
   const kinds = [...groupBy(entries, ({ kind }) => (kind === 'address' ? 'road' : kind))];
@@ -98,6 +111,7 @@ export async function importPlaces(
   const places = mergeDuplicates([...areas, ...stops], others);
   const entries = [...places, ...assignAddresses(places.slice(areas.length), areas, mapPlaces)];
   if (entries.length === 0) return undefined;
+  moveToWherePeopleAre(areas, places);
   report(entries, areas.length + stops.length + others.length - places.length, log);
 
   log.progress('Indexing place names');

@@ -24,7 +24,9 @@ function otherKeysOf({ aliases = [], kind }: Entry, key: string): string[] {
 
 function areTogether(a: Entry, b: Entry): boolean {
   if ((a.kind === 'area') !== (b.kind === 'area')) return false;
-  // A restaurant named 경복궁 is not the palace, however near.
+  // 경복궁역 is also called 경복궁, and is not the palace.
+  if (a.kind === 'station' && b.kind !== 'station' && !b.name.endsWith('역')) return false;
+  // Nor is a restaurant of that name down the road.
   const isNamesake = a.kind !== b.kind && (b.kind === 'food' || b.kind === 'shop');
   const reach = isNamesake ? spread(b) : Math.max(spread(a), spread(b));
   return Math.abs(a.lat - b.lat) * METERS_PER_LAT <= reach && metersBetween(a, b) <= reach;

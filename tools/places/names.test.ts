@@ -26,6 +26,9 @@ it.each([
   ['금관대로1190번길', 'Geumgwan-daero 1190beon-gil'],
   ['명동10길', 'Myeongdong 10-gil'],
   ['역삼1동', 'Yeoksam 1-dong'],
+  ['안양시', 'Anyang-si'],
+  ['밀양시', 'Miryang-si'],
+  ['북한산로', 'Bukhansan-ro'],
   ['종로구', 'Jongno-gu'],
 ])('spells %s as %s', (name, spelled) => {
   expect(romanizeAddressPart(name)).toBe(spelled);

@@ -15,10 +15,6 @@ const BRANCH: Rule = [/ \S+점$/, ''];
 
 /** Each rule works on what the ones before it left, and each step is a name that people use. */
 const RULES: Partial<Record<Entry['kind'], Rule[]>> = {
-  station: [
-    [/(?<=..)역$| Station$/, ''],
-    [/(?<=..)(입구|앞)$/, ''],
-  ],
   area: [[/(?<=..)[시군구읍면동]$|[- ](si|gun|gu|eup|myeon|dong)$/, '']],
   school: [
     [/ \S*캠퍼스$| \S+ Campus$/, ''],
@@ -38,7 +34,7 @@ const RULES: Partial<Record<Entry['kind'], Rule[]>> = {
   other: [BRANCH, ...UNIVERSITY],
 };
 
-/** How people shorten a name: 홍대입구역 to 홍대입구 and 홍대, 숙명여자고등학교 to 숙명여고. */
+/** How people shorten a name: 분당구 to 분당, 숙명여자고등학교 to 숙명여고. */
 export function shortForms(name: string, kind: Entry['kind']): string[] {
   const forms = [name];
   for (const [full, short] of [BRACKETS, ...(RULES[kind] ?? [])]) {

@@ -25,6 +25,7 @@ const NICKNAMES: Partial<Record<string, string[]>> = {
   동대문역사문화공원: ['동역사', '동대문운동장'],
   디지털미디어시티: ['DMC', '디엠씨'],
   서울대입구: ['설입'],
+  총신대입구: ['이수', 'Isu'],
 };
 
 export const withStationSuffix = (name: string): string =>
@@ -32,14 +33,14 @@ export const withStationSuffix = (name: string): string =>
 
 /** 강남 as people look for it: 강남역, Gangnam Station. */
 export function stationEntry(station: Omit<Station, 'id'>): Entry {
-  const { name, nameEn, lat, lng, lines } = station;
+  const { name, nameEn = romanizeAddressPart(name), lat, lng, lines } = station;
   const colloquial = name.replace(/(?<=..)(입구|앞|역)$/, '');
-  const otherNames = [...station.aliases, ...(NICKNAMES[name] ?? []), colloquial];
-  const sounds = [name, colloquial].filter((text) => !text.endsWith('역')).map(spell);
+  const ownNames = [name, nameEn, colloquial, spell(colloquial), ...(NICKNAMES[name] ?? [])];
   return {
     name: withStationSuffix(name),
-    nameEn: (nameEn ?? romanizeAddressPart(name)).replace(/( station)?$/i, ' Station'),
-    aliases: [...otherNames, ...sounds].map(withStationSuffix),
+    nameEn: nameEn.replace(/( station)?$/i, ' Station'),
+    // A second name on the signs is often a neighbour's (연세대학교), so it needs its 역.
+    aliases: [...ownNames, ...[...ownNames, ...station.aliases].map(withStationSuffix)],
     context: ['지하철역', 'subway', ...lines.flatMap((line) => [line.name, line.nameEn ?? ''])],
     kind: 'station',
     prominence: PROMINENCE.station + PROMINENCE.perLine * new Set(lines).size,

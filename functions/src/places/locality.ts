@@ -16,19 +16,22 @@ function surroundingsOf(places: Gazetteer, text: string): Fit {
     .named(text)
     .filter((place) => prominences[place] >= KNOWN_WIDELY)
     .sort((a, b) => a - b);
-  // 강남 means the station and not the middle of the district, but 시청 may be any city's.
-  const centres = namesakes
-    .filter((place) => places.kind(place) === places.kind(namesakes[0]))
-    .slice(0, MAX_NAMESAKES)
-    .map((place) => places.point(place));
-  if (centres.length === 0) return () => 0;
+  if (namesakes.length === 0) return () => 0;
+  const [best] = namesakes;
+  // 강남 means the station before the middle of the district, but 시청 may be any city's.
+  const centres = namesakes.slice(0, MAX_NAMESAKES).map((place) => ({
+    point: places.point(place),
+    weight: places.kind(place) === places.kind(best) ? 1 : IN_ADDRESS,
+  }));
   // Nobody says where a station is by the bookshop next to it.
-  const locatesAnything = ['station', 'area'].includes(places.kind(namesakes[0]));
+  const locatesAnything = ['station', 'area'].includes(places.kind(best));
   return (place) => {
-    if (!locatesAnything && prominences[place] > prominences[namesakes[0]]) return 0;
-    let meters = SURROUNDINGS_METERS;
-    for (const centre of centres) meters = Math.min(meters, places.metersFrom(place, centre));
-    return 1 - meters / SURROUNDINGS_METERS;
+    if (!locatesAnything && prominences[place] > prominences[best]) return 0;
+    let fit = 0;
+    for (const { point, weight } of centres) {
+      fit = Math.max(fit, weight * (1 - places.metersFrom(place, point) / SURROUNDINGS_METERS));
+    }
+    return fit;
   };
 }
 

@@ -90,6 +90,14 @@ export class Lookup {
     }
   }
 
+  /** There is no 코엑스역, and the data has no 강릉역, but both say where to go. */
+  asMissingStation(words: string[]): void {
+    const [, name] = /^(..+)역$/.exec(words.join('')) ?? [];
+    const isStation = (place: number): boolean => this.places.kind(place) === 'station';
+    if (!name || this.places.index.named(`${name}역`).some(isStation)) return;
+    this.offer(patternOf(name), { ...WHOLE_AND_WELL_KNOWN, penalty: PENALTY.split });
+  }
+
   asMisspelling(words: string[]): void {
     const text = words.join('');
     // A short name is one slip away from many, so only a well-known one is worth the guess.

@@ -24,7 +24,17 @@ interface Matches {
 
 /** Finds text anywhere in any place's names, through a suffix array. */
 export class NameIndex {
-  constructor(private readonly arrays: NameArrays) {}
+  /** Each key's place. Working it out takes no longer than reading it would. */
+  private readonly keyPlaces: Uint32Array;
+
+  constructor(private readonly arrays: NameArrays) {
+    const { placeKeyStarts, keyTextStarts } = arrays;
+    this.keyPlaces = new Uint32Array(keyTextStarts.length - 1);
+    for (let key = 0, place = 0; key < this.keyPlaces.length; key++) {
+      while (placeKeyStarts[place + 1] <= key) place++;
+      this.keyPlaces[key] = place;
+    }
+  }
 
   find(pattern: Pattern): Matches {
     const runs: Run[] = [];
@@ -35,7 +45,7 @@ export class NameIndex {
 
   /** Visits each occurrence, so a place may come up more than once. */
   eachMatch({ runs, length }: Matches, visit: (place: number, match: number) => void): void {
-    const { suffixes, keyTextStarts, keyPlaces } = this.arrays;
+    const { suffixes, keyTextStarts } = this.arrays;
     for (const [from, to] of runs) {
       for (let position = from; position < to; position++) {
         const suffix = suffixes[position];
@@ -43,7 +53,7 @@ export class NameIndex {
         if (offset > 0 && length === 1) continue;
         const key = keyOf(suffix);
         const share = length / (keyTextStarts[key + 1] - keyTextStarts[key]);
-        visit(keyPlaces[key], matchScore(offset, startsWord(suffix), share));
+        visit(this.keyPlaces[key], matchScore(offset, startsWord(suffix), share));
       }
     }
   }
@@ -54,7 +64,7 @@ export class NameIndex {
     const endsThere: Pattern = [...patternOf(text), [0, 0]];
     for (const [from, to] of this.find(endsThere).runs) {
       for (const suffix of this.arrays.suffixes.subarray(from, to)) {
-        if (offsetOf(suffix) === 0) places.push(this.arrays.keyPlaces[keyOf(suffix)]);
+        if (offsetOf(suffix) === 0) places.push(this.keyPlaces[keyOf(suffix)]);
       }
     }
     return places;

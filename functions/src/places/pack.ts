@@ -36,7 +36,6 @@ export type HouseArrays = {
 export type NameArrays = {
   keyText: Uint16Array;
   keyTextStarts: Uint32Array;
-  keyPlaces: Uint32Array;
   placeKeyStarts: Uint32Array;
   /** Where a match may begin, sorted by the text from there on. See `suffixAt`. */
   suffixes: Uint32Array;

@@ -41,6 +41,7 @@ export function createPlaceSearch(
       lookup.asAddress(reading);
       lookup.asName(spelledOut(queryWords(reading)), { penalty: PENALTY.otherLayout });
     }
+    lookup.asMissingStation(inFull);
     if (lookup.foundNothing) lookup.asMisspelling(words);
     if (lookup.foundNothing) lookup.withFewerWords(inFull);
     return lookup.results;

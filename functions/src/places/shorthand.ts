@@ -10,6 +10,8 @@ const SHORTHAND = new Map(
     메가커피: '메가mgc커피',
     롯백: '롯데백화점',
     현백: '현대백화점',
+    고대: '고려대',
+    연대: '연세대',
     국중박: '국립중앙박물관',
     동사무소: '주민센터',
   }),
@@ -18,9 +20,14 @@ const SHORTHAND = new Map(
 /** "In front of", "near", a floor or a room. */
 const ASIDE = /^(앞(에서)?|근처|부근|주변|인근|near|(지하|b)?\d+[층호f])$/;
 
+/** No source has lot numbers, so `역삼동 737-1` can only lead to 역삼동. */
+const LOT_NUMBER = /(?<=[가-힣][동리]|\d[동가]) ?(산 ?)?\d+( \d+)?( ?번지)?(?= |$)/g;
+
 /** The words as a name would have them: shorthand spelled out, and asides left out. */
 export const spelledOut = (words: string[]): string[] =>
   words
-    .map((word) => word.replace(/(?<=..)에서$/, ''))
-    .filter((word) => !ASIDE.test(word))
+    .join(' ')
+    .replace(LOT_NUMBER, '')
+    .split(/(?<=\S\S)에서(?: |$)| /)
+    .filter((word) => word && !ASIDE.test(word))
     .map((word) => SHORTHAND.get(word) ?? word);
