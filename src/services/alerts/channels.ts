@@ -25,6 +25,7 @@ export async function registerChannels(
     await notifications.setNotificationChannelAsync(CHANNELS[channel], {
       name: t(`alerts.channel.${channel}`),
       importance: importance[channel],
+      enableVibrate: channel !== 'quiet',
     });
   }
   for (const [category, buttons] of Object.entries(CATEGORIES)) {

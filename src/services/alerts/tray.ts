@@ -17,8 +17,8 @@ type Payload = z.infer<typeof payloadSchema>;
 
 /** Android's background task is given the data as text. */
 export function payloadOf({ content }: NotificationRequest): Payload | undefined {
-  return 'dataString' in content && typeof content.dataString === 'string'
-    ? parseStored(payloadSchema, content.dataString)
+  return !content.data && 'dataString' in content
+    ? parseStored(payloadSchema, String(content.dataString))
     : payloadSchema.safeParse(content.data).data;
 }
 

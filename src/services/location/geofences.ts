@@ -11,6 +11,9 @@ import { createSerial } from '../serial';
 
 export const GEOFENCE_TASK = 'seulseul.geofence';
 
+/** iOS reports an exit with this state when it merely cannot tell where the phone is. */
+const UNKNOWN_STATE = 0;
+
 export interface GeofenceEvent {
   eventType: LocationGeofencingEventType;
   region: LocationRegion;
@@ -34,6 +37,7 @@ export function createGeofences(base: Base, plans: Plans, statuses: Statuses): G
   });
 
   async function onEvent({ eventType, region }: GeofenceEvent): Promise<void> {
+    if (region.state === UNKNOWN_STATE) return;
     const fenceId = region.identifier ?? '';
     const plan = await plans.find(fencedOccurrenceId(fenceId));
     if (!plan || !base.settings.get().autoStatus || !(fenceId in inside.get())) return;

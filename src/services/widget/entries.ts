@@ -1,5 +1,8 @@
 import type { Instant } from '@/domain/time';
 
+/** Home screens remember a placed widget by this, so it must never change. */
+export const WIDGET_NAME = 'NextAppointment';
+
 export interface WidgetColors {
   background: string;
   text: string;
