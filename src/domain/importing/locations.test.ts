@@ -47,11 +47,25 @@ it.each([
   ],
   ['스타벅스', [place('스타벅스', 'food'), place('스타벅스 역삼점', 'food', 1)], undefined],
   ['시청역', [place('시청역', 'station'), place('시청역', 'station', 300)], undefined],
+  [
+    '성균관대',
+    [place('성균관대역', 'station', 30), place('성균관대학교 인문캠퍼스', 'school')],
+    undefined,
+  ],
+  [
+    '올림픽공원',
+    [place('올림픽공원역', 'station', 1), place('올림픽공원', 'landmark')],
+    '올림픽공원',
+  ],
+  ['중앙로 1', [place('중앙로 1', 'address', 250)], undefined],
+  ['부산역', [place('부산역', 'station', 330)], '부산역'],
+  ['테니스장', [place('테니스장', 'landmark'), place('잠원 테니스장', 'landmark', 5)], undefined],
+  ['CGV', [place('CGV', 'landmark'), place('CGV 강변', 'landmark', 9)], undefined],
   ['강남구', [place('강남구', 'area')], undefined],
   ['서울', [place('서울역', 'station')], undefined],
   ['회의실', [place('회의실', 'other')], undefined],
   ['공학관', [place('공학관', 'school')], undefined],
   ['해운대 모르는가게', [place('해운대역', 'station')], undefined],
 ])('matches %s only when it can mean one place', (query, found, name) => {
-  expect(confidentMatch(query, found)?.name).toBe(name);
+  expect(confidentMatch(query, found, place('Home', 'address'))?.name).toBe(name);
 });

@@ -4,6 +4,8 @@ import { clipText } from './text';
 
 /** Two places this near each other are one destination. */
 export const SAME_PLACE_METERS = 500;
+const LANDMARK_METERS = 2000;
+const HOME_REGION_METERS = 80_000;
 const MAX_QUERIES = 3;
 
 const LINK = /(?:https?:\/\/|www\.)\S+|\S*(?:zoom\.us|meet\.google\.com)\S*/gi;
@@ -60,13 +62,15 @@ export function placeAt(location: string, point: Point): Place {
 
 type Candidate = Place & { kind?: string };
 
-/** Kinds of place whose names are given out once. Any two cafés can share theirs. */
-const UNIQUELY_NAMED = ['station', 'school', 'landmark', 'address'];
 /** A whole city, or what every campus and office has. Some place on the map bears each name. */
 const VAGUE =
-  /^(?:서울|부산|인천|대구|대전|광주|울산|수원|seoul|busan|incheon|(?:우리)?집|본가|회사|본사|학교|학원|병원|치과|교회|카페|식당|헬스장|대?강당|도서관|체육관|운동장|(?:본|별|신|공학|과학|인문|경영|학생회)관|.{0,3}(?:회의|강의|사무|세미나)실.?|home|office|work|school|gym|library)$/;
+  /^(?:서울|부산|인천|대구|대전|광주|울산|수원|seoul|busan|incheon|(?:우리)?집|본가|회사|본사|학교|학원|병원|치과|교회|카페|식당|헬스장|대?강당|도서관|체육관|대?운동장|수영장|광장|(?:본|별|신|공학|과학|인문|경영|학생회)관|.{0,3}(?:회의|강의|사무|세미나)실.?|home|office|work|school|gym|library)$/;
 const shortRegions = (address: string): string =>
   plainName(address.replace(/특별시|광역시|특별자치[시도]|(?<=^경기)도|(?<=^서울)시/, ''));
+
+function hasAddress({ address }: Place, query: string): boolean {
+  return /\d$/.test(query) && shortRegions(address) === shortRegions(query);
+}
 
 export function isNamed(place: Candidate, query: string): boolean {
   const wanted = plainName(query);
@@ -76,23 +80,38 @@ export function isNamed(place: Candidate, query: string): boolean {
   );
 }
 
+/** Whether `other` could be meant in place of `best`, if it is somewhere else. */
+function isRival(other: Candidate, best: Candidate, query: string): boolean {
+  if (best.kind === 'address') return isNamed(other, query) || hasAddress(other, query);
+  const hasName = plainName(other.name + (other.nameEn ?? '')).includes(plainName(query));
+  if (best.kind === 'landmark') {
+    // A landmark lends its name to its halls, its gates and the shops around it.
+    return hasName && other.kind === 'landmark' && metersBetween(other, best) > LANDMARK_METERS;
+  }
+  if (best.kind !== 'station') return hasName;
+  // Shops are named after stations, but a station may be named after a campus in another city.
+  return other.kind === 'station'
+    ? isNamed(other, query)
+    : query.endsWith('대') && hasName && other.kind === 'school';
+}
+
 /** The one place that `query` can mean. A wrong place makes someone late, so any doubt gives none. */
-export function confidentMatch(query: string, found: readonly Candidate[]): Place | undefined {
-  const hasAddress = (place: Candidate): boolean =>
-    /\d$/.test(query) && shortRegions(place.address) === shortRegions(query);
+export function confidentMatch(
+  query: string,
+  found: readonly Candidate[],
+  home?: Point | null,
+): Place | undefined {
   const spots = found.filter(({ kind }) => kind !== 'area');
-  const matches = spots.filter((place) => isNamed(place, query) || hasAddress(place));
-  const [best] = matches;
+  const best =
+    spots.find(({ kind, name }) => kind === 'landmark' && plainName(name) === plainName(query)) ??
+    spots.find((place) => isNamed(place, query) || hasAddress(place, query));
   if (!best || VAGUE.test(plainName(query))) return undefined;
-  const isUnique = UNIQUELY_NAMED.includes(best.kind ?? '');
-  // A shop named after a station is no rival to it, but a chain's other branches are to a shop.
-  const rivals = isUnique
-    ? matches.filter(({ kind }) => kind === best.kind)
-    : spots.filter(
-        (place) =>
-          matches.includes(place) || plainName(place.name).startsWith(plainName(best.name)),
-      );
-  return rivals.every((place) => metersBetween(place, best) <= SAME_PLACE_METERS)
-    ? placeSchema.parse(best)
-    : undefined;
+  const isFar = !!home && metersBetween(home, best) > HOME_REGION_METERS;
+  // Far from home, a bare name is more likely a namesake of a near place that the map lacks.
+  if (isFar && !(best.kind === 'station' && best.name === query) && !hasAddress(best, query))
+    return undefined;
+  const hasRival = spots.some(
+    (other) => metersBetween(other, best) > SAME_PLACE_METERS && isRival(other, best, query),
+  );
+  return hasRival ? undefined : placeSchema.parse(best);
 }

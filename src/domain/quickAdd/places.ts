@@ -17,8 +17,9 @@ export function knownPlace(
 export function likeliestPlace(
   query: Reading<string>,
   found: readonly Place[],
+  home: Place | null,
 ): Reading<Place> | undefined {
-  const match = confidentMatch(query.value, found);
+  const match = confidentMatch(query.value, found, home);
   if (match) return sure(match);
   const [first] = found;
   if (!first) return undefined;

@@ -17,7 +17,9 @@ const HALF_DAY = MINUTES_PER_DAY / 2;
 const KOREAN_PERIOD = '오전|오후|아침|점심|저녁|새벽|낮|밤';
 const ENGLISH_PERIOD = String.raw`[ap]\.?m\b\.?|(?:in the|this) (?:morning|afternoon|evening)|at night`;
 const KOREAN_CLOCK = String.raw`(?:\d\d?|${KOREAN_NUMBER})\s?시(?!간|청|장|험)(?:\s?반(?![가-힣])|\s?반(?=에|쯤|까지|부터|경)|\s?\d\d?\s?분|\s?[0-5]\d(?![\d가-힣/.:a-z]))?`;
-const CLOCK = String.raw`(?:(?:${KOREAN_PERIOD}|\b[ap]m)\s?)?(?:${KOREAN_CLOCK}|(?:(?:half past|quarter (?:past|to))\s)?(?:\d\d?(?::\d\d){1,2}|\d\d?\.\d\d(?=\s?[ap]m)|\d\d?|\b(?:${ENGLISH_NUMBER})\b)(?!\d)(?:\s?o'?clock|-?ish\b)?(?:\s?(?:${ENGLISH_PERIOD}))?|정오|자정|\bnoon\b|\bmidnight\b)`;
+/** What shows that a number after "저녁" or "~" is no hour. */
+const COUNTED = String.raw`[/.]\d|[명인번층호차월일개분]|\s?시간`;
+const CLOCK = String.raw`(?:(?:${KOREAN_PERIOD}|\b[ap]m)\s?)?(?:${KOREAN_CLOCK}|(?:(?:half past|quarter (?:past|to))\s)?(?:\d\d?(?::\d\d){1,2}|\d\d?\.\d\d(?=\s?[ap]m)|\d\d?(?!${COUNTED})|\b(?:${ENGLISH_NUMBER})\b)(?!\d)(?:\s?o'?clock|-?ish\b)?(?:\s?(?:${ENGLISH_PERIOD}))?|정오|자정|\bnoon\b|\bmidnight\b)`;
 const LEAD = String.raw`(\b(?:at|from|around|by)\s|@\s?)?(?<![\d:/])(?<!\d[.-])`;
 const TAIL = String.raw`(?:\s?(?:까지|부터|쯤에?|경에?|정각에?|에는?|엔)(?![가-힣])|\ssharp\b)?`;
 const RANGE = pattern`${LEAD}(${CLOCK})\s?(?:[~-]|부터|에서|to|until|till?)\s?(?:(?:익일|다음\s?날)\s?)?(${CLOCK})(?!\s?시간)${TAIL}`;

@@ -37,7 +37,8 @@ export const importing = bilingual({
       nothingTitle: 'Nothing to import',
       nothingText: 'No timed events from today on were found.',
       upToDate: 'Nothing has changed since the last import.',
-      waiting: 'Events that need a place wait in a list, and get alerts once they have one.',
+      waiting:
+        'The search for places goes on after the import. Events still without one wait in a list, with no alerts.',
       offline: 'You’re offline. Places will be looked up when you’re back online.',
       allDay_one: 'One all-day event is left out. With no start time, it gets no plan.',
       allDay_other:
@@ -65,7 +66,7 @@ export const importing = bilingual({
       deleted: 'You deleted',
       unchanged: 'Already here',
     },
-    tally: '{{label}} {{count, number}}',
+    tally: '{{label}}: {{count, number}}',
     done: {
       title: 'Import finished',
       text: 'Your appointments have their times to get ready and leave.',
@@ -99,8 +100,8 @@ export const importing = bilingual({
       title: 'Events that need a place',
       intro:
         'They get alerts once they have a place. Each choice is remembered for the next import.',
-      notice_one: 'An imported event this week needs a place for its alerts.',
-      notice_other: '{{count, number}} imported events this week need a place for their alerts.',
+      notice_one: 'A coming event needs a place for its alerts.',
+      notice_other: '{{count, number}} coming events need a place for their alerts.',
       open: 'Choose places',
       choose: 'Choose a place',
       chooseFor: 'Choose a place: {{title}}',
@@ -151,7 +152,7 @@ export const importing = bilingual({
       nothingTitle: '가져올 일정이 없어요',
       nothingText: '오늘 이후로 시간이 정해진 일정을 찾지 못했어요.',
       upToDate: '지난번에 가져온 뒤로 바뀐 일정이 없어요.',
-      waiting: '장소가 필요한 일정은 따로 모아 두고, 장소가 정해지면 알림을 보내요.',
+      waiting: '장소는 가져온 뒤에도 계속 찾아요. 못 찾은 일정은 알림 없이 따로 모아 둬요.',
       offline: '지금은 오프라인이에요. 연결되면 장소를 찾을게요.',
       allDay_one: '종일 일정 1개는 시작 시간이 없어 계획을 세우지 않고 건너뛰어요.',
       allDay_other:
@@ -212,8 +213,8 @@ export const importing = bilingual({
     waiting: {
       title: '장소가 필요한 일정',
       intro: '장소를 정하면 알림을 받을 수 있어요. 한 번 고른 장소는 다음에 가져올 때도 기억해요.',
-      notice_one: '이번 주에 장소를 정해야 알림이 오는 일정이 1개 있어요.',
-      notice_other: '이번 주에 장소를 정해야 알림이 오는 일정이 {{count, number}}개 있어요.',
+      notice_one: '다가오는 일정 1개는 장소를 정해야 알림이 와요.',
+      notice_other: '다가오는 일정 {{count, number}}개는 장소를 정해야 알림이 와요.',
       open: '장소 정하기',
       choose: '장소 고르기',
       chooseFor: '장소 고르기: {{title}}',

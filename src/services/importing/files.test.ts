@@ -266,13 +266,24 @@ describe('limits', () => {
     await expect(app.importFile(calendar(...hourly))).rejects.toThrow('tooMany');
   });
 
+  const day = (index) => shiftDay('2027-04-01', index).replaceAll('-', '');
+  const file = calendar(
+    ...Array.from({ length: 300 }, (_, index) =>
+      meeting(`E${index}`, `${day(index)}T1500`, '강남역'),
+    ),
+  );
+
+  it('writes no more once the data has been erased', async () => {
+    const preview = await app.core().importing.previewFile(fileOf(file));
+    const stop = app.core().importing.links.store.subscribe(() => {
+      stop();
+      void app.core().db.erase();
+    });
+    await app.apply(preview);
+    expect(app.appointments()).toEqual([]);
+  });
+
   it('finishes an import that the disk interrupted, with no doubles', async () => {
-    const day = (index) => shiftDay('2027-04-01', index).replaceAll('-', '');
-    const file = calendar(
-      ...Array.from({ length: 300 }, (_, index) =>
-        meeting(`E${index}`, `${day(index)}T1500`, '강남역'),
-      ),
-    );
     const preview = await app.core().importing.previewFile(fileOf(file));
     const onProgress = (share) => void (app.phone.disk.failWrites = share > 0.5);
     await expect(app.core().importing.apply(preview, { onProgress })).rejects.toThrow('unwritable');

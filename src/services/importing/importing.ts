@@ -68,11 +68,9 @@ export function createImporting(
       await ledger.commit(() => batch);
     } catch (error) {
       if (!(error instanceof ImportRefusal)) throw error;
-      toasts
-        .getState()
-        .show({
-          text: words.getState().t('importing.calendarsTooFull', { events: MAX_IMPORTED_EVENTS }),
-        });
+      toasts.getState().show({
+        text: words.getState().t('importing.calendarsTooFull', { events: MAX_IMPORTED_EVENTS }),
+      });
     }
   });
   function catchUp(): void {

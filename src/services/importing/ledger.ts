@@ -110,6 +110,8 @@ export function createLedger(
           );
         for (let index = 0; index < changes.length; index += WRITE_BATCH) {
           if (index > 0) await pause();
+          // Signing out erases everything, and the rest of this import must not outlive that.
+          if (!settings.get().home) break;
           stretch(watch, 0.1, 1).onProgress?.(index / changes.length);
           await write(changes.slice(index, index + WRITE_BATCH));
         }

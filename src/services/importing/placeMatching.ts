@@ -13,8 +13,9 @@ import { pause, type Watch } from './pacing';
 /** After a first burst, 300 searches a minute: half of what the server allows one phone. */
 const BURST = 30;
 const SEARCH_GAP = 200;
-/** A preview waits this long for places. The rest are matched after the import. */
+/** A preview waits for its first few places, even on a cold server, and this long for more. */
 const PREVIEW_PATIENCE = 3000;
+const PREVIEW_PLACES = 6;
 const MATCHES_PER_COMMIT = 25;
 
 export interface PlaceMatching {
@@ -36,7 +37,7 @@ export function createPlaceMatching(
   /** Stops at the first search that fails, and leaves the rest for another time. */
   async function search(
     waiting: readonly Link[],
-    goOn: () => boolean,
+    goOn: (done: number) => boolean,
     onEach: (share: number, place?: Place) => unknown,
   ): Promise<void> {
     const untried = listWaiting(waiting, recall, platform.clock.now()).filter(
@@ -46,15 +47,16 @@ export function createPlaceMatching(
     async function find(location: string): Promise<Place | undefined> {
       for (const query of locationQueries(location)) {
         if (++searches > BURST) await pause(SEARCH_GAP);
-        const found = await searchPlaces(api, query, settings.get().home);
-        const place = confidentMatch(query, [...found, ...recentPlaces.store.getState()]);
+        const { home } = settings.get();
+        const found = await searchPlaces(api, query, home);
+        const place = confidentMatch(query, [...found, ...recentPlaces.store.getState()], home);
         if (place) return place;
       }
       return undefined;
     }
     try {
       for (const [index, { placeKey, event }] of untried.entries()) {
-        if (!goOn() || !device.getState().online) return;
+        if (!goOn(index) || !device.getState().online) return;
         const place = await find(event.location);
         const memory = { place: place ?? null, hidden: false, decidedAt: platform.clock.now() };
         await places.update(placeKey, (chosenMeanwhile) => chosenMeanwhile ?? memory);
@@ -77,7 +79,7 @@ export function createPlaceMatching(
       const spent = (): number => (Date.now() - began) / PREVIEW_PATIENCE;
       return search(
         waiting,
-        () => spent() < 1 && !signal?.aborted,
+        (done) => (done < PREVIEW_PLACES || spent() < 1) && !signal?.aborted,
         (share) => onProgress?.(Math.min(1, Math.max(share, spent()))),
       );
     },

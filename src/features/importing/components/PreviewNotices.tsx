@@ -10,13 +10,11 @@ const BROKEN_NAMED = 5;
 /** What an import leaves out, and why. */
 export function PreviewNotices({ batch: { allDay, past, broken } }: { batch: Batch }): ReactNode {
   const { t } = useWords();
-  const faults = broken
-    .slice(0, BROKEN_NAMED)
-    .map(({ title, fault }): string =>
-      t(`importing.fault.${fault}`, {
-        title: clipText(title, MAX_TITLE) || t('importing.untitled'),
-      }),
-    );
+  const faults = broken.slice(0, BROKEN_NAMED).map(({ title, fault }): string =>
+    t(`importing.fault.${fault}`, {
+      title: clipText(title, MAX_TITLE) || t('importing.untitled'),
+    }),
+  );
   if (broken.length > BROKEN_NAMED)
     faults.push(t('importing.preview.brokenMore', { count: broken.length - BROKEN_NAMED }));
   const leftOut = [

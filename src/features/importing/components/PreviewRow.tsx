@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
+import { Text } from '@/components/Text';
 import type { Outcome, Step } from '@/domain/importing/plan';
 import type { Instant } from '@/domain/time';
 import { useWords } from '@/stores/hooks';
@@ -38,9 +39,9 @@ const styles = StyleSheet.create({
   head: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     columnGap: space.sm,
     rowGap: space.xs,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

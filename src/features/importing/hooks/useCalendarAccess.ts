@@ -5,12 +5,13 @@ import { useCore } from '@/stores/hooks';
 /** Whether the phone's calendars can be read, checked again on each return from its settings. */
 export function useCalendarAccess(): boolean | undefined {
   const { device, importing, platform, track } = useCore();
-  const active = useStore(device, (state) => state.active);
   const followed = useStore(importing.calendars.followed);
   const [granted, setGranted] = useState<boolean>();
   useEffect(() => {
-    if (active)
+    const check = (): void =>
       void track(platform.calendar.getCalendarPermissions().then((it) => setGranted(it.granted)));
-  }, [active, followed, platform, track]);
+    check();
+    return device.subscribe(({ active }, before) => active && !before.active && check());
+  }, [device, followed, platform, track]);
   return granted;
 }

@@ -22,6 +22,6 @@ export function useQuickPlace(query: Reading<string> | undefined): QuickPlace {
   });
 
   if (!query || known) return known;
-  if (search.data) return likeliestPlace(query, search.data) ?? 'notFound';
+  if (search.data) return likeliestPlace(query, search.data, home) ?? 'notFound';
   return online && !search.isError ? 'searching' : 'searchFailed';
 }
