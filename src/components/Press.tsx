@@ -1,6 +1,12 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  impactAsync,
+  ImpactFeedbackStyle,
+  performAndroidHapticsAsync,
+} from 'expo-haptics';
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -20,8 +26,12 @@ const SPRING = { damping: 30, stiffness: 600, mass: 1 };
 
 function withHaptic(onPress: () => unknown): () => void {
   return () => {
-    // Some phones have no motor.
-    impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
+    // On Android, an impact would ignore the user's touch feedback setting.
+    const haptic =
+      Platform.OS === 'android'
+        ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
+        : impactAsync(ImpactFeedbackStyle.Light);
+    haptic.catch(() => undefined);
     onPress();
   };
 }

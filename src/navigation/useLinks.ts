@@ -26,8 +26,13 @@ const PATHS: LinkingOptions<StackRoutes>['config'] = {
 
 /** Opens the waiting link once there are screens to open it on. */
 export function useLinks(navigation: NavigationContainerRef<StackRoutes>, isReady: boolean): void {
-  const { links } = useCore();
+  const { links, platform, report } = useCore();
   const waiting = useStore(links, (state) => state.waiting);
+  // Asked at each mount: Android answers only once there is a screen, and can open a new one in an
+  // old process.
+  useEffect(() => {
+    platform.linking.getInitialURL().then((url) => url && links.setState({ waiting: url }), report);
+  }, [platform, links, report]);
   useEffect(() => {
     if (!isReady || !waiting) return;
     links.setState({ waiting: null });
