@@ -30,6 +30,8 @@ export type Ledger = z.infer<typeof ledgerSchema>;
 export interface AlertInputs {
   plans: Plan[];
   statusOf(plan: Plan): Status;
+  /** The server is being asked about this trip, so its times may be about to change. */
+  awaitsAnswer?(plan: Plan): boolean;
   settings: Pick<Settings, 'nightReminder' | 'remindAgain'>;
   ledger: Ledger;
   zone: string;
@@ -124,8 +126,10 @@ class Decider {
       const ahead = !hasReached(status, alert.kind === 'prep' ? 'preparing' : 'moving');
       const outcome = this.want(alert, ahead);
       if (outcome === 'upcoming') continue;
-      if (outcome === 'missed') this.decision.ledger.alerts[alert.id] = null;
       const isNews = outcome === 'missed' && this.inputs.ledger.alerts[alert.id] !== null;
+      // Fired on a guess, it would not fire again at the true time.
+      if (isNews && !this.isJustSaved(plan) && this.inputs.awaitsAnswer?.(plan)) continue;
+      if (outcome === 'missed') this.decision.ledger.alerts[alert.id] = null;
       overdue = isNews && ahead ? alert : undefined;
     }
     const canStillHelp = this.inputs.now < plan.occurrence.start;
@@ -147,7 +151,7 @@ class Decider {
     if (hasReached(status, 'moving')) return false;
     return (
       (status === 'idle' && repeat('prep', plan.prepStartAt, plan.leaveAt - LEAVE_WARNING)) ||
-      repeat('leave', plan.leaveAt, plan.occurrence.end)
+      (plan.source !== 'samePlace' && repeat('leave', plan.leaveAt, plan.occurrence.end))
     );
   }
 

@@ -34,24 +34,27 @@ export function connectLifecycle(base: Base, parts: Parts): Wake {
     await base.settled();
   };
 
+  const onPress = (response: NotificationResponse): Promise<void> =>
+    wake(() => respond(response).then(() => planner.run()));
+
   taskManager.defineTask(RECOMPUTE_TASK, async () => {
     await wake(planner.run);
     return backgroundTask.BackgroundTaskResult.Success;
   });
   taskManager.defineTask<NotificationTaskPayload | null>(BUTTON_TASK, async ({ data }) => {
-    if (data && 'actionIdentifier' in data) await wake(() => respond(data));
+    if (data && 'actionIdentifier' in data) await onPress(data);
   });
   taskManager.defineTask<GeofenceEvent>(GEOFENCE_TASK, async ({ data, error }) => {
     if (!error) await wake(() => geofences.onEvent(data).then(() => planner.run()));
   });
   // iOS never runs a task for a button, and keeps the press that launched the app only here.
-  notifications.addNotificationResponseReceivedListener(
-    (response) => void wake(() => respond(response)),
-  );
+  notifications.addNotificationResponseReceivedListener((response) => void onPress(response));
   const launchedBy = notifications.getLastNotificationResponse();
-  if (launchedBy) void wake(() => respond(launchedBy));
+  if (launchedBy) void onPress(launchedBy);
 
   device.subscribe((next, before) => {
+    // The network often comes back in another time zone.
+    if (next.online !== before.online) next.refresh();
     if (!next.active || db.state.getState().phase !== 'open') return;
     if (!before.active) void track(permissions.refresh());
     if (!before.active || next.now !== before.now) void track(planner.run());

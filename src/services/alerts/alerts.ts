@@ -6,7 +6,7 @@ import {
   type Ledger,
 } from '@/domain/alerts';
 import type { Plan } from '@/domain/plan';
-import type { Instant } from '@/domain/time';
+import { HOUR, type Instant } from '@/domain/time';
 import type { Statuses } from '../appointments/statuses';
 import type { Base } from '../base';
 import { fingerprintOf, messageFor } from './messages';
@@ -14,9 +14,10 @@ import { payloadOf, type Tray } from './tray';
 
 /** iOS holds 64 and silently drops the rest. Android allows 500, but each needs a travel answer. */
 const BUDGET = { ios: 60, android: 120 };
+const NEAR = 3 * HOUR;
 
 export interface Alerts {
-  decide(plans: Plan[], horizon: Instant): AlertDecision;
+  decide(plans: Plan[], horizon: Instant, awaitsAnswer?: (plan: Plan) => boolean): AlertDecision;
   /** Compares the decision with what the phone holds, and applies the difference. */
   apply(decision: AlertDecision): Promise<void>;
 }
@@ -29,8 +30,16 @@ export function createAlerts(base: Base, tray: Tray, statuses: Statuses): Alerts
     initial: { alerts: {}, told: {} },
     isCache: true,
   });
-  // A force-stop clears Android's alarms but not the library's list of them.
-  let trustsPendingList = os === 'ios';
+  const setSinceLaunch = new Set<string>();
+
+  /**
+   * A force-stop clears Android's alarms but not the library's list of them, so each launch sets
+   * them again. One with no screen, which can come every 15 minutes, sets only the near ones.
+   */
+  const trustsPendingList = ({ id, fireAt }: Alert): boolean =>
+    os === 'ios' ||
+    setSinceLaunch.has(id) ||
+    (!base.device.getState().active && fireAt > clock.now() + NEAR);
 
   async function apply(decision: AlertDecision): Promise<void> {
     const words = base.words.getState();
@@ -46,12 +55,15 @@ export function createAlerts(base: Base, tray: Tray, statuses: Statuses): Alerts
 
     async function post(alert: Alert): Promise<void> {
       const fingerprint = fingerprintOf(alert, words);
-      if (trustsPendingList && held.get(alert.id)?.fingerprint === fingerprint) return;
+      if (held.get(alert.id)?.fingerprint === fingerprint && trustsPendingList(alert)) return;
       try {
-        if (held.has(alert.id) && decision.immediate.includes(alert)) {
-          await notifications.cancelScheduledNotificationAsync(alert.id);
+        if (decision.immediate.includes(alert)) {
+          if (held.has(alert.id)) await notifications.cancelScheduledNotificationAsync(alert.id);
+          // A run that was cut short may have shown it and not recorded that.
+          if (presented.some(({ request }) => request.identifier === alert.id)) return;
         }
         await tray.post(alert.id, messageFor(alert, words), { fireAt: alert.fireAt, fingerprint });
+        setSinceLaunch.add(alert.id);
       } catch (error) {
         delete recorded[alert.id];
         base.report(error);
@@ -66,7 +78,6 @@ export function createAlerts(base: Base, tray: Tray, statuses: Statuses): Alerts
     await Promise.all(unwanted.map(([id]) => notifications.cancelScheduledNotificationAsync(id)));
     await tray.prepare();
     await Promise.all([...decision.immediate, ...decision.upcoming].map(post));
-    trustsPendingList = true;
     await ledger.update(() => ({ ...decision.ledger, alerts: recorded }));
 
     for (const { request } of presented) {
@@ -83,10 +94,11 @@ export function createAlerts(base: Base, tray: Tray, statuses: Statuses): Alerts
 
   return {
     apply,
-    decide: (plans, horizon) =>
+    decide: (plans, horizon, awaitsAnswer) =>
       decideAlerts({
         plans,
         horizon,
+        awaitsAnswer,
         statusOf: statuses.of,
         settings: base.settings.get(),
         ledger: ledger.get(),

@@ -1,7 +1,7 @@
 import { dayLink, detailLink } from '@/domain/links';
 import type { Plan } from '@/domain/plan';
 import type { Status } from '@/domain/status';
-import { dayOf, type Instant } from '@/domain/time';
+import { dayOf, type Day, type Instant } from '@/domain/time';
 import type { Words } from '@/i18n/words';
 import { paletteFor } from '@/theme/palette';
 import type { WidgetColors, WidgetEntry } from './entries';
@@ -31,24 +31,25 @@ export function widgetTimeline({
   themeColor,
 }: TimelineInputs): WidgetEntry[] {
   const { t, clock } = words;
-  const look = { light: colorsFor(themeColor, false), dark: colorsFor(themeColor, true) };
+  const [light, dark] = [colorsFor(themeColor, false), colorsFor(themeColor, true)];
+  const [getReady, leave, starts] = [t('common.getReady'), t('common.leave'), t('common.starts')];
+  const headings: Record<Day, string> = {};
   const entries: WidgetEntry[] = [];
   let from = now;
   for (const plan of plans) {
     const { id, title, start } = plan.occurrence;
     if (start <= from || statusOf(plan) === 'arrived') continue;
+    const day = dayOf(start, words.zone);
     entries.push({
-      ...look,
+      light,
+      dark,
       from,
       title,
       link: detailLink(id),
-      heading: words.date(dayOf(start, words.zone), 'short'),
+      heading: (headings[day] ??= words.date(day, 'short')),
       times: [
-        {
-          label: t(plan.prepMinutes > 0 ? 'common.getReady' : 'common.leave'),
-          time: clock(plan.prepStartAt),
-        },
-        { label: t('common.starts'), time: clock(start) },
+        { label: plan.prepMinutes > 0 ? getReady : leave, time: clock(plan.prepStartAt) },
+        { label: starts, time: clock(start) },
       ],
     });
     from = start;
@@ -56,6 +57,6 @@ export function widgetTimeline({
   const title = t(isFull ? 'alerts.widgetStale' : 'common.noUpcoming');
   return [
     ...entries,
-    { ...look, from, title, link: dayLink(), heading: t('common.appName'), times: [] },
+    { light, dark, from, title, link: dayLink(), heading: t('common.appName'), times: [] },
   ];
 }
