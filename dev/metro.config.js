@@ -10,6 +10,4 @@ config.resolver.blockList = [
   /[\\/]\.cache[\\/](dev|test-|page-)/,
 ].flat();
 
-config.resolver.assetExts.push('woff2');
-
 module.exports = config;

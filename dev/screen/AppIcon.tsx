@@ -1,5 +1,9 @@
+import { Asset } from 'expo-asset';
 import type { ReactNode } from 'react';
+import icon from '../../assets/icon.png';
 
 export function AppIcon({ size }: { size: number }): ReactNode {
-  return <span className="app-icon" style={{ fontSize: size }} aria-hidden />;
+  return (
+    <img className="app-icon" src={Asset.fromModule(icon).uri} width={size} height={size} alt="" />
+  );
 }

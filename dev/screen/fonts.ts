@@ -1,10 +1,14 @@
 import { Asset } from 'expo-asset';
+import heavy from 'pretendard/dist/public/static/Pretendard-ExtraBold.otf';
+import regular from 'pretendard/dist/public/static/Pretendard-Regular.otf';
+import semibold from 'pretendard/dist/public/static/Pretendard-SemiBold.otf';
 
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro's way to name an asset.
-const PRETENDARD = require('pretendard/dist/web/variable/woff2/PretendardVariable.woff2');
+const FILES_BY_WEIGHT = { '400': regular, '600 700': semibold, '800': heavy };
 
 /** The panel and the phone's system draw Korean text, whatever fonts the computer has. */
 export function loadSystemFonts(): void {
-  const source = `url("${Asset.fromModule(PRETENDARD).uri}")`;
-  document.fonts.add(new FontFace('Simulator', source, { weight: '100 900', display: 'swap' }));
+  for (const [weight, file] of Object.entries(FILES_BY_WEIGHT)) {
+    const source = `url("${Asset.fromModule(file).uri}")`;
+    document.fonts.add(new FontFace('Simulator', source, { weight, display: 'swap' }));
+  }
 }

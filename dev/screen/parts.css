@@ -60,19 +60,8 @@
 }
 
 .app-icon {
-  display: grid;
   flex: none;
-  place-items: center;
-  width: 1em;
-  height: 1em;
-  border-radius: 0.24em;
-  background: linear-gradient(140deg, #0f172a, #2563eb);
-  color: #ffffff;
-}
-.app-icon::before {
-  content: '슬슬';
-  font-size: 0.36em;
-  font-weight: 800;
+  border-radius: 23%;
 }
 
 .card {
@@ -147,7 +136,7 @@
   text-align: left;
   white-space: pre-line;
 }
-.notification-body > span:not(.app-icon) {
+.notification-body > span {
   flex: 1;
 }
 .notification-body strong {

@@ -1,26 +1,11 @@
 import type { Page } from 'playwright-core';
 import type { PlanRequest } from '@/api/schemas/travel';
-import { MINUTE, seoulIso } from '@/domain/time';
 import type { Route } from '@/domain/travel';
 import { FUNCTIONS_PATH } from '../../../dev/stack';
+import { routeTaking } from '../../support/routes';
 
 /** Minutes, or a function giving minutes, a whole route, or nothing to let the server answer. */
 export type PlanAnswer = number | ((request: PlanRequest) => number | Route | undefined);
-
-function routeTaking(travelMinutes: number, { arriveBy, departAt }: PlanRequest): Route {
-  const duration = travelMinutes * MINUTE;
-  const leaveAt = arriveBy ? Date.parse(arriveBy) - duration : Date.parse(departAt!);
-  return {
-    travelMinutes,
-    trainDeparture: null,
-    source: 'live',
-    basis: 'typical',
-    leaveAt: seoulIso(leaveAt),
-    arriveAt: seoulIso(leaveAt + duration),
-    legs: [],
-    datasets: [],
-  };
-}
 
 export async function answerPlans(page: Page, answer: PlanAnswer) {
   await page.route(`**${FUNCTIONS_PATH}/plan`, (call) => {
