@@ -41,15 +41,14 @@ export function createSocial(base: Base, given: Parts): Social {
   const session = createSession(base);
   const sync = createSync(base, { ...given, session });
   const parts = { ...given, session, sync };
-  const profile = createProfile(parts);
   const friends = createFriends(base, parts);
   const sharing = createSharing(base, parts);
   showNotices(base, parts);
   return {
     available: given.cloud.available,
     session: session.store,
-    account: createAccount(base, { ...parts, profile }),
-    profile,
+    account: createAccount(base, parts),
+    profile: createProfile(base, parts),
     friends,
     sharing,
     rosters: createRosters(base, parts),

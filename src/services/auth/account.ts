@@ -7,7 +7,6 @@ import {
   type Provider,
 } from '@/api/schemas/account';
 import type { Base } from '../base';
-import type { Profile } from '../friends/profile';
 import type { Planner } from '../planner/planner';
 import {
   failedWith,
@@ -39,12 +38,11 @@ interface Parts {
   cloud: Cloud;
   session: Session;
   sync: Sync;
-  profile: Profile;
   planner: Planner;
 }
 
 export function createAccount(base: Base, parts: Parts): Account {
-  const { cloud, session, sync, profile, planner } = parts;
+  const { cloud, session, sync, planner } = parts;
   const { platform, db } = base;
   const push = connectPush(base, parts);
 
@@ -83,15 +81,15 @@ export function createAccount(base: Base, parts: Parts): Account {
       await session.change({ ...SOLO, erasing: true });
       await cloud.signOut().catch(ignoreOutage);
     }
-    await db.erase();
-    // With no records left, this clears the widget and the geofences too.
-    await planner.apply();
     for (const { identifier } of await notifications.getAllScheduledNotificationsAsync()) {
       await notifications.cancelScheduledNotificationAsync(identifier);
     }
     for (const { request } of await notifications.getPresentedNotificationsAsync()) {
       await notifications.dismissNotificationAsync(request.identifier);
     }
+    await db.erase();
+    // With no records left, this clears the widget and the geofences too.
+    await planner.apply();
   }
 
   async function deleteOnServer(): Promise<void> {
@@ -123,8 +121,8 @@ export function createAccount(base: Base, parts: Parts): Account {
     async signIn(provider) {
       requireNetwork();
       await switchUser(provider);
-      await profile.refresh().catch(ignoreOutage);
-      void sync.exchange();
+      await sync.identify().catch(ignoreOutage);
+      await sync.exchange();
     },
     async signOut({ discard } = { discard: false }) {
       if (!discard) {

@@ -1,14 +1,13 @@
 import { paths, profileDocSchema } from '@/api/schemas/documents';
 import { displayNameSchema, type FriendsRequest } from '@/api/schemas/social';
-import type { Session } from '../auth/session';
-import type { Cloud } from '../sync/cloud';
+import type { Session, User } from '../auth/session';
+import type { Base } from '../base';
+import { ignoreOutage, type Cloud } from '../sync/cloud';
 import type { Sync } from '../sync/sync';
 
 export interface Profile {
   /** The first name given also makes an anonymous user, with a friend code. */
   setName(displayName: string): Promise<void>;
-  /** Fetches the name and code, which another phone may have set. */
-  refresh(): Promise<void>;
 }
 
 interface Parts {
@@ -17,7 +16,20 @@ interface Parts {
   sync: Sync;
 }
 
-export function createProfile({ cloud, session, sync }: Parts): Profile {
+export function createProfile(base: Base, { cloud, session, sync }: Parts): Profile {
+  async function refresh(user: User): Promise<void> {
+    const before = session.get().profile;
+    const doc = await cloud.read(paths.profile(user.uid));
+    const profile = profileDocSchema.safeParse(doc?.data).data;
+    if (profile && session.get().profile === before) await session.change({ profile }, user);
+  }
+
+  // Only an account has other phones that can set its name, and only screens show it.
+  sync.connection.state.subscribe(({ user }) => {
+    if (!user?.provider || !base.device.getState().active) return;
+    void base.track(refresh(user).catch(ignoreOutage));
+  });
+
   return {
     async setName(typed) {
       const displayName = displayNameSchema.parse(typed);
@@ -33,12 +45,5 @@ export function createProfile({ cloud, session, sync }: Parts): Profile {
       await session.change({ profile: { ...profile, displayName } }, user);
       void sync.exchange();
     },
-    refresh: () =>
-      sync.connection.whenCurrent(async (user) => {
-        const before = session.get().profile;
-        const doc = await cloud.read(paths.profile(user.uid));
-        const profile = profileDocSchema.safeParse(doc?.data).data;
-        if (profile && session.get().profile === before) await session.change({ profile }, user);
-      }),
   };
 }

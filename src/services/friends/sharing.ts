@@ -13,7 +13,7 @@ import { DAY, type Instant } from '@/domain/time';
 import type { Appointments } from '../appointments/appointments';
 import type { Statuses } from '../appointments/statuses';
 import type { Base } from '../base';
-import { everyChoiceMark } from '../sync/appointmentMapping';
+import { appointmentIdOf, everyChoiceMark } from '../sync/appointmentMapping';
 import { UNREACHABLE, type Cloud } from '../sync/cloud';
 import type { Sync } from '../sync/sync';
 
@@ -75,9 +75,9 @@ export function createSharing(base: Base, { cloud, sync, appointments, statuses 
 
   // Someone who is on the way stays so when that date moves to a new series.
   sync.connection.onDocs(async (docs) => {
-    for (const { path, data } of docs) {
-      const later = data.splitFrom ? table.get(path.split('/')[1]) : undefined;
-      if (!later) continue;
+    for (const { path } of docs) {
+      const later = table.get(appointmentIdOf(path) ?? '');
+      if (!later?.splitFrom) continue;
       for (const { occurrenceId } of statuses.table.values()) {
         const { appointmentId, originalDay } = splitOccurrenceId(occurrenceId);
         const moved = appointmentId === later.splitFrom && occurrenceOn(later, originalDay);

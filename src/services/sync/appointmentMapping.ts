@@ -27,6 +27,8 @@ const NO_CONTENT = {
   splitFrom: undefined,
 };
 
+export const appointmentIdOf = (path: string): string | undefined => RECORD_ID.exec(path)?.[1];
+
 export function sharedDocIn(copies: Copies | undefined, id: string): AppointmentDoc | undefined {
   return appointmentDocSchema.safeParse(copies?.[paths.appointment(id)]?.data).data;
 }
@@ -71,7 +73,7 @@ export function appointmentMapping(base: Base, table: Table<Appointment>): Mappi
   return {
     name: 'appointmentCopies',
     table,
-    idOf: (path) => RECORD_ID.exec(path)?.[1],
+    idOf: appointmentIdOf,
 
     owed(row, { uid, provider }) {
       const { id, invite, deleted } = row.value;

@@ -38,8 +38,10 @@ interface Line {
   hangUp(): void;
 }
 
-/** Long enough to fetch years of appointments on a new phone. */
-const CATCH_UP_LIMIT = 60_000;
+/** A server that stays silent this long counts as lost. */
+const ANSWER_LIMIT = 10_000;
+/** For a phone that may have years of appointments to fetch. */
+const BACKLOG_LIMIT = 120_000;
 
 export function createConnection(base: Base, { cloud, session, identify }: Parts): Connection {
   const state: Connection['state'] = createStore(() => ({ phase: 'closed' as Phase }));
@@ -51,6 +53,9 @@ export function createConnection(base: Base, { cloud, session, identify }: Parts
   const receivers: Receiver[] = [];
   let line: Line | undefined;
   let tasks = 0;
+  let timedOut = false;
+  const isJoining = (user: User): boolean =>
+    !!user.provider && Object.keys(cursors.get()).length === 0;
 
   function close(phase: Phase): void {
     line?.hangUp();
@@ -59,7 +64,7 @@ export function createConnection(base: Base, { cloud, session, identify }: Parts
   }
 
   async function store(answers: Map<string, Doc[]>, user: User, isFirst: boolean): Promise<void> {
-    const isBacklog = !!user.provider && Object.keys(cursors.get()).length === 0;
+    const isBacklog = isJoining(user);
     const docs = [...answers.values()].flat();
     if (docs.length > 0) for (const receive of receivers) await receive(docs, user, isBacklog);
     await cursors.update((before) => {
@@ -111,7 +116,12 @@ export function createConnection(base: Base, { cloud, session, identify }: Parts
         reject(new ApiError(UNREACHABLE));
       };
     });
-    within(CATCH_UP_LIMIT, current).catch(lost);
+    const limit = timedOut || isJoining(user) ? BACKLOG_LIMIT : ANSWER_LIMIT;
+    timedOut = false;
+    within(limit, current).catch(() => {
+      timedOut = isOpen;
+      lost();
+    });
     return { user, current, hangUp };
   }
 
