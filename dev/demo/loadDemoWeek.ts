@@ -5,6 +5,7 @@ const USER = { names: { ko: '민아', en: 'Mina' }, homeStation: '신림' };
 const FRIEND = { names: { ko: '준', en: 'Jun' }, homeStation: '왕십리' };
 
 async function cast(simulator: Simulator, person: DemoPerson): Promise<DemoActor> {
+  await simulator.phone.settled();
   simulator.phone.setAirplane(false);
   simulator.changePermission('notifications', 'granted');
   await simulator.demo.onboard(person);

@@ -211,6 +211,14 @@ describe('Android', () => {
     expect(ids(phone.state.tray)).toEqual(['prep']);
   });
 
+  test('tells an app with no screen its first link only once it is opened', async () => {
+    const { phone } = await pressWhileKilled('android', 1);
+    const link = phone.app.linking.getInitialURL();
+    expect(await Promise.race([link, new Promise(setImmediate)])).toBeUndefined();
+    phone.open();
+    expect(await link).toBeNull();
+  });
+
   test('forgets alerts on a force-stop', async () => {
     const { phone, schedule } = await startPhone('android');
     await schedule('prep', 5);

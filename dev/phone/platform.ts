@@ -34,7 +34,13 @@ function linkingCalls(phone: SimulatedPhone, process: AppProcess): Platform['lin
   return {
     addEventListener: (_type, listener) =>
       ({ remove: process.urls.on(listener) }) as EmitterSubscription,
-    getInitialURL: async () => process.initialUrl,
+    async getInitialURL() {
+      // Android does not answer until the app has a screen.
+      if (phone.state.os === 'android' && phone.state.app !== 'active') {
+        await new Promise((resolve) => process.appStates.on(resolve));
+      }
+      return process.initialUrl;
+    },
     async openSettings() {
       phone.leave();
       phone.user.seesSettings();

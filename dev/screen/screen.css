@@ -85,6 +85,8 @@ body:has(.system) * {
   animation-play-state: paused;
 }
 .banner .notification {
+  --surface: light-dark(#ffffff, #334155);
+  --line: light-dark(#e2e8f0, #475569);
   box-shadow:
     0 12px 32px #0f172a59,
     0 0 0 1px var(--line);
