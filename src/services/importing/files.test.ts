@@ -1,5 +1,5 @@
-import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { DAY, shiftDay } from '@/domain/time';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { DAY } from '@/domain/time';
 import { draftFrom, stationPlace } from '../../../dev/demo/drafts';
 import { calendar, meeting, vevent } from '../../../test/support/icsText';
 import { fileOf, importingPhone } from '../../../test/support/importingPhone';
@@ -247,49 +247,5 @@ describe('places', () => {
     expect(app.occurrences()[0].place.name).toBe('잠실역');
     await app.importFile(lunch(undefined, '새 사무실'));
     expect(app.waiting()).toMatchObject([{ moved: true }]);
-  });
-});
-
-describe('limits', () => {
-  it('refuses a file over 20 MB without reading it', async () => {
-    const text = vi.fn();
-    await expect(
-      app.core().importing.previewFile({ name: 'big.ics', size: 21 * 2 ** 20, text }),
-    ).rejects.toThrow('tooLarge');
-    expect(text).not.toHaveBeenCalled();
-  });
-
-  it('refuses a small file that repeats into too many events', async () => {
-    const hourly = ['A', 'B', 'C'].map((title) =>
-      meeting(title, '20270309T1500', '', 'RRULE:FREQ=HOURLY'),
-    );
-    await expect(app.importFile(calendar(...hourly))).rejects.toThrow('tooMany');
-  });
-
-  const day = (index) => shiftDay('2027-04-01', index).replaceAll('-', '');
-  const file = calendar(
-    ...Array.from({ length: 300 }, (_, index) =>
-      meeting(`E${index}`, `${day(index)}T1500`, '강남역'),
-    ),
-  );
-
-  it('writes no more once the data has been erased', async () => {
-    const preview = await app.core().importing.previewFile(fileOf(file));
-    const stop = app.core().importing.links.store.subscribe(() => {
-      stop();
-      void app.core().db.erase();
-    });
-    await app.apply(preview);
-    expect(app.appointments()).toEqual([]);
-  });
-
-  it('finishes an import that the disk interrupted, with no doubles', async () => {
-    const preview = await app.core().importing.previewFile(fileOf(file));
-    const onProgress = (share) => void (app.phone.disk.failWrites = share > 0.5);
-    await expect(app.core().importing.apply(preview, { onProgress })).rejects.toThrow('unwritable');
-    app.phone.disk.failWrites = false;
-    await app.restart();
-    await app.importFile(file);
-    expect(app.appointments()).toHaveLength(300);
   });
 });

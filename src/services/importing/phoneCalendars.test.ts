@@ -88,8 +88,10 @@ it('ends a deleted series today, and keeps its past', async () => {
   expect(app.appointments()[0].event.when.day).toBe('2027-03-10');
 });
 
-it('deletes nothing when a calendar goes missing or access is withdrawn', async () => {
+it('deletes nothing when a calendar is hidden or missing, or access is withdrawn', async () => {
   await follow(event('A', '2027-03-10', '15:00'));
+  app.phone.change({ calendars: [{ id: 'work', title: 'Work', isVisible: false, events: [] }] });
+  await reopen();
   app.phone.change({ calendars: [] });
   await reopen();
   app.phone.setPermission('calendar', 'denied');

@@ -70,12 +70,16 @@ export function createPhoneCalendars({ db, platform }: Base): PhoneCalendars {
     schema: z.object({ phoneId: z.string(), followed: z.array(z.string()) }),
     initial: { phoneId: '', followed: [] },
   });
+  // Android lists no events for a calendar that is hidden in its own app.
+  const readable = async (): Promise<PhoneCalendar[]> =>
+    (await calendar.getCalendars()).filter(({ isVisible }) => isVisible !== false);
+
   return {
     followed: derived([cell.table.store], () => cell.get().followed),
     follow: (followed) => cell.update((current) => ({ ...current, followed })),
     async list() {
       if (!(await calendar.requestCalendarPermissions()).granted) throw new ImportRefusal('denied');
-      return (await calendar.getCalendars()).map(({ id, title, color }) => ({ id, title, color }));
+      return (await readable()).map(({ id, title, color }) => ({ id, title, color }));
     },
     async read(ids, context, watch) {
       await cell.update((current) => ({
@@ -84,7 +88,7 @@ export function createPhoneCalendars({ db, platform }: Base): PhoneCalendars {
       }));
       const calendars = new Map<string, PhoneEvent[]>();
       // A calendar that is missing, as while its account is signed out, is not an emptied one.
-      for (const { id } of await calendar.getCalendars()) {
+      for (const { id } of await readable()) {
         if (!ids.includes(id)) continue;
         calendars.set(
           id,

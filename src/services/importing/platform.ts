@@ -1,6 +1,6 @@
 import type { ExpoCalendar, ExpoCalendarEvent, PermissionResponse } from 'expo-calendar';
 
-export type PhoneCalendar = Pick<ExpoCalendar, 'id' | 'title' | 'color'>;
+export type PhoneCalendar = Pick<ExpoCalendar, 'id' | 'title' | 'color' | 'isVisible'>;
 
 /** One instance. The instances of a repeating event share an id, and each has the rule. */
 export interface PhoneEvent extends Pick<
