@@ -40,14 +40,14 @@ export async function readSeoulTransfers(
     if (!time) log.dropped(file.name, 'no walking time');
     else if (!from || !to) log.dropped(file.name, `unknown platform at ${row.환승시작역}`);
     else {
-      const door = `${row['하차위치(호차)']}-${row['하차위치(문)']}`;
+      const door = [row['하차위치(호차)'], row['하차위치(문)']].map(Number).join('-');
       transfers.push({
         fromStopId: from.id,
         toStopId: to.id,
         seconds: Number(time[1]) * 60 + Number(time[2]),
         fromNextStopId: network.find(from.line, nextStation(row['하차 열차 방면']))?.id,
         toNextStopId: toNext?.id,
-        door: /^\d+-[1-4]$/.test(door) ? door : undefined,
+        door: /^[1-9]\d?-[1-4]$/.test(door) ? door : undefined,
       });
     }
   }
