@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { describe, expect, test, vi } from 'vitest';
 import { HOUR, MINUTE, seoulIso } from '@/domain/time';
 import { noonOfNextWorkday, TEST_START } from './clock';
@@ -94,7 +95,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     phone.kill();
     app.storage.multiSet([['after', '2']]).then(returned);
     schedule('after', 5).then(returned);
-    await new Promise(setImmediate);
+    await setImmediate();
     expect(returned).not.toHaveBeenCalled();
     expect(await phone.open().storage.getAllKeys()).toEqual(['before']);
     expect(phone.state.pending).toEqual([]);
@@ -214,7 +215,7 @@ describe('Android', () => {
   test('tells an app with no screen its first link only once it is opened', async () => {
     const { phone } = await pressWhileKilled('android', 1);
     const link = phone.app.linking.getInitialURL();
-    expect(await Promise.race([link, new Promise(setImmediate)])).toBeUndefined();
+    expect(await Promise.race([link, setImmediate('waiting')])).toBe('waiting');
     phone.open();
     expect(await link).toBeNull();
   });
