@@ -3,7 +3,7 @@ import { railLine } from '../../tools/transit/stations/lines';
 import type { Line } from '../../tools/transit/timetable';
 import { SAMPLE_LINES, type SampleLine } from './lines';
 
-export interface SampleStation extends Point {
+interface SampleStation extends Point {
   name: string;
   nameEn: string;
 }

@@ -1,7 +1,7 @@
 import type { FoundPlace } from '@/api/schemas/places';
 import type { Dataset } from '@/domain/travel';
 
-export type StationLine = NonNullable<FoundPlace['lines']>[number];
+type StationLine = NonNullable<FoundPlace['lines']>[number];
 
 /**
  * Places are numbered from the most prominent down. An `…Starts` array has one entry more than it
