@@ -15,7 +15,7 @@ export const ROAD_FIT = {
   /** Queues to turn and merge, which the speeds of through traffic leave out. */
   daytimeFactor: 1.18,
   /** A bad day, in multiples of the gap between the route's usual time and its slow one. */
-  badDaySpreads: 1.5,
+  badDaySpreads: 1.8,
 };
 
 /** From this much traffic on, the daytime factor applies in full. */

@@ -16,7 +16,7 @@ export const DISTANCE_FIT = {
   townSeconds: 1140,
   /** What a working day's traffic adds to that. */
   trafficSeconds: 660,
-  badDayFactor: 1.55,
+  badDayFactor: 1.6,
 };
 
 /** A drive with no map: the whole way at motorway speed, plus the delay of the towns at its ends. */

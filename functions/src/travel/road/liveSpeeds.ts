@@ -15,9 +15,15 @@ const JAM = { holdsFor: HOUR, goneAfter: 3 * HOUR };
 const CLEAR = { holdsFor: 15 * MINUTE, goneAfter: 45 * MINUTE };
 
 const rowSchema = z.object({
-  link_id: z.string().min(1),
+  link_id: z
+    .string()
+    .min(1)
+    .transform((id) => id.replace(/\.0$/, '')),
   // Detectors report 0 when they saw nothing.
-  speed_kmh: z.coerce.number().positive().max(FASTEST_KMH),
+  speed_kmh: z
+    .string()
+    .transform((text) => Number(text.replace(',', '.')))
+    .pipe(z.number().positive().max(FASTEST_KMH)),
   measured_at: isoTimeSchema,
 });
 
@@ -33,9 +39,10 @@ export interface LiveTraffic {
 
 /** Leaves out rows that it cannot use, and throws if that is all of them. */
 export function parseRoadSpeeds(body: Uint8Array): Readings {
-  const rows: unknown[] = parse(new TextDecoder().decode(body), {
-    columns: (header: string[]) => header.map((name) => name.toLowerCase()),
-    delimiter: [',', ';', '\t'],
+  const text = new TextDecoder().decode(body).normalize('NFKC');
+  const rows: unknown[] = parse(text, {
+    columns: (header: string[]) => header.map((name) => name.toLowerCase().replaceAll(' ', '_')),
+    delimiter: /[,;\t]/.exec(text)?.[0],
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     skip_empty_lines: true,

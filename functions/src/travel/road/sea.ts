@@ -2,7 +2,7 @@ import { metersBetween, type Point } from '@/domain/geo';
 
 type Box = [south: number, north: number, west: number, east: number];
 
-/** Inhabited islands with no bridge to the mainland. Islands bridged to each other share a box. */
+/** The larger islands with no bridge to the mainland. Islands bridged to each other share a box. */
 const ISLANDS: Record<string, Box> = {
   우도: [33.485, 33.53, 126.94, 126.98],
   가파도: [33.16, 33.18, 126.26, 126.285],

@@ -17,7 +17,8 @@ export interface CreditedWalker extends Walker {
   datasets: Dataset[];
 }
 
-const REACH: Reach = { maxMeters: 500, slackMeters: 20 };
+/** Enough slack to get off a riverside path that has few exits, and too little to hop a motorway. */
+const REACH: Reach = { maxMeters: 500, slackMeters: 40 };
 /** How much longer than the straight line a walk through a town is. */
 const DETOUR = 1.3;
 const BEST_PACE = paceOf(FOOT_KMH.path);
@@ -25,9 +26,9 @@ const PACES: Paces = {
   byProfile: Float32Array.from(Object.values(FOOT_KMH), paceOf),
   gap: BEST_PACE * DETOUR,
 };
-/** Beyond this, an exact search would cover half the city to save a minute in an hour. */
+/** Beyond this, an exact search would cover half the city to save a few minutes in hours. */
 const EXACT_WITHIN_METERS = 5000;
-const FAR_GREED = 1.25;
+const FAR_GREED = 1.3;
 
 function byDistance(from: Point, to: Point): Walk {
   const meters = metersBetween(from, to) * DETOUR;
@@ -39,15 +40,16 @@ function secondsByDistance(from: Point, to: Point, maxSeconds: number): number {
   return seconds <= maxSeconds ? seconds : Infinity;
 }
 
-function straightLineTo({ lat, lng }: Network, goal: Point): Guide {
+function straightLine({ lat, lng }: Network, start: Point, goal: Point): Guide {
+  const isGreedy = metersBetween(start, goal) > EXACT_WITHIN_METERS;
+  const pace = BEST_PACE * (isGreedy ? FAR_GREED : 1);
   const eastScale = eastScaleAt(goal.lat);
   const remaining = (node: number): number => {
     const north = lat[node] / UNITS_PER_DEGREE - goal.lat;
     const east = (lng[node] / UNITS_PER_DEGREE - goal.lng) * eastScale;
-    const meters = Math.sqrt(north * north + east * east) * METERS_PER_DEGREE;
-    return (meters + Math.max(0, meters - EXACT_WITHIN_METERS) * (FAR_GREED - 1)) * BEST_PACE;
+    return Math.sqrt(north * north + east * east) * METERS_PER_DEGREE * pace;
   };
-  return { remaining };
+  return { remaining, isGreedy };
 }
 
 const DISTANCE_WALKER: CreditedWalker = {
@@ -79,7 +81,7 @@ export function createWalker(pack: WalkPack | undefined): CreditedWalker {
       const approximate = starts.length === 0 || goals.length === 0;
       const path =
         needsPaths(from, starts, to, goals) &&
-        search.quickest(starts, goals, PACES, straightLineTo(network, to));
+        search.quickest(starts, goals, PACES, straightLine(network, from, to));
       if (!path) return { ...byDistance(from, to), approximate };
       return {
         seconds: Math.round(path.seconds),

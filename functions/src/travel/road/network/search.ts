@@ -22,6 +22,8 @@ export interface Guide {
   remaining(node: number): number;
   /** 1 for the nodes it can be asked about, if not all. The search runs straight through the rest. */
   knows?: Uint8Array;
+  /** It overstates on purpose, so the search keeps the first way that it settles to each node. */
+  isGreedy?: boolean;
 }
 
 interface Finish {
@@ -78,7 +80,12 @@ export class Search {
   /** Seconds to each target, or `Infinity` where that is over the limit. */
   secondsToEach(starts: Snap[], targets: Snap[][], paces: Paces, maxSeconds: number): number[] {
     this.beginAt(starts, paces, UNGUIDED);
-    this.settleUntilGoal(maxSeconds, paces.byProfile);
+    const tails = new Set<number>();
+    for (const goals of targets) for (const { tail } of goals) tails.add(tail);
+    for (const tail of tails) this.flags[tail] |= BEFORE_GOAL;
+    let unsettled = tails.size;
+    while (unsettled > 0 && this.settleUntilGoal(maxSeconds, paces.byProfile)) unsettled--;
+    for (const tail of tails) this.flags[tail] = 0;
     return targets.map((goals) => {
       const { seconds } = this.bestFinish(starts, goals, paces);
       return seconds <= maxSeconds ? seconds : Infinity;
@@ -127,6 +134,7 @@ export class Search {
 
   private reach(node: number, seconds: number, from: number, arc: number): void {
     if (this.seconds[node] === Infinity) this.reached[this.reachedCount++] = node;
+    else if (this.guide.isGreedy && this.flags[node] & SETTLED) return;
     this.seconds[node] = seconds;
     this.previous[node] = from;
     this.arcInto[node] = arc;

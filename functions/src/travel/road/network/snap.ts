@@ -39,7 +39,7 @@ function firstNodeFrom({ lat, lng }: Network, row: number, west: number): number
 }
 
 function snapWithin(network: Network, point: Point, { maxMeters, slackMeters }: Reach): Snap[] {
-  const { lat, lng, firstArc, head, hasDoors } = network;
+  const { lat, lng, firstArc, head, meters, hasDoors } = network;
   const y = point.lat * UNITS_PER_DEGREE;
   const x = point.lng * UNITS_PER_DEGREE;
   const eastScale = eastScaleAt(point.lat);
@@ -53,8 +53,12 @@ function snapWithin(network: Network, point: Point, { maxMeters, slackMeters }: 
     for (; tail < lat.length && rowOf(lat[tail]) === row && lng[tail] <= east; tail++) {
       const pointX = (x - lng[tail]) * eastScale;
       const pointY = y - lat[tail];
+      const tailMeters = Math.sqrt(pointX * pointX + pointY * pointY) * METERS_PER_UNIT;
+      // A metre less, since arcs' lengths are rounded.
+      const shortest = tailMeters - Math.min(nearest, maxMeters) - slackMeters - 1;
+      if (shortest > LONGEST_DOOR_ARC_METERS) continue;
       for (let arc = firstArc[tail]; arc < firstArc[tail + 1]; arc++) {
-        if (!hasDoors[arc]) continue;
+        if (meters[arc] < shortest || !hasDoors[arc]) continue;
         const arcX = (lng[head[arc]] - lng[tail]) * eastScale;
         const arcY = lat[head[arc]] - lat[tail];
         const projected = (pointX * arcX + pointY * arcY) / (arcX * arcX + arcY * arcY || 1);
