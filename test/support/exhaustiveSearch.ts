@@ -16,8 +16,17 @@ interface Side {
   arrived: number;
 }
 
-export type StopSeconds = Map<string, number>;
-export type StreetWalk = Pick<Transfer, 'fromStopId' | 'toStopId' | 'seconds'>;
+interface Trip {
+  run: Run;
+  start: number;
+  end: number;
+  stops: Side[];
+  leaves: number[];
+  arrives: number[];
+}
+
+type StopSeconds = Map<string, number>;
+type StreetWalk = Pick<Transfer, 'fromStopId' | 'toStopId' | 'seconds'>;
 
 export function dayTypeOn(day: Day): DayType {
   if (holidayOn(day) || weekdayOf(day) === 7) return 'holiday';
@@ -59,14 +68,21 @@ export function exhaustiveSearch(timetable: Timetable, streetWalks: StreetWalk[]
   }
 
   const kinds = new Map(timetable.lines.map((line) => [line.id, line.kind]));
-  const runSides = new Map(
+  const trips = new Map(
     timetable.runs.map((run) => [
       run,
-      run.calls.map(({ stopId, only }, index) => {
-        const next =
-          run.calls[index + 1] ?? run.continuesAs?.calls.find((call) => call.stopId !== stopId);
-        return sideOf(kinds.get(run.lineId)!, stopId, next?.stopId, only);
-      }),
+      {
+        run,
+        start: run.calls[0].departure,
+        end: run.calls.at(-1)!.arrival,
+        leaves: run.calls.map((call) => (call.only === 'off' ? -Infinity : call.departure)),
+        arrives: run.calls.map((call) => (call.only === 'on' ? Infinity : call.arrival)),
+        stops: run.calls.map(({ stopId, only }, index) => {
+          const next =
+            run.calls[index + 1] ?? run.continuesAs?.calls.find((call) => call.stopId !== stopId);
+          return sideOf(kinds.get(run.lineId)!, stopId, next?.stopId, only);
+        }),
+      },
     ]),
   );
   const routes = timetable.headwayRoutes.map((route) => ({
@@ -91,33 +107,24 @@ export function exhaustiveSearch(timetable: Timetable, streetWalks: StreetWalk[]
     }
   }
 
-  const runningByDay = new Map<Day, Set<Run>>();
+  const runningByDay = new Map<Day, Map<Run | undefined, Trip>>();
   function runningOn(day: Day) {
     if (!runningByDay.has(day)) {
-      runningByDay.set(day, new Set(timetable.runs.filter((run) => isRunning(run.service, day))));
+      runningByDay.set(day, new Map([...trips].filter(([run]) => isRunning(run.service, day))));
     }
     return runningByDay.get(day)!;
   }
 
-  function rideRuns(day: Day, shift: number, leave: number, until: number) {
-    const running = runningOn(day);
-    for (const boarded of running) {
-      if (boarded.calls.at(-1)!.arrival + shift < leave) continue;
-      if (boarded.calls[0].departure + shift > until) continue;
-      const stops = runSides.get(boarded)!;
-      let at = boarded.calls.findIndex(
-        (call, i) => call.only !== 'off' && stops[i].ready <= call.departure + shift,
-      );
-      if (at < 0 || at === stops.length - 1) continue;
-      for (let run: Run | undefined = boarded; run && running.has(run); run = run.continuesAs) {
-        if (run.calls[0].departure + shift > until) break;
-        const { calls } = run;
-        runSides.get(run)!.forEach((side, index) => {
-          if (index <= at || calls[index].only === 'on') return;
-          side.arrived = Math.min(side.arrived, calls[index].arrival + shift);
-        });
-        at = 0;
+  function rideRun(boarded: Trip, day: Day, shift: number, until: number) {
+    let at = boarded.stops.findIndex((side, index) => side.ready <= boarded.leaves[index] + shift);
+    if (at < 0 || at === boarded.stops.length - 1) return;
+    let trip: Trip | undefined = boarded;
+    for (; trip && trip.start + shift <= until; trip = runningOn(day).get(trip.run.continuesAs)) {
+      const { stops, arrives } = trip;
+      for (at++; at < stops.length; at++) {
+        stops[at].arrived = Math.min(stops[at].arrived, arrives[at] + shift);
       }
+      at = 0;
     }
   }
 
@@ -152,11 +159,18 @@ export function exhaustiveSearch(timetable: Timetable, streetWalks: StreetWalk[]
       side.arrived = Infinity;
       side.ready = usable(side) ? leave + (origins.get(side.stopId) ?? Infinity) : Infinity;
     }
+    const days = [-2, -1, 0, 1].map((offset) => {
+      const [serviceDay, shift] = [shiftDay(day, offset), offset * 86_400];
+      const underWay = [...runningOn(serviceDay).values()].filter(
+        ({ start, end }) => end + shift >= leave && start + shift <= until,
+      );
+      return { serviceDay, shift, underWay };
+    });
     const byRides: number[] = [];
     for (let improved = true; improved;) {
-      for (const offset of [-2, -1, 0, 1]) {
-        rideRuns(shiftDay(day, offset), offset * 86_400, leave, until);
-        if (!railOnly) rideRoutes(shiftDay(day, offset), offset * 86_400);
+      for (const { serviceDay, shift, underWay } of days) {
+        for (const trip of underWay) rideRun(trip, serviceDay, shift, until);
+        if (!railOnly) rideRoutes(serviceDay, shift);
       }
       improved = false;
       let arrival = Infinity;

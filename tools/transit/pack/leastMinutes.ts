@@ -1,15 +1,15 @@
 import FlatQueue from 'flatqueue';
 import { LATE_AT_TRANSFER } from '../../../functions/src/travel/transit/allowances';
+import { NEVER } from '../../../functions/src/travel/transit/connections';
 import {
   DAY_TYPES,
+  NO_WAY,
   type Column,
   type LinkArrays,
   type RouteArrays,
   type RunArrays,
 } from '../../../functions/src/travel/transit/pack';
 import { occurrences, starts } from './tables';
-
-const MOST_MINUTES = 255;
 
 type Network = RunArrays & RouteArrays & LinkArrays;
 type Graph = Record<'first' | 'next' | 'seconds', Int32Array>;
@@ -42,7 +42,7 @@ function quickestSteps(network: Network, nodes: number): Graph {
   for (let visit = 0; visitNode[visit] < nodes; visit++) {
     const route = visitRoute[visit];
     const headways = periodHeadway.slice(route * DAY_TYPES.length, (route + 1) * DAY_TYPES.length);
-    const wait = Math.min(MOST_MINUTES * 60, ...headways.filter(Boolean));
+    const wait = Math.min(NEVER, ...headways.filter(Boolean));
     join(leaving(visitNode[visit]), aboard(visit), wait);
     join(aboard(visit), reaching(visitNode[visit]), 0);
     if (visitRoute[visit + 1] === route) {
@@ -65,7 +65,7 @@ function quickestSteps(network: Network, nodes: number): Graph {
 }
 
 function leastSeconds({ first, next, seconds }: Graph, origins: number[]): Int32Array {
-  const least = new Int32Array(first.length).fill(MOST_MINUTES * 60);
+  const least = new Int32Array(first.length).fill(NEVER);
   const queue = new FlatQueue<number>();
   for (const origin of origins) queue.push(origin, (least[origin] = 0));
   while (queue.length > 0) {
@@ -83,12 +83,14 @@ function leastSeconds({ first, next, seconds }: Graph, origins: number[]): Int32
 /** From each zone to each zone, using only the nodes that `nodeZone` lists. */
 export function leastMinutes(network: Network, nodeZone: Column, zones: number): Uint8Array {
   const graph = quickestSteps(network, nodeZone.length);
-  const table = new Uint8Array(zones * zones).fill(MOST_MINUTES);
+  const table = new Uint8Array(zones * zones).fill(NO_WAY);
   occurrences(nodeZone, zones).forEach((members, zone) => {
     const least = leastSeconds(graph, members.map(leaving));
     for (let node = 0; node < nodeZone.length; node++) {
       const cell = zone * zones + nodeZone[node];
-      table[cell] = Math.min(table[cell], Math.floor(least[reaching(node)] / 60));
+      const seconds = least[reaching(node)];
+      if (seconds < NEVER)
+        table[cell] = Math.min(table[cell], NO_WAY - 1, Math.floor(seconds / 60));
     }
   });
   return table;

@@ -65,6 +65,8 @@ export type LinkArrays = Columns<
 
 /** The minutes from each zone to each zone if no train had to be waited for, row by row. */
 type ZoneArrays = Columns<'nodeZone' | 'leastMinutes' | 'leastRailMinutes'>;
+/** In place of minutes, where nothing joins two zones. */
+export const NO_WAY = 255;
 
 /** A gate is where the street meets a stop: a station's exit, or the stop itself. */
 export interface Gate extends Point {

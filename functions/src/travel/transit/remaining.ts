@@ -1,5 +1,9 @@
 import { FORWARD, NEVER, type Direction } from './connections';
-import type { Column, TransitPack } from './pack';
+import { NO_WAY, type Column, type TransitPack } from './pack';
+
+const SECONDS = new Int32Array(256).map((_, minutes) =>
+  minutes === NO_WAY ? NEVER : minutes * 60,
+);
 
 /** The least time that can remain from each node to a search's targets, to steer it by. */
 export class Remaining {
@@ -25,7 +29,7 @@ export class Remaining {
     const [targetStep, zoneStep] = direction === FORWARD ? [1, zones] : [zones, 1];
     for (const [target, stretch] of lastStretches) {
       for (let zone = 0, cell = target * targetStep; zone < zones; zone++, cell += zoneStep) {
-        seconds[zone] = Math.min(seconds[zone], table[cell] * 60 + stretch);
+        seconds[zone] = Math.min(seconds[zone], SECONDS[table[cell]] + stretch);
       }
     }
   }
