@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { paths } from '@/api/schemas/documents';
 import { detailLink } from '@/domain/links';
 import { formatFriendCode, friendLink } from '@/services/friends/links';
 import { stationPlace } from '../../dev/demo/drafts';
+import { db, stamped } from '../../functions/src/store';
 import { faultsOn } from './faults';
 import { on } from './screens';
-import { codeOf, openFriends, openNamedPhone, shareWith } from './support/friends';
+import { codeOf, openFriends, openNamedPhone, sessionOf, shareWith } from './support/friends';
 import { type BrowserPhone, openPhone } from './support/phone';
 
 const DINNER = { title: 'Dinner', place: '강남', start: '15:00' };
@@ -44,7 +46,7 @@ test('acceptance 4: "Started preparing" shows in a friend’s Detail within 5 s'
   await sees(mina, 'Last seen 14:47');
   await isSound(mina);
   await press(mina, 'Back');
-  await sees(mina, 'Jun · On the way · 15:07');
+  await sees(mina, 'Jun · On the way · Last seen 14:47');
 
   await jun.press('Arrived');
   await mina.setAirplane(false);
@@ -187,4 +189,29 @@ test('signing out warns of unsent changes, and deleting the account starts over'
   await press(phone, 'Delete everything');
   await sees(phone, 'Your account was deleted');
   expect(await phone.core((core) => core.settings.get().home)).toBeNull();
+});
+
+test('200 friends are drawn a screenful at a time, and can be searched when sharing', async () => {
+  const phone = await openNamedPhone('Mina', { home: '신림', fontScale: 2 });
+  const { uid } = await sessionOf(phone);
+  const batch = db().batch();
+  for (let number = 100; number < 300; number++) {
+    const id = randomUUID();
+    const names = { [uid!]: 'Mina', [id]: number === 299 ? '홍길동' : `가람 ${number}` };
+    const friendship = { memberIds: [uid, id], names, state: 'accepted', requestedBy: id };
+    batch.set(db().doc(paths.friendship(uid!, id)), stamped(friendship));
+  }
+  await batch.commit();
+
+  await goTo(phone, 'Friends');
+  await sees(phone, 'Your friends 200');
+  expect(await phone.page.getByRole('button', { name: 'Options' }).count()).toBeLessThan(40);
+  await isSound(phone);
+
+  await openDetail(phone, await phone.add(DINNER));
+  await press(phone, 'Share');
+  await on(phone.page).field('Search friends').fill('ㅎㄱㄷ');
+  await on(phone.page).checkbox('홍길동').click();
+  await on(phone.page).button('Send invitation (1)').click({ trial: true });
+  await isSound(phone);
 });

@@ -1,4 +1,5 @@
 export { FriendChips } from './components/FriendChips';
+export { HomeRevealNotice } from './components/HomeRevealNotice';
 export { InvitationRow } from './components/InvitationRow';
 export { Participants } from './components/Participants';
 export { ShareSheet } from './components/ShareSheet';

@@ -181,7 +181,7 @@ export const friends = bilingual({
     invitation: {
       title: '초대',
       from: '{{name}}님의 초대',
-      plan: '내 일정',
+      plan: '나의 계획',
       origin: '{{origin}}에서 출발하는 기준이에요. 나만 볼 수 있어요.',
       accepted: '내 달력에 추가했어요',
       declined: '초대를 거절했어요',

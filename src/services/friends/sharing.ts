@@ -48,11 +48,13 @@ export function nextOccurrence(appointment: Appointment, now: Instant): Occurren
 /** A search result for the same building can lie this far from where the user set their home. */
 const HOME_METERS = 100;
 
+export function isAtHome(place: Place | null | undefined, home: Place | null): boolean {
+  return !!place && !!home && metersBetween(place, home) < HOME_METERS;
+}
+
 /** Whether guests would learn where the user lives, from any of its dates. */
 export function revealsHome({ event, exceptions }: Appointment, home: Place | null): boolean {
-  return [event, ...Object.values(exceptions)].some(
-    ({ place }) => home && place && metersBetween(place, home) < HOME_METERS,
-  );
+  return [event, ...Object.values(exceptions)].some(({ place }) => isAtHome(place, home));
 }
 
 export function createSharing(base: Base, { cloud, sync, appointments, statuses }: Parts): Sharing {

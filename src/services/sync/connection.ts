@@ -77,16 +77,19 @@ export function createConnection(base: Base, { cloud, session, identify }: Parts
   function open(user: User): Line {
     const feeds = Object.entries(feedsOf(user));
     // The first answers are stored together, since an appointment is spread over several feeds.
-    const gathered = new Map<string, Doc[]>(feeds.map(([name]) => [name, []]));
-    const silent = new Set(gathered.keys());
+    const first = new Map<string, Doc[]>(feeds.map(([name]) => [name, []]));
+    const silent = new Set(first.keys());
+    // So are later ones that arrive while the store is busy.
+    let gathered = first;
     let hangUp = (): void => {};
     let isOpen = true;
     const lost = (): void => void (isOpen && close('lost'));
 
     const current = new Promise<void>((resolve, reject) => {
       function take(answers: Map<string, Doc[]>): void {
-        const isFirst = answers === gathered;
+        const isFirst = answers === first;
         const storing = session.storeFor(user, async () => {
+          gathered = new Map();
           try {
             if (isOpen) await store(answers, user, isFirst);
           } catch (error) {
@@ -103,10 +106,9 @@ export function createConnection(base: Base, { cloud, session, identify }: Parts
         cloud.follow(feed, cursors.get()[name]?.after ?? 0, {
           lost,
           next(docs) {
-            if (silent.size === 0) return take(new Map([[name, docs]]));
+            const isBatchNew = silent.delete(name) ? silent.size === 0 : gathered.size === 0;
             gathered.set(name, [...(gathered.get(name) ?? []), ...docs]);
-            silent.delete(name);
-            if (silent.size === 0) take(gathered);
+            if (isBatchNew) take(gathered);
           },
         }),
       );
@@ -127,7 +129,7 @@ export function createConnection(base: Base, { cloud, session, identify }: Parts
 
   async function connect(): Promise<User> {
     const user = await identify().catch((error: unknown) => {
-      close(failedWith(error, SIGNED_OUT) ? 'signedOut' : 'lost');
+      if (session.get().uid) close(failedWith(error, SIGNED_OUT) ? 'signedOut' : 'lost');
       throw error;
     });
     if (!base.device.getState().online) throw new ApiError(UNREACHABLE);

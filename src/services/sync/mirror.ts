@@ -48,7 +48,7 @@ export interface MirrorParts {
 
 /** Files a record under a month that is never opened. */
 export const READ_BY_ID = (): number => 0;
-const SEND_BATCH = 25;
+const SEND_BATCH = 50;
 /** A batch is stored through one value, which has to stay far below Android's 2 MB. */
 const STORE_BATCH = 200;
 
@@ -76,6 +76,17 @@ export function createMirror<T>({ db }: Base, parts: MirrorParts, mapping: Mappi
   const copies = db.table({ name: mapping.name, schema: copiesSchema, datedAt: READ_BY_ID });
   const loadCopies = (ids: string[]): Promise<void> => copies.reviseRows(ids, () => []);
 
+  // A first sign-in leaves thousands of rows waiting, and each is asked after every batch.
+  const remembered = new WeakMap<Row<T>, User & { writes: OwedWrite[] }>();
+  function owedBy(row: Row<T>, user: User): OwedWrite[] {
+    if (row.unsynced.length === 0) return [];
+    const known = remembered.get(row);
+    if (known?.uid === user.uid && known.provider === user.provider) return known.writes;
+    const writes = mapping.owed(row, user);
+    if (writes.length > 0) remembered.set(row, { ...user, writes });
+    return writes;
+  }
+
   function absorbAll(
     id: string,
     docs: Doc[],
@@ -85,7 +96,7 @@ export function createMirror<T>({ db }: Base, parts: MirrorParts, mapping: Mappi
     let row = table.store.getState().rows.get(id);
     const held = { ...copies.get(id) };
     for (const doc of docs) {
-      const owed = row && mapping.owed(row, user).find(({ path }) => path === doc.path);
+      const owed = row && owedBy(row, user).find(({ path }) => path === doc.path);
       const before = held[doc.path] ?? { ...NO_COPY, sending: owed?.yields ? owed.changes : [] };
       const { copy, over } = absorb(before, doc, landed.has(doc.path));
       held[doc.path] = copy;
@@ -138,7 +149,7 @@ export function createMirror<T>({ db }: Base, parts: MirrorParts, mapping: Mappi
       ids.flatMap((id): [string, Row<T>][] => {
         const row = rows.get(id);
         if (!row || mapping.mustWait?.(row)) return [];
-        const owed = mapping.owed(row, user).filter((write) => !writer.wasRefused(write));
+        const owed = owedBy(row, user).filter((write) => !writer.wasRefused(write));
         if (owed.length === 0) return [];
         writes.set(id, owed);
         return [[id, { ...row, sent: true }]];
@@ -171,7 +182,7 @@ export function createMirror<T>({ db }: Base, parts: MirrorParts, mapping: Mappi
   const backlog: Mirror['backlog'] = (user) => {
     const found: ReturnType<Mirror['backlog']> = new Map();
     for (const [id, row] of table.store.getState().rows) {
-      const owed = mapping.owed(row, user);
+      const owed = owedBy(row, user);
       if (owed.length === 0) continue;
       if (owed.every(writer.wasRefused)) found.set(id, 'refused');
       else found.set(id, mapping.mustWait?.(row) ? 'waiting' : 'due');

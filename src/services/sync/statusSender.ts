@@ -2,6 +2,7 @@ import { paths } from '@/api/schemas/documents';
 import { isAttending } from '@/domain/appointment';
 import { occurrenceOn, splitOccurrenceId } from '@/domain/occurrences';
 import type { Progress } from '@/domain/status';
+import { DAY, type Instant } from '@/domain/time';
 import type { Appointments } from '../appointments/appointments';
 import type { Statuses } from '../appointments/statuses';
 import type { Identify } from '../auth/identify';
@@ -25,8 +26,9 @@ interface Parts {
 }
 
 /** Ticking off a thing to bring also starts a record, which is no news to anyone. */
-function isNews(row: Row<Progress>): boolean {
-  const { status, eta } = row.value;
+function isNews(row: Row<Progress>, now: Instant): boolean {
+  const { status, eta, start } = row.value;
+  if (start < now - DAY) return false;
   return (row.sent || status !== 'idle' || eta !== null) && changesOf(row, PUBLIC).length > 0;
 }
 
@@ -61,7 +63,9 @@ export function createStatusSender({ platform }: Base, parts: Parts): () => Prom
   }
 
   return coalesce(async () => {
-    const news = [...statuses.table.store.getState().rows.values()].filter(isNews);
+    const news = [...statuses.table.store.getState().rows.values()].filter((row) =>
+      isNews(row, platform.clock.now()),
+    );
     // A series has one status for all its dates, so its latest goes last.
     const lanes = new Map<string, Promise<void>>();
     for (const row of news.sort((a, b) => a.value.statusAt - b.value.statusAt)) {

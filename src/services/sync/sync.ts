@@ -12,6 +12,7 @@ import { ignoreOutage, type Cloud } from './cloud';
 import { createConnection, type Connection } from './connection';
 import { disown } from './disown';
 import { createMirror, type Mirror } from './mirror';
+import { createScan } from './scan';
 import { settingsMapping } from './settingsMapping';
 import { createStatusSender } from './statusSender';
 import { createUndoHold } from './undoHold';
@@ -78,6 +79,7 @@ export function createSync(base: Base, { cloud, session, appointments, statuses 
     writer,
   });
 
+  const scan = createScan(base, session, appointments.table);
   const backlog = createStore<Backlog>(() => ({ unsent: 0, refused: 0 }));
   let retryDelay = FIRST_RETRY;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -88,6 +90,7 @@ export function createSync(base: Base, { cloud, session, appointments, statuses 
     const states = uid ? mirrors.flatMap((it) => [...it.backlog({ uid, provider }).values()]) : [];
     const refused = states.filter((state) => state === 'refused').length;
     backlog.setState({ unsent: states.length, refused });
+    if (uid) void base.track(scan.note(states.length === 0));
     return states;
   }
 
@@ -95,8 +98,7 @@ export function createSync(base: Base, { cloud, session, appointments, statuses 
     connection.whenCurrent(async (user) => {
       const { refused } = backlog.getState();
       for (const mirror of mirrors) await mirror.send(user);
-      // An earlier run may have left a change in a month that is not in memory.
-      await appointments.table.loadAll();
+      await scan.complete(user);
       await records.send(user);
       takeStock();
       if (backlog.getState().refused <= refused) return;

@@ -51,7 +51,8 @@ export class Wire {
         lost: observer.lost,
         next: (docs) => {
           const before = billed?.size;
-          billed = new Set([...(billed ?? []), ...docs.map((doc) => doc.path + doc.version)]);
+          billed ??= new Set();
+          for (const doc of docs) billed.add(doc.path + doc.version);
           this.reads += before === undefined ? Math.max(1, billed.size) : billed.size - before;
           inOrder.push(docs);
           later(() => this.listeners.has(observer) && observer.next(inOrder.shift()!));

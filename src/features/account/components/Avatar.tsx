@@ -6,11 +6,13 @@ import { usePalette } from '@/theme/ThemeProvider';
 import { radius } from '@/theme/tokens';
 
 const COLORS = Object.values(SWATCHES);
+/** Hangul comes in runs of 28, so without this most Korean names would share one of seven colours. */
+const PRIME = 101;
 
 /** A person's initial, in a colour that is the same on every screen and phone. */
 export function Avatar({ name }: { name: string }): ReactNode {
   const letters = [...name];
-  const sum = letters.reduce((total, letter) => total + letter.charCodeAt(0), 0);
+  const sum = letters.reduce((total, letter) => (total + letter.charCodeAt(0)) % PRIME, 0);
   const { solid, onSolid } = toneFor(COLORS[sum % COLORS.length], usePalette().dark);
   return (
     <View aria-hidden style={[styles.avatar, { backgroundColor: solid }]}>

@@ -26,38 +26,43 @@ export function ContactRow({ contact, onManage }: Props): ReactNode {
   // The list reuses a row for other people, so what is under way names who it is for.
   const act = useAction((step: Parameters<typeof friends.act>) => friends.act(...step));
   const underWay = act.input?.[1] === id ? act.input[0] : undefined;
-  const canManage = standing === 'friend' || standing === 'asking';
+  const isAsking = standing === 'asking';
+  const buttons = OFFERED[standing].map((action) => (
+    <Button
+      key={action}
+      compact
+      kind={action === 'accept' ? 'primary' : 'secondary'}
+      label={t(`friends.action.${action}`)}
+      aria-label={t('friends.actionFor', { action: t(`friends.action.${action}`), name })}
+      busy={underWay === action}
+      disabled={!!underWay}
+      onPress={() => act.run([action, id])}
+      style={isAsking && styles.answer}
+    />
+  ));
   return (
-    <Row leading={<Avatar name={name} />} title={name}>
-      <View style={[styles.actions, canManage && styles.flush]}>
-        {OFFERED[standing].map((action) => (
-          <Button
-            key={action}
-            compact
-            kind={action === 'accept' ? 'primary' : 'secondary'}
-            label={t(`friends.action.${action}`)}
-            aria-label={t('friends.actionFor', { action: t(`friends.action.${action}`), name })}
-            busy={underWay === action}
-            disabled={!!underWay}
-            onPress={() => act.run([action, id])}
-            style={action === 'decline' && styles.first}
-          />
-        ))}
-        {canManage && (
-          <IconButton
-            icon="dots-vertical"
-            size={20}
-            label={t('friends.actionFor', { action: t('friends.options'), name })}
-            onPress={() => onManage(contact)}
-          />
+    <>
+      <Row leading={<Avatar name={name} />} title={name}>
+        {isAsking || standing === 'friend' ? (
+          <View style={styles.menu}>
+            <IconButton
+              icon="dots-vertical"
+              size={20}
+              label={t('friends.actionFor', { action: t('friends.options'), name })}
+              onPress={() => onManage(contact)}
+            />
+          </View>
+        ) : (
+          buttons
         )}
-      </View>
-    </Row>
+      </Row>
+      {isAsking && <View style={styles.answers}>{buttons}</View>}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, rowGap: space.xs },
-  flush: { marginRight: -space.md },
-  first: { marginRight: 6 },
+  menu: { marginHorizontal: -space.md },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingBottom: space.xs },
+  answer: { flexGrow: 1 },
 });

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { Chip } from '@/components/Chip';
 import { Row } from '@/components/Row';
 import { minutesBetween } from '@/domain/late';
 import type { Occurrence } from '@/domain/occurrences';
@@ -7,7 +8,7 @@ import { Avatar, ConfirmSheet } from '@/features/account';
 import type { Words } from '@/i18n/words';
 import type { Companion } from '@/services/friends/companions';
 import { useCore, useWords } from '@/stores/hooks';
-import { CompanionChip } from './CompanionChip';
+import { companionChip } from '../chips';
 
 interface Props {
   companion: Companion;
@@ -42,7 +43,7 @@ export function CompanionRow(props: Props): ReactNode {
         chevron={false}
         onPress={canRemove ? () => setAsking(true) : undefined}
       >
-        <CompanionChip companion={props.companion} />
+        <Chip {...companionChip(props.companion, words)} />
       </Row>
       {isAsking && (
         <ConfirmSheet

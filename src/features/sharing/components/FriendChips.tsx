@@ -2,25 +2,48 @@ import type { ReactNode } from 'react';
 import { Chip } from '@/components/Chip';
 import type { Occurrence } from '@/domain/occurrences';
 import { STATUSES } from '@/domain/status';
+import type { Companion } from '@/services/friends/companions';
+import { useToday, useWords } from '@/stores/hooks';
+import { companionChip, lastSeenChip, type ChipProps } from '../chips';
+import { countThatFit, type Room } from '../fit';
 import { useCompany } from '../hooks/useCompany';
-import { CompanionChip } from './CompanionChip';
-import { LastSeenChip } from './LastSeenChip';
 
-const SHOWN = 3;
+const HOUR_LONG_BLOCK: Room = { width: 280, rows: 1 };
+
+interface Props {
+  occurrence: Occurrence;
+  room?: Room;
+}
 
 /** Chips for a timeline block's own row, with those furthest along first. */
-export function FriendChips({ occurrence }: { occurrence: Occurrence }): ReactNode {
+export function FriendChips({ occurrence, room = HOUR_LONG_BLOCK }: Props): ReactNode {
+  const words = useWords();
+  const today = useToday();
   const { companions, lastSeenAt } = useCompany(occurrence);
-  const coming = companions
+
+  function chipFor(companion: Companion): ChipProps {
+    const { name, status, eta } = companion;
+    const chip = companionChip(companion, words);
+    if (status === 'idle') return { icon: 'account-outline', label: name };
+    const stale = lastSeenAt ? lastSeenChip(lastSeenAt, today, words) : undefined;
+    const time = stale?.label ?? (eta && words.clock(eta));
+    return { ...(stale ?? chip), label: [name, chip.label, time].filter(Boolean).join(' · ') };
+  }
+
+  const chips = companions
     .filter(({ answer }) => answer !== 'declined')
-    .sort((a, b) => STATUSES.indexOf(b.status) - STATUSES.indexOf(a.status));
+    .sort((a, b) => STATUSES.indexOf(b.status) - STATUSES.indexOf(a.status))
+    .map(chipFor);
+  const shown = countThatFit(
+    chips.map(({ label }) => label),
+    room,
+  );
   return (
     <>
-      {coming.slice(0, SHOWN).map((companion) => (
-        <CompanionChip key={companion.id} companion={companion} named />
+      {chips.slice(0, shown).map((chip, index) => (
+        <Chip key={index} {...chip} />
       ))}
-      {coming.length > SHOWN && <Chip label={`+${coming.length - SHOWN}`} />}
-      {coming.some(({ status }) => status !== 'idle') && <LastSeenChip at={lastSeenAt} />}
+      {chips.length > shown && <Chip label={`+${chips.length - shown}`} />}
     </>
   );
 }

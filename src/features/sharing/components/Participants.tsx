@@ -2,13 +2,14 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
 import type { Occurrence } from '@/domain/occurrences';
 import { ConfirmSheet } from '@/features/account';
-import { useCore, useToast, useWords } from '@/stores/hooks';
+import { useCore, useToast, useToday, useWords } from '@/stores/hooks';
 import { space } from '@/theme/tokens';
+import { lastSeenChip } from '../chips';
 import { useCompany } from '../hooks/useCompany';
 import { CompanionRow } from './CompanionRow';
-import { LastSeenChip } from './LastSeenChip';
 
 interface Props {
   occurrence: Occurrence;
@@ -20,7 +21,9 @@ interface Props {
 
 export function Participants({ occurrence, onInvite, onLeft }: Props): ReactNode {
   const { rosters, sharing } = useCore().social;
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
+  const today = useToday();
   const toast = useToast();
   const { companions, lastSeenAt } = useCompany(occurrence);
   const [isLeaving, setLeaving] = useState(false);
@@ -35,7 +38,11 @@ export function Participants({ occurrence, onInvite, onLeft }: Props): ReactNode
   }
 
   return (
-    <Card list title={t('friends.people.title')} accessory={<LastSeenChip at={lastSeenAt} />}>
+    <Card
+      list
+      title={t('friends.people.title')}
+      accessory={!!lastSeenAt && <Chip {...lastSeenChip(lastSeenAt, today, words)} />}
+    >
       {companions.map((companion) => (
         <CompanionRow key={companion.id} companion={companion} occurrence={occurrence} />
       ))}

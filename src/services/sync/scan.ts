@@ -1,0 +1,43 @@
+import equal from 'fast-deep-equal';
+import { z } from 'zod';
+import type { Appointment } from '@/domain/appointment';
+import type { Session, User } from '../auth/session';
+import type { Base } from '../base';
+import { CELL_ID } from '../storage/database';
+import type { Table } from '../storage/table';
+
+/**
+ * An earlier run may have left a change in a month that is not in memory. Reading every month is
+ * slow, so a run that leaves the screen with nothing to send notes it for the next.
+ */
+export interface Scan {
+  /** Makes sure that every record with something to send is in memory. */
+  complete(user: User): Promise<void>;
+  note(isAllSent: boolean): Promise<void>;
+}
+
+export function createScan(base: Base, session: Session, table: Table<Appointment>): Scan {
+  const note = base.db.table({
+    name: 'allSentFor',
+    schema: z.object({ uid: z.string(), provider: z.string().nullable() }),
+  });
+  let completeFor: ReturnType<typeof note.get>;
+
+  function isCompleteFor(user: unknown): boolean {
+    completeFor ??= note.get(CELL_ID);
+    return equal(completeFor, user);
+  }
+
+  return {
+    async complete(user) {
+      if (!isCompleteFor(user)) await table.loadAll();
+      completeFor = user;
+    },
+    note: (isAllSent) =>
+      note.update(CELL_ID, () => {
+        const { uid, provider } = session.get();
+        const isDone = isCompleteFor({ uid, provider }) && isAllSent;
+        return isDone && !base.device.getState().active ? completeFor : undefined;
+      }),
+  };
+}
