@@ -1,4 +1,5 @@
 import type { Point } from '@/domain/geo';
+import { bisect } from '../../functions/src/places/bisect';
 import type { OsmGeometry } from './types';
 
 /** A growing list outside the JavaScript heap, since a city has millions of nodes. */
@@ -25,15 +26,9 @@ class IdColumn extends Column {
   }
 
   indexOf(id: number): number {
-    let low = 0;
-    let high = this.length - 1;
-    while (low <= high) {
-      const middle = (low + high) >>> 1;
-      if (this.values[middle] === id) return middle;
-      if (this.values[middle] < id) low = middle + 1;
-      else high = middle - 1;
-    }
-    return -1;
+    const { values, length } = this;
+    const index = bisect(0, length, (at) => values[at] >= id);
+    return index < length && values[index] === id ? index : -1;
   }
 }
 

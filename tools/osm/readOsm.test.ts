@@ -1,3 +1,5 @@
+import { utimesSync } from 'node:fs';
+import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { pbfOf } from '../../test/roads/pbf';
 import { folderOf } from '../../test/support/dataFiles';
@@ -38,10 +40,13 @@ describe('reading the map', () => {
     expect(seen).toEqual([nodes[0], [a, b], [b, a]]);
   });
 
-  it('dates it by its name, or else by its header', async () => {
+  it('dates it by its name, or else by its header, or else by when it was saved', async () => {
     const named = await readOsm(folderOf({ 'osm/seoul-20260904.osm.pbf': FILE }), []);
     expect([named?.date, (await read(FILE))?.date]).toEqual(['2026-09-04', '2026-08-01']);
-    await expect(read(pbfOf({ nodes }))).rejects.toThrow(/seoul.osm.pbf.*date/);
+    const folder = folderOf({ 'osm/cut.osm.pbf': pbfOf({ nodes }) });
+    const saved = new Date('2026-07-01T12:00+09:00');
+    utimesSync(join(folder, 'osm/cut.osm.pbf'), saved, saved);
+    expect((await readOsm(folder, []))?.date).toBe('2026-07-01');
   });
 
   it('gives nothing when there is none', async () => {

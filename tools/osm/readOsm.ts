@@ -1,11 +1,11 @@
-import { createReadStream } from 'node:fs';
+import { createReadStream, statSync } from 'node:fs';
 import type { TransformCallback } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { OSMTransform } from 'osm-pbf-parser-node';
 import { dayOf, SEOUL } from '@/domain/time';
 import type { Dataset } from '@/domain/travel';
 import { asDataError, DataError } from '../read/dataError';
-import { dateInName, findNewest } from '../read/files';
+import { findNewest } from '../read/files';
 import { GeometryStore } from './geometryStore';
 import type { OsmCollector, OsmRelation, Tags } from './types';
 
@@ -76,7 +76,7 @@ export async function readOsm(
   return {
     name: '오픈스트리트맵',
     nameEn: 'OpenStreetMap',
-    date: file.date ?? (stampSeconds ? dayOf(stampSeconds * 1000, SEOUL) : dateInName(file)),
+    date: file.date ?? dayOf(stampSeconds * 1000 || statSync(file.path).mtimeMs, SEOUL),
     credit: '© OpenStreetMap contributors, ODbL',
   };
 }

@@ -56,8 +56,10 @@ export function parseRoadSpeeds(body: Uint8Array): Readings {
     if (measuredAt < (readings.get(data.link_id)?.measuredAt ?? -Infinity)) continue;
     readings.set(data.link_id, { kmh: Math.max(CRAWL_KMH, data.speed_kmh), measuredAt });
   }
-  const issue = readings.size === 0 && rows[0] && rowSchema.safeParse(rows[0]).error?.issues[0];
-  if (issue) throw new Error(`road speeds, ${issue.path.join()}: ${issue.message}`);
+  const [issue] = rowSchema.array().safeParse(rows.slice(0, 1)).error?.issues ?? [];
+  if (issue && readings.size === 0) {
+    throw new Error(`road speeds, ${String(issue.path.at(-1))}: ${issue.message}`);
+  }
   return readings;
 }
 

@@ -1,4 +1,5 @@
 import type { Point } from '@/domain/geo';
+import { bisect } from '../../../places/bisect';
 import {
   eastScaleAt,
   LONGEST_DOOR_ARC_METERS,
@@ -28,14 +29,7 @@ const METERS_PER_UNIT = METERS_PER_DEGREE / UNITS_PER_DEGREE;
 const FIRST_RADIUS_METERS = 40;
 
 function firstNodeFrom({ lat, lng }: Network, row: number, west: number): number {
-  let low = 0;
-  let high = lat.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if ((rowOf(lat[middle]) - row || lng[middle] - west) < 0) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+  return bisect(0, lat.length, (node) => (rowOf(lat[node]) - row || lng[node] - west) >= 0);
 }
 
 function snapWithin(network: Network, point: Point, { maxMeters, slackMeters }: Reach): Snap[] {
