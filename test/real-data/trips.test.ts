@@ -49,6 +49,7 @@ describe.skipIf(!hasData)('well-known trips', () => {
 
   test.each([
     ['신림', '강남', 'nightBus'],
+    ['서울숲', '방이', expect.stringMatching(/nightBus|noService/)],
     ['서면', '해운대', 'noService'],
     ['부평', '수원', 'noService'],
   ])('from %s to %s by 04:30, no train runs', async (from, to, caveat) => {

@@ -4,13 +4,11 @@ import type { Dataset, Route, Waypoint } from '@/domain/travel';
 import { toRoute, tripEnds } from '../answer';
 import type { Trip, Walker } from '../types';
 import type { Access } from './access';
-import { DAY_SECONDS, HOUR_SECONDS, SECOND } from './calendar';
+import { reachesIntoNight, SECOND } from './calendar';
 import type { TransitPack } from './pack';
 import { headwayStep, runStep, type RideStep, type Step } from './rideLeg';
 import type { Journey } from './router';
 import type { LiveDays } from './timeline';
-
-const NO_TRAINS = { from: HOUR_SECONDS, until: 5 * HOUR_SECONDS };
 
 export interface Ends {
   origins: Access[];
@@ -72,14 +70,6 @@ function atGate(stop: Waypoint, { gate }: Access): Waypoint {
   return { ...stop, lat: gate.lat, lng: gate.lng, exit: gate.exit };
 }
 
-function isByNightBus(steps: Step[]): boolean {
-  const [{ depart }, { arrive }] = [steps[0], steps.at(-1)!];
-  const atNight = [0, DAY_SECONDS].some(
-    (midnight) => depart < midnight + NO_TRAINS.until && arrive > midnight + NO_TRAINS.from,
-  );
-  return atNight && steps.every((step) => step.kind !== 'rail');
-}
-
 /** An answer is only as sure as its least sure part. */
 function basisOf(journey: Journey, steps: Step[], unmapped: boolean): Route['basis'] {
   if (unmapped) return 'distance';
@@ -101,13 +91,16 @@ export function describeJourney(setting: Setting, trip: Trip, journey: Journey):
     endStep(walker, egress, atGate(last.step.to, egress), to, last.step.arrive),
   ];
   const unmapped = access.unmapped || egress.unmapped;
+  const byNightBus =
+    middle.every((step) => step.kind !== 'rail') &&
+    reachesIntoNight(instant(first.step.depart), instant(last.step.arrive));
 
   return toRoute(trip, {
     leaveAt: instant(journey.leave),
     arriveAt: instant(last.step.arrive + egress.seconds),
     trainDeparture: first.step.approximate ? undefined : instant(journey.rides[0].board),
     basis: basisOf(journey, steps, unmapped),
-    ...(isByNightBus(middle) && { caveat: 'nightBus' }),
+    ...(byNightBus && { caveat: 'nightBus' }),
     ...(unmapped && { caveat: 'farFromStop' }),
     legs: steps.map(({ depart, arrive, ...leg }) => ({
       ...leg,

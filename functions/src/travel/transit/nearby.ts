@@ -1,7 +1,6 @@
 import KDBush from 'kdbush';
 import { metersBetween, type Point } from '@/domain/geo';
-
-const METERS_PER_DEGREE = 111_000;
+import { eastScaleAt, METERS_PER_DEGREE } from '../road/network/network';
 
 /** Finds the items within a distance of a point, nearest first. */
 export function nearbyFinder<T extends Point>(items: T[]): (center: Point, meters: number) => T[] {
@@ -11,7 +10,7 @@ export function nearbyFinder<T extends Point>(items: T[]): (center: Point, meter
 
   return (center, meters) => {
     const north = meters / METERS_PER_DEGREE;
-    const east = north / Math.cos((center.lat * Math.PI) / 180);
+    const east = north / eastScaleAt(center.lat);
     return index
       .range(center.lng - east, center.lat - north, center.lng + east, center.lat + north)
       .map((at) => ({ item: items[at], distance: metersBetween(center, items[at]) }))

@@ -206,6 +206,16 @@ describe('when no train will do', () => {
     expect(route).toMatchObject({ caveat: 'nightBus', leaveAt: at('03:51'), trainDeparture: null });
   });
 
+  test("yesterday's last train is not stretched to 04:30 by night buses", async () => {
+    const headwayRoutes = [
+      bus(['C2', 'I2'], '23:30', '25:00', 65),
+      bus(['I2', 'D2'], '23:30', '26:50', 65),
+    ];
+    const plan = plannerFor(timetableOf(allDay(), { headwayRoutes }));
+    const route = await plan('A', 'D', { arriveBy: at('04:30', FRIDAY) });
+    expect(route).toMatchObject({ caveat: 'noService', trainDeparture: null });
+  });
+
   test('nobody is left overnight at a transfer', async () => {
     const runs = [...allDay(), run('1', 'C2 05:00, D 05:05'), run('2', 'C2 15:00, D 15:05')];
     const route = await plannerFor(timetableOf(runs))('A', 'D', { arriveBy: at('05:20') });

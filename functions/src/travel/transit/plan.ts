@@ -1,8 +1,10 @@
 import { metersBetween } from '@/domain/geo';
+import { HOUR } from '@/domain/time';
 import type { Route } from '@/domain/travel';
 import type { Trip, Walker } from '../types';
 import { planWalk } from '../walk/plan';
-import { createAccess } from './access';
+import { createAccess, unmappedSeconds } from './access';
+import { reachesIntoNight, SECOND } from './calendar';
 import { bestJourney, lastJourney, lastTrainJourney, queryFor } from './choice';
 import { describeJourney, type Ends } from './itinerary';
 import type { TransitPack } from './pack';
@@ -33,6 +35,14 @@ function isDetour({ origin, destination }: Trip, { legs }: Route): boolean {
   const unmapped = legs.filter((leg) => leg.kind === 'bus' && !leg.line);
   const meters = unmapped.reduce((sum, leg) => sum + metersBetween(leg.from, leg.to), 0);
   return meters >= metersBetween(origin, destination);
+}
+
+/** A last train and three night buses can fill a whole night without any one wait being long. */
+function takesAllNight({ origin, destination, anchor, time }: Trip, route: Route): boolean {
+  const [from, until] =
+    anchor === 'arriveBy' ? [Date.parse(route.leaveAt), time] : [time, Date.parse(route.arriveAt)];
+  const usual = unmappedSeconds(origin, destination, time) * SECOND;
+  return reachesIntoNight(from, until) && until - from > usual + HOUR;
 }
 
 function createRider(
@@ -72,7 +82,8 @@ function createRider(
     }
     const atAnyHour = route ?? ride(trip, ends, lastJourney);
     if (!atAnyHour || isDetour(trip, atAnyHour)) return planUncovered(trip);
-    return route ?? { ...(await planCar(trip)), caveat: 'noService' };
+    if (route && (lastTrain || !takesAllNight(trip, route))) return route;
+    return { ...(await planCar(trip)), caveat: 'noService' };
   };
 }
 
