@@ -44,3 +44,25 @@ export function timetableOf(runs: Run[], rest: Partial<Timetable> = {}): Timetab
   const stops = [...'ABCDEFGHI'].flatMap((letter) => [stop(letter), stop(`${letter}2`)]);
   return { lines: LINES, stops, runs, headwayRoutes: [], transfers: [], ...rest };
 }
+
+export const northOf = (id: string, meters: number) => ({
+  lat: stop(id).lat + meters / 111_195,
+  lng: stop(id).lng,
+});
+
+export const allDay = () => [
+  run('first', 'A 05:30, B 05:35, C 05:40'),
+  run('1', 'A 14:30, B 14:35, C 14:40'),
+  run('2', 'A 14:40:30, B 14:45, C 14:50'),
+  run('3', 'A 14:47, B 14:52, C 14:57'),
+  run('last', 'A 24:20, B 24:25, C 24:30'),
+];
+
+/** A bus every ten minutes on weekdays. */
+export const bus = (stopIds: string[], first: string, last: string, minutesApart = 10) => ({
+  lineId: 'bus',
+  dataset: TEST_DATASET,
+  stopIds,
+  offsets: stopIds.map((_, index) => index * minutesApart * 60),
+  periods: { weekday: { first: seconds(first), last: seconds(last), headway: 600 } },
+});

@@ -23,7 +23,7 @@ export interface Access extends StopTime {
   unmapped: boolean;
 }
 
-export interface AccessFinder {
+interface AccessFinder {
   /** The stops within a walk or, where there are none, the nearest stations however far. */
   nearest: Access[];
   /** The same, with far stations added where only bus stops are within a walk. */

@@ -1,5 +1,5 @@
 import { metersBetween } from '@/domain/geo';
-import { HOUR } from '@/domain/time';
+import { MINUTE } from '@/domain/time';
 import type { Route } from '@/domain/travel';
 import type { Trip, Walker } from '../types';
 import { planWalk } from '../walk/plan';
@@ -17,6 +17,8 @@ const ALWAYS_WALK_MINUTES = 15;
 /** A walk up to this long is a better answer than a taxi, a night bus or a guess. */
 const RATHER_WALK_MINUTES = 30;
 const WALKABLE_METERS = 3000;
+/** How much longer than an estimated trip the night's buses may take. */
+const NIGHT_PATIENCE = 90 * MINUTE;
 
 export type TransitPlanner = (trip: Trip, lastTrain?: boolean) => Promise<Route>;
 
@@ -42,7 +44,8 @@ function takesAllNight({ origin, destination, anchor, time }: Trip, route: Route
   const [from, until] =
     anchor === 'arriveBy' ? [Date.parse(route.leaveAt), time] : [time, Date.parse(route.arriveAt)];
   const usual = unmappedSeconds(origin, destination, time) * SECOND;
-  return reachesIntoNight(from, until) && until - from > usual + HOUR;
+  const byBus = route.legs.some((leg) => leg.kind === 'bus');
+  return byBus && reachesIntoNight(from, until) && until - from > usual + NIGHT_PATIENCE;
 }
 
 function createRider(

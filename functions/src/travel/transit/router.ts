@@ -2,7 +2,7 @@ import { dayOf, instantAt, SEOUL, type Instant } from '@/domain/time';
 import type { Trip } from '../types';
 import { SECOND } from './calendar';
 import { BACKWARD, FORWARD } from './connections';
-import type { TransitPack } from './pack';
+import type { Column, TransitPack } from './pack';
 import { RideChooser, type Ride } from './rides';
 import { Scan, type Reach } from './scan';
 import { createTimelines, type LiveDays } from './timeline';
@@ -45,7 +45,7 @@ export function createRouter(pack: TransitPack): Router {
   const nodesOf = pack.meta.stops.map((): number[] => []);
   nodeStop.forEach((stop, node) => nodesOf[stop].push(node));
 
-  function reachOf(stops: StopTime[], nodes: number, allowed: Int32Array): Reach {
+  function reachOf(stops: StopTime[], nodes: number, allowed: Column): Reach {
     const reach: Reach = new Map();
     for (const { stop, seconds } of stops) {
       for (const node of nodesOf[stop]) if (node < nodes && allowed[node]) reach.set(node, seconds);
