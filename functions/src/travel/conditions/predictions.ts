@@ -80,6 +80,18 @@ function predictRun(
   }
 }
 
+function callsOfVehicles({ arrays }: TransitPack, runs: Iterable<number>): Uint8Array {
+  const { runFirstCall, runContinues, callNode } = arrays;
+  const calls = new Uint8Array(callNode.length);
+  for (const run of runs) {
+    let [first, end] = [run, run + 1];
+    while (runContinues[first]) first--;
+    while (runContinues[end]) end++;
+    calls.fill(1, runFirstCall[first], runFirstCall[end]);
+  }
+  return calls;
+}
+
 /** Applies a service day's trip updates, by run, to a copy of the timetable. */
 export function predictDay(
   pack: TransitPack,
@@ -94,6 +106,7 @@ export function predictDay(
     skippedCalls: new Set(),
     cancelledRuns: new Set(),
     predictedCalls: new Set(),
+    affectedCalls: callsOfVehicles(pack, byRun.keys()),
   };
 
   for (let run = 0; run < runContinues.length; run++) {

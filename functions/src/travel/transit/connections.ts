@@ -16,6 +16,8 @@ export interface LiveDay {
   cancelledRuns: Set<number>;
   /** The calls for which the feed has a time. */
   predictedCalls: Set<number>;
+  /** 1 at every call of each vehicle that the feed mentions. */
+  affectedCalls: Uint8Array;
 }
 
 // A connection's fields lie side by side, since the scan jumps about and pays for each cache line.
@@ -34,8 +36,11 @@ function listHops({ arrays }: TransitPack, running: boolean[], live?: LiveDay): 
   const { runFirstCall, runService, runContinues, callNode, callArrival, callDeparture } = arrays;
   const expected = live ?? arrays;
   const isRunning = (run: number): boolean =>
-    running[runService[run]] && !live?.cancelledRuns.has(run);
-  const rows = new Int32Array((callNode.length + 1) * FIELDS);
+    running[runService[run]] &&
+    (!live || (live.affectedCalls[runFirstCall[run]] === 1 && !live.cancelledRuns.has(run)));
+  const runs = [...runService.keys()].filter(isRunning);
+  const calls = runs.reduce((sum, run) => sum + runFirstCall[run + 1] - runFirstCall[run], 0);
+  const rows = new Int32Array((calls + 1) * FIELDS);
   let at = 0;
   const endVehicle = (): void => {
     rows[at + START] = NEVER;
@@ -44,8 +49,7 @@ function listHops({ arrays }: TransitPack, running: boolean[], live?: LiveDay): 
   };
 
   endVehicle();
-  for (let run = 0; run < runService.length; run++) {
-    if (!isRunning(run)) continue;
+  for (const run of runs) {
     for (let call = -1, next = runFirstCall[run]; next < runFirstCall[run + 1]; next++) {
       if (live?.skippedCalls.has(next)) continue;
       if (call >= 0) {
@@ -71,11 +75,15 @@ function mirror(rows: Int32Array): Int32Array {
     mirrored[to + END] = -rows[at + START];
     mirrored[to + FROM] = rows[at + TO];
     mirrored[to + TO] = rows[at + FROM];
+    mirrored[to + CALL] = rows[at + CALL];
   }
   return mirrored;
 }
 
-/** One service day's hops from node to node, in one direction, timed from that day's midnight. */
+/**
+ * One service day's hops from node to node, in one direction, timed from that day's midnight.
+ * With `live`, only those of the vehicles that it affects.
+ */
 export class Connections {
   private readonly rows: Int32Array;
   /** Each node's connections in order of time are `sorted[first[node]]` up to the next node's. */
@@ -85,7 +93,7 @@ export class Connections {
 
   constructor(pack: TransitPack, direction: Direction, running: boolean[], live?: LiveDay) {
     const hops = listHops(pack, running, live);
-    const rows = direction === FORWARD ? hops.slice() : mirror(hops);
+    const rows = direction === FORWARD ? hops : mirror(hops);
     const first = new Int32Array(pack.meta.firstHeadwayNode + 1);
     for (let at = 0; at < rows.length; at += FIELDS) {
       if (rows[at + START] !== NEVER) first[rows[at + FROM] + 1]++;
@@ -148,7 +156,7 @@ export class Connections {
     return this.rows[connection + TO];
   }
 
-  /** The call that a forward connection leaves. */
+  /** The call that the vehicle leaves, whatever the search's direction. */
   call(connection: number): number {
     return this.rows[connection + CALL];
   }

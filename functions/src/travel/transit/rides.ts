@@ -92,12 +92,13 @@ export class RideChooser implements HeadwayRider {
   }
 
   private rideRuns(node: number, approach: Approach, day: DayConnections, deadline: number): void {
-    const { connections, shift } = day;
+    const { connections, shift, replaced } = day;
     const latest = 0 - this.backward.arrived[node];
     let first = connections.firstFrom(node, approach.ready - shift);
     for (; shift + connections.start(first) <= latest; first = connections.nextAtNode(first)) {
       const board = shift + connections.start(first);
       const from = connections.call(first);
+      if (replaced?.[from]) continue;
       let at = first;
       for (; shift + connections.start(at) <= deadline; at = connections.nextOfVehicle(at)) {
         const alight = shift + connections.end(at);

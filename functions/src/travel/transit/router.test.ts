@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { instantAt, SEOUL } from '@/domain/time';
+import { instantAt, SEOUL, shiftDay } from '@/domain/time';
 import { expectBestJourney } from '../../../../test/support/checkJourney';
 import { exhaustiveSearch } from '../../../../test/support/exhaustiveSearch';
 import { TEST_DATASET, timetableOf } from '../../../../test/support/timetables';
 import { buildTransitPack } from '../../../../tools/transit/pack/build';
+import { predictDay } from '../conditions/predictions';
 import { createRouter } from './router';
 
 const { stops } = timetableOf([]);
@@ -134,4 +135,27 @@ test('the router agrees with an exhaustive search on random timetables', () => {
     { seed: 20270309, numRuns: 300, endOnFailure: true },
   );
   for (const count of Object.values(seen)) expect(count).toBeGreaterThan(100);
+});
+
+test('runs that a feed cancels or confirms count as absent or unchanged', () => {
+  fc.assert(
+    fc.property(fc.noBias(timetable), fc.noBias(many(query, 10, 10)), (timetable, queries) => {
+      const states = ['cancelled', 'on time', 'unknown', 'unknown', 'unknown'];
+      timetable.runs.forEach((run, index) => (run.id = states[index % states.length]));
+      const pack = buildTransitPack(timetable);
+      const updates = new Map();
+      pack.meta.runIds.forEach((state, run) => {
+        if (state === 'cancelled') updates.set(run, { trip: { scheduleRelationship: 3 } });
+        if (state === 'on time') updates.set(run, { trip: {}, delay: 0 });
+      });
+      const days = [shiftDay(DAYS[0], -1), ...DAYS];
+      const live = new Map(days.map((day) => [day, predictDay(pack, day, updates)]));
+      for (const run of timetable.runs) if (run.id === 'cancelled') run.service = { dayTypes: [] };
+
+      const [route, search] = [createRouter(pack), exhaustiveSearch(timetable)];
+      for (const query of queries)
+        expectBestJourney(search, stops, query, route({ ...query, live }));
+    }),
+    { seed: 3, numRuns: 60, endOnFailure: true },
+  );
 });

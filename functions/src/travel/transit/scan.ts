@@ -106,7 +106,7 @@ export class Scan implements HeadwayRider {
 
   /** Stays on a vehicle from this connection on or, if not `riding`, takes each from its node. */
   private follow(at: number, day: number, riding: boolean, turn: number): void {
-    const { connections, shift } = this.days[day];
+    const { connections, shift, replaced } = this.days[day];
     for (;;) {
       const soonest = shift + connections.start(at) + this.remaining.from(connections.from(at));
       if (soonest > this.limit) return;
@@ -119,7 +119,7 @@ export class Scan implements HeadwayRider {
         if (end < this.arrived[connections.to(at)]) this.arrive(connections.to(at), end);
         at = connections.nextOfVehicle(at);
       } else {
-        this.follow(at, day, true, turn);
+        if (!replaced?.[connections.call(at)]) this.follow(at, day, true, turn);
         at = connections.nextAtNode(at);
       }
     }

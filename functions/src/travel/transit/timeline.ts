@@ -26,6 +26,8 @@ export interface DayConnections {
   connections: Connections;
   /** What to add to their times. */
   shift: number;
+  /** 1 at the calls that nobody boards, since a feed's version of them stands beside. */
+  replaced: Uint8Array | undefined;
 }
 
 /** Everything that runs around one midnight, from which a search counts its seconds. */
@@ -84,12 +86,17 @@ export function createTimelines(
       between(start, limit, direction) {
         const from = Math.min(direction * start, direction * limit) - margin;
         const until = Math.max(direction * start, direction * limit) + margin;
-        const days = [];
+        const days: DayConnections[] = [];
         let offset = Math.ceil((from - pack.meta.lastArrival) / DAY_SECONDS);
         for (; offset * DAY_SECONDS + pack.meta.firstDeparture <= until; offset++) {
           const serviceDay = dayAt(offset);
-          const connections = connectionsOn(serviceDay, direction, live?.get(serviceDay.day));
-          days.push({ connections, shift: (direction * offset * DAY_SECONDS) | 0 });
+          const liveDay = live?.get(serviceDay.day);
+          const shift = (direction * offset * DAY_SECONDS) | 0;
+          const usual = connectionsOn(serviceDay, direction);
+          days.push({ connections: usual, shift, replaced: liveDay?.affectedCalls });
+          if (!liveDay) continue;
+          const connections = connectionsOn(serviceDay, direction, liveDay);
+          days.push({ connections, shift, replaced: undefined });
         }
         return days;
       },
