@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { isEstimate, type Plan } from '@/domain/plan';
+import { hasNoJourney, isEstimate, type Plan } from '@/domain/plan';
 import { useWords } from '@/stores/hooks';
 import { Chip } from './Chip';
 
@@ -14,7 +14,7 @@ const LOOKS = {
 /** Says how far a plan's travel time can be trusted. */
 export function BasisChip({ plan }: { plan: Plan }): ReactNode {
   const { t } = useWords();
-  if (plan.source === 'samePlace') return null;
+  if (hasNoJourney(plan)) return null;
   const basis = plan.route?.basis ?? 'typed';
   const shown = isEstimate(plan) || basis === 'distance' ? 'estimate' : basis;
   return <Chip label={t(`common.basis.${shown}`)} {...LOOKS[shown]} />;

@@ -27,7 +27,7 @@ export function ConflictNotice({ plan }: { plan: Plan }): ReactNode {
 /** Tells the user where the data could not give a proper route. */
 export function CaveatNotice({ plan }: { plan: Plan }): ReactNode {
   const { t } = useWords();
-  const caveat = plan.route?.caveat;
+  const caveat = plan.source === 'outOfReach' ? 'noRoad' : plan.route?.caveat;
   return caveat && <Notice tone="warning" icon="information" text={t(`common.caveat.${caveat}`)} />;
 }
 

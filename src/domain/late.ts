@@ -1,6 +1,6 @@
 import type { Answers, TripQuery } from './answers';
 import { LEVELS, type Level } from './appointment';
-import type { Plan } from './plan';
+import { hasNoJourney, type Plan } from './plan';
 import type { Settings } from './settings';
 import { floorToMinute, MINUTE, type Instant } from './time';
 import { MODES, straightLineMinutes, type Mode, type Route } from './travel';
@@ -27,8 +27,7 @@ export function leavingAt(
   mode = plan.occurrence.choices.mode,
 ): TripQuery | null {
   const { origin, occurrence, source } = plan;
-  if (source === 'samePlace' || (source === 'typed' && mode === occurrence.choices.mode))
-    return null;
+  if (hasNoJourney(plan) || (source === 'typed' && mode === occurrence.choices.mode)) return null;
   return {
     origin,
     destination: occurrence.place,

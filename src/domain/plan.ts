@@ -4,7 +4,16 @@ import { metersBetween } from './geo';
 import { occurrenceOn, occurrencesBetween, type Occurrence } from './occurrences';
 import type { Place } from './place';
 import type { Settings } from './settings';
-import { DAY, dayOf, HOUR, instantAt, MINUTE, type Day, type Instant } from './time';
+import {
+  DAY,
+  dayOf,
+  HOUR,
+  instantAt,
+  MINUTE,
+  MINUTES_PER_DAY,
+  type Day,
+  type Instant,
+} from './time';
 import { straightLineMinutes, type Leg, type Route } from './travel';
 
 export interface PlanInputs {
@@ -21,7 +30,8 @@ interface Travel {
   /** Only an answer for this very trip, never one borrowed from another time. */
   route?: Route;
   travelMinutes: number;
-  source: Route['source'] | 'typed' | 'samePlace';
+  /** `outOfReach` is across the sea or over a day away, where any minutes would be made up. */
+  source: Route['source'] | 'typed' | 'samePlace' | 'outOfReach';
 }
 
 export interface Plan extends Travel {
@@ -57,7 +67,7 @@ function endsLatest(occurrences: Occurrence[]): Occurrence | undefined {
   );
 }
 
-export function lookUpTravel(trip: TripQuery, { answers, online }: PlanInputs): Travel {
+function bestKnownTravel(trip: TripQuery, { answers, online }: PlanInputs): Travel {
   const exact = answers.exact(trip);
   if (exact) {
     const { route } = exact;
@@ -68,6 +78,14 @@ export function lookUpTravel(trip: TripQuery, { answers, online }: PlanInputs): 
   if (nearest) return { trip, travelMinutes: nearest.route.travelMinutes, source: 'cached' };
   const travelMinutes = straightLineMinutes(trip.origin, trip.destination, trip.mode);
   return { trip, travelMinutes, source: 'estimate' };
+}
+
+export function lookUpTravel(trip: TripQuery, inputs: PlanInputs): Travel {
+  const travel = bestKnownTravel(trip, inputs);
+  const isOutOfReach =
+    travel.travelMinutes > MINUTES_PER_DAY ||
+    (travel.route ?? inputs.answers.nearest(trip)?.route)?.caveat === 'noRoad';
+  return isOutOfReach ? { trip, travelMinutes: 0, source: 'outOfReach' } : travel;
 }
 
 function lastTrainHome(last: Occurrence, home: Place, inputs: PlanInputs): Plan['lastTrain'] {
@@ -173,6 +191,11 @@ export function planFor(
   const plans = plansBetween({ ...inputs, appointments }, occurrence.start, occurrence.start + 1);
   const plan = plans.find((it) => it.occurrence.id === occurrence.id);
   return plan && { ...plan, occurrence };
+}
+
+/** There is no journey to time, so the plan counts back from the start alone. */
+export function hasNoJourney({ source }: Travel): boolean {
+  return source === 'samePlace' || source === 'outOfReach';
 }
 
 export function isEstimate({ source, route }: Travel): boolean {

@@ -3,7 +3,7 @@ import { departureNow } from '@/domain/late';
 import { nextStep } from '@/domain/nextStep';
 import { clockText, dayOf, SEOUL } from '@/domain/time';
 import { stationPlace } from '../../dev/demo/drafts';
-import { hhmm } from '../support/routes';
+import { hhmm, routeTaking } from '../support/routes';
 import { soloPhone } from '../support/soloPhone';
 
 const MON_WED = { rule: 'weekly' as const, weekdays: [1, 3] };
@@ -92,6 +92,17 @@ describe('one appointment', () => {
     const phone = await soloPhone({}, { arriveEarlyMinutes: 10 });
     await phone.add({ prepMinutes: 0 });
     expect(phone.alerts()).toEqual(['03-09 14:25 leave5', '03-09 14:30 leave']);
+  });
+
+  test.each([
+    ['across the sea', { name: '제주', address: '', lat: 33.5, lng: 126.5 }, false],
+    ['abroad, with no server', { name: 'London', address: '', lat: 51.5, lng: -0.1 }, true],
+  ])('%s wakes nobody for a journey that cannot be made', async (_, place, isOffline) => {
+    const phone = await soloPhone();
+    phone.setAirplane(isOffline);
+    phone.answer = (request) => ({ ...routeTaking(400, request), caveat: 'noRoad' });
+    expect((await (await phone.add({ place }))()).source).toBe('outOfReach');
+    expect(phone.alerts()[0]).toBe('03-09 14:30 prep');
   });
 
   test('comes back whole when its delete is undone', async () => {

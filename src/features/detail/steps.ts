@@ -1,7 +1,7 @@
 import type { IconName } from '@/components/Icon';
 import { LEAVE_WARNING } from '@/domain/alerts';
 import { minutesBetween } from '@/domain/late';
-import { isRide, type Plan } from '@/domain/plan';
+import { hasNoJourney, isRide, type Plan } from '@/domain/plan';
 import type { Instant } from '@/domain/time';
 import type { Leg } from '@/domain/travel';
 import { directionText, lineText, originText, wayText } from '@/i18n/trips';
@@ -115,11 +115,9 @@ export function stepsOf(plan: Plan, words: Words): Step[] {
     (a, b) => a.at - b.at,
   );
   const finish = { icon: 'flag-checkered', tone: 'success' } as const;
-  if (plan.source === 'samePlace') {
-    return [
-      ...before,
-      { at: start, mark: finish, title: t('common.starts'), notes: t('detail.alreadyThere') },
-    ];
+  if (hasNoJourney(plan)) {
+    const notes = t(plan.source === 'samePlace' ? 'detail.alreadyThere' : 'detail.travelUnknown');
+    return [...before, { at: start, mark: finish, title: t('common.starts'), notes }];
   }
 
   const legs = plan.route?.legs ?? [];

@@ -51,7 +51,8 @@ export const common = bilingual({
       farFromStop: 'One end is far from any stop we know, so that stretch is an estimate.',
       uncovered:
         'Our maps and timetables don’t cover this trip, so the time is an estimate. You can type your own minutes.',
-      noRoad: 'No road joins these places. Check flights or ferries, and type your own minutes.',
+      noRoad:
+        'This is across the sea or too far to work out, so no travel time is included. Type your own minutes.',
     },
     noTrain: 'No train: by taxi',
     bound: 'For {{name}}',
@@ -155,7 +156,7 @@ export const common = bilingual({
       uncovered:
         '지도와 시간표가 없는 구간이라 시간을 추정했어요. 이동 시간을 직접 입력할 수도 있어요.',
       noRoad:
-        '두 곳을 잇는 도로가 없어요. 항공편이나 배편을 확인하고 이동 시간을 직접 입력해 주세요.',
+        '바다를 건너거나 너무 멀어서 이동 시간을 넣지 못했어요. 이동 시간을 직접 입력해 주세요.',
     },
     noTrain: '열차 없음: 택시로',
     bound: '{{name}}행',

@@ -37,7 +37,7 @@ export const editor = bilingual({
     from: 'From {{origin}}',
     roughly: '~{{value}}',
     noService: 'No train',
-    noRoad: 'No road',
+    outOfReach: 'Too far',
     ownMinutes: 'Use my own minutes',
     travelTime: 'Travel time',
     typedCleared:
@@ -97,7 +97,7 @@ export const editor = bilingual({
     from: '{{origin}}에서 출발',
     roughly: '약 {{value}}',
     noService: '열차 없음',
-    noRoad: '도로 없음',
+    outOfReach: '너무 멀어요',
     ownMinutes: '이동 시간 직접 입력',
     travelTime: '이동 시간',
     typedCleared:

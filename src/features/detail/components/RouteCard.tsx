@@ -4,7 +4,7 @@ import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Row, RowGroup, SwitchRow } from '@/components/Row';
 import { Text } from '@/components/Text';
-import type { Plan } from '@/domain/plan';
+import { hasNoJourney, type Plan } from '@/domain/plan';
 import { modeText } from '@/i18n/trips';
 import type { Words } from '@/i18n/words';
 import { useCore, useWords } from '@/stores/hooks';
@@ -37,7 +37,7 @@ export function RouteCard({ plan }: { plan: Plan }): ReactNode {
       }
     />
   );
-  if (plan.source === 'samePlace') {
+  if (hasNoJourney(plan)) {
     return (
       <Card list>
         {address}

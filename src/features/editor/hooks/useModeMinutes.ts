@@ -26,8 +26,8 @@ export function useModeMinutes(plan: Plan | undefined): (mode: Mode) => string |
     if (!trip) return undefined;
     if (isWaiting(trip)) return null;
     const travel = lookUpTravel(trip, inputs);
-    const caveat = travel.route?.caveat;
-    if (caveat === 'noService' || caveat === 'noRoad') return t(`editor.${caveat}`);
+    if (travel.source === 'outOfReach') return t('editor.outOfReach');
+    if (travel.route?.caveat === 'noService') return t('editor.noService');
     const value = duration(travel.travelMinutes);
     return isEstimate(travel) ? t('editor.roughly', { value }) : value;
   };
