@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { tripKey } from './answers';
-import { lastTrainLeaveAt, type Plan } from './plan';
+import { hasNoJourney, lastTrainLeaveAt, type Plan } from './plan';
 import type { Settings } from './settings';
 import { hasReached, type Status } from './status';
 import { DAY, dayOf, instantAt, MINUTE, shiftDay, type Day, type Instant } from './time';
@@ -151,7 +151,7 @@ class Decider {
     if (hasReached(status, 'moving')) return false;
     return (
       (status === 'idle' && repeat('prep', plan.prepStartAt, plan.leaveAt - LEAVE_WARNING)) ||
-      (plan.source !== 'samePlace' && repeat('leave', plan.leaveAt, plan.occurrence.end))
+      (!hasNoJourney(plan) && repeat('leave', plan.leaveAt, plan.occurrence.end))
     );
   }
 
@@ -164,7 +164,10 @@ class Decider {
     const told = ledger.told[key] ?? { leaveAt, since: now };
     const isWatched = now - told.since < JUST_SAVED || this.isJustSaved(plan);
     const needsNoTelling = isWatched || leaveAt >= told.leaveAt || leaveAt > now + DAY;
-    const tell = !needsNoTelling && told.leaveAt - leaveAt >= WORTH_TELLING;
+    const tell =
+      !needsNoTelling &&
+      told.leaveAt - leaveAt >= WORTH_TELLING &&
+      !this.inputs.awaitsAnswer?.(plan);
     const alert = tripAlert(plan, 'earlier', now, `${leaveAt}`);
     if (tell) this.fireNow(alert);
     else this.want(alert);

@@ -55,8 +55,8 @@ export function connectLifecycle(base: Base, parts: Parts): Wake {
   device.subscribe((next, before) => {
     // The network often comes back in another time zone.
     if (next.online !== before.online) next.refresh();
+    if (next.active && !before.active) void track(permissions.refresh());
     if (!next.active || db.state.getState().phase !== 'open') return;
-    if (!before.active) void track(permissions.refresh());
     if (!before.active || next.now !== before.now) void track(planner.run());
   });
   permissions.granted.subscribe((next, before) => {

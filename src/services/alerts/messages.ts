@@ -1,7 +1,7 @@
 import { plansIn, type Alert, type TripAlert, type TripAlertKind } from '@/domain/alerts';
 import { arrivalIfLeaving, minutesBetween } from '@/domain/late';
 import { dayLink, detailLink } from '@/domain/links';
-import { firstRide, isEstimate, lastTrainLeaveAt, type Plan } from '@/domain/plan';
+import { firstRide, hasNoJourney, isEstimate, lastTrainLeaveAt, type Plan } from '@/domain/plan';
 import type { Instant } from '@/domain/time';
 import { firstStepText, originText, rideText, wayText } from '@/i18n/trips';
 import type { Words } from '@/i18n/words';
@@ -39,7 +39,7 @@ function tripBody({ kind, plan, fireAt }: TripAlert, words: Words): string {
     const leave = t('alerts.leaveBy', { time: clock(lastTrainLeaveAt(plan) ?? fireAt) });
     return ride ? `${leave} · ${rideText(ride, words)}` : leave;
   }
-  if (kind === 'onTheWay' || plan.source === 'samePlace') return starts;
+  if (kind === 'onTheWay' || hasNoJourney(plan)) return starts;
   const leaving = { time: clock(plan.leaveAt), origin: originText(plan, words) };
   if (minutesBetween(plan.leaveAt, fireAt) > 0) {
     return `${t('alerts.overdue', { ...leaving, arrival: clock(arrivalIfLeaving(plan, fireAt)) })}\n${starts}`;
@@ -56,7 +56,7 @@ function tripMessage(alert: TripAlert, words: Words): Message {
   const { kind, plan, fireAt } = alert;
   const { id, start, title } = plan.occurrence;
   const category = CATEGORY[kind];
-  const isStaying = plan.source === 'samePlace' && category === 'leave';
+  const isStaying = hasNoJourney(plan) && category === 'leave';
   const key = isStaying ? (kind === 'leave5' ? 'startsSoon' : 'startsNow') : kind;
   const minutes = Math.max(1, minutesBetween(fireAt, plan.leaveAt));
   return {
