@@ -19,6 +19,8 @@ export function useQuickPlace(query: Reading<string> | undefined): QuickPlace {
     queryKey: ['places', text, home?.lat, home?.lng],
     queryFn: () => searchPlaces(api, text, home),
     enabled: online && !!query && !known,
+    // A pasted line has no next keystroke to search again after a cold start.
+    retry: 1,
   });
 
   if (!query || known) return known;
