@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '@/stores/hooks';
 import { usePalette } from '@/theme/ThemeProvider';
@@ -14,6 +15,9 @@ interface Props {
   children?: ReactNode;
 }
 
+/** The modal itself does not fade: iOS refuses to show the next while one is still fading out. */
+const APPEAR = FadeIn.duration(150);
+
 /** A question or a picker at the bottom of the screen. It shows for as long as it is mounted. */
 export function Sheet({ title, text, onClose, children }: Props): ReactNode {
   const { t } = useWords();
@@ -24,7 +28,7 @@ export function Sheet({ title, text, onClose, children }: Props): ReactNode {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+
       aria-label={title}
       onRequestClose={onClose}
     >
@@ -35,7 +39,7 @@ export function Sheet({ title, text, onClose, children }: Props): ReactNode {
           onPress={onClose}
           style={[styles.fill, { minHeight: top + space.lg }]}
         />
-        <View style={[styles.sheet, { backgroundColor: surface }]}>
+        <Animated.View entering={APPEAR} style={[styles.sheet, { backgroundColor: surface }]}>
           <View style={styles.head}>
             <Text variant="heading" role="heading" style={styles.fill}>
               {title}
@@ -53,7 +57,7 @@ export function Sheet({ title, text, onClose, children }: Props): ReactNode {
             )}
             {children}
           </ScrollView>
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -13,6 +13,7 @@ import { draftErrors, type Draft } from '@/domain/draft';
 import type { Occurrence } from '@/domain/occurrences';
 import { dayOf } from '@/domain/time';
 import { QuickAddField } from '@/features/quick-add';
+import { HomeRevealNotice } from '@/features/sharing';
 import type { StackProps } from '@/navigation/routes';
 import { useToday, useWords } from '@/stores/hooks';
 import { SWATCHES } from '@/theme/palette';
@@ -76,6 +77,7 @@ export function EditorForm({ initial, editing, navigation }: Props): ReactNode {
       ) : (
         <EventCard form={form} />
       )}
+      {editing && <HomeRevealNotice occurrence={editing} place={form.draft.place} />}
       {form.plan && <ConflictNotice plan={form.plan} />}
       <TravelCard form={form} />
       <PrepCard form={form} />

@@ -12,6 +12,8 @@ import type { BlockProps } from './blockProps';
 
 /** The heights, at normal text size, at which another line fits. */
 const ROOM_FOR = { time: 44, chips: 84, wrapping: 140 };
+const CHIP_ROW_HEIGHT = 30;
+const CONFLICT_CHIP_WIDTH = 92;
 
 export function AppointmentBlock({ plan, frame, onPress }: BlockProps): ReactNode {
   const { t, clock, name } = useWords();
@@ -21,6 +23,10 @@ export function AppointmentBlock({ plan, frame, onPress }: BlockProps): ReactNod
   const { occurrence, conflict } = plan;
   const when = `${clock(occurrence.start)}–${clock(occurrence.end)} · ${name(occurrence.place)}`;
   const hasChips = height >= ROOM_FOR.chips && width >= 110;
+  const chipRoom = {
+    width: width - 2 * space.md - (conflict ? CONFLICT_CHIP_WIDTH : 0),
+    rows: 1 + Math.floor((height - ROOM_FOR.chips) / CHIP_ROW_HEIGHT),
+  };
   const lines = height >= ROOM_FOR.wrapping ? 2 : 1;
 
   return (
@@ -51,7 +57,7 @@ export function AppointmentBlock({ plan, frame, onPress }: BlockProps): ReactNod
         {hasChips && (
           <View style={styles.chips}>
             {conflict && <Chip tone="danger" icon="alert" label={t('common.conflict')} />}
-            <FriendChips occurrence={occurrence} />
+            <FriendChips occurrence={occurrence} room={chipRoom} />
           </View>
         )}
       </View>
