@@ -4,12 +4,11 @@ import { createWalker } from '../../../functions/src/travel/walk/walker';
 import type { Stop, Timetable } from '../timetable';
 import { createCatalog, type StopNode } from './catalog';
 import { stationGates, type Entrance } from './gates';
-import { leastMinutes } from './leastMinutes';
 import { packLinks } from './links';
 import { packRoutes } from './routes';
 import { packRuns } from './runs';
 import { column } from './tables';
-import { zoneNodes } from './zones';
+import { packZones } from './zones';
 
 interface Streets {
   entrances?: Entrance[];
@@ -40,7 +39,7 @@ export function buildTransitPack(
   }));
   const links = packLinks(timetable, catalog, { railGates, busGates }, walker);
   const network = { ...runs.arrays, ...routes, ...links };
-  const { nodeZone, zones } = zoneNodes(nodes.map(stopOf));
+  const zones = packZones(network, nodes.map(stopOf), railNodes);
   const times = runs.arrays.callArrival.slice().sort();
 
   return {
@@ -59,7 +58,7 @@ export function buildTransitPack(
       railGates,
       busGates,
       doors: catalog.doors.items,
-      zones,
+      zones: zones.count,
       railNodes,
       firstHeadwayNode,
       firstDeparture: times.at(0) ?? 0,
@@ -70,9 +69,7 @@ export function buildTransitPack(
       nodeLetsOn: column(nodes, (node) => (node.only === 'off' ? 0 : 1)),
       nodeLetsOff: column(nodes, (node) => (node.only === 'on' ? 0 : 1)),
       ...network,
-      nodeZone,
-      leastMinutes: leastMinutes(network, nodeZone, zones),
-      leastRailMinutes: leastMinutes(network, nodeZone.subarray(0, railNodes), zones),
+      ...zones.arrays,
     },
   };
 }

@@ -11,7 +11,7 @@ import {
 } from '../../../functions/src/travel/transit/pack';
 import { occurrences, starts } from './tables';
 
-type Network = RunArrays & RouteArrays & LinkArrays;
+export type Network = RunArrays & RouteArrays & LinkArrays;
 type Graph = Record<'first' | 'next' | 'seconds', Int32Array>;
 
 // A rider is leaving a node, reaching one, or on a bus at one of its visits.

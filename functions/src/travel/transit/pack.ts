@@ -64,7 +64,7 @@ export type LinkArrays = Columns<
 >;
 
 /** The minutes from each zone to each zone if no train had to be waited for, row by row. */
-type ZoneArrays = Columns<'nodeZone' | 'leastMinutes' | 'leastRailMinutes'>;
+export type ZoneArrays = Columns<'nodeZone' | 'leastMinutes' | 'leastRailMinutes'>;
 /** In place of minutes, where nothing joins two zones. */
 export const NO_WAY = 255;
 

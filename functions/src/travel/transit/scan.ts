@@ -25,7 +25,7 @@ interface Search {
 const DAY_BITS = 3;
 const DAY_MASK = 2 ** DAY_BITS - 1;
 /** A task may run this many seconds ahead of its turn, which is cheaper than queueing each step. */
-const RUN_AHEAD = 180;
+const RUN_AHEAD = 240;
 
 /**
  * Finds the earliest arrival, with any number of rides. It scans only the connections that the
