@@ -44,7 +44,13 @@ export function Button({
       {...props}
     >
       {busy ? <Spinner color={color} /> : icon && <Icon name={icon} size={19} color={color} />}
-      <Text variant={compact ? 'label' : 'strong'} color={color} center style={styles.label}>
+      <Text
+        variant={compact ? 'label' : 'strong'}
+        color={color}
+        center
+        maxScale={1.5}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Press>

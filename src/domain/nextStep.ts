@@ -11,7 +11,7 @@ export interface NextStep {
 /** Someone who said nothing is taken to be there by the start. Others may still be running late. */
 const LATE_GRACE = 60 * MINUTE;
 
-export function phaseOf(plan: Plan, status: Status, now: Instant): NextStep['phase'] {
+function phaseOf(plan: Plan, status: Status, now: Instant): NextStep['phase'] {
   if (status === 'moving') return 'moving';
   if (now >= plan.leaveAt) return 'leave';
   if (status === 'preparing') return 'preparing';

@@ -23,7 +23,7 @@ export interface Network {
   find(line: Line | undefined, published: string): Platform | undefined;
 }
 
-export function createNetwork(platforms: Platform[]): Network {
+function createNetwork(platforms: Platform[]): Network {
   const byLine = groupBy(platforms, ({ line }) => line);
   const known = new Map<string, Platform | undefined>();
   return {

@@ -1,18 +1,44 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/Text';
-import { holidayOn } from '@/domain/holidays';
+import { holidayOn, type Holiday } from '@/domain/holidays';
 import type { Occurrence } from '@/domain/occurrences';
 import type { Day } from '@/domain/time';
 import { useWords } from '@/stores/hooks';
 import { toneFor } from '@/theme/palette';
 import { usePalette } from '@/theme/ThemeProvider';
+import { typeScale } from '@/theme/tokens';
 
 const MOST_DOTS = 3;
+/** As shares of the font size. */
+const LETTER_WIDTH = { hangul: 0.88, latin: 0.52 };
+
+/** Small enough that no word of the name breaks in its cell. */
+function fontSizeFor(name: string, screenWidth: number): number {
+  const longestWord = Math.max(...name.split(' ').map((word) => word.length));
+  const letterWidth = LETTER_WIDTH[/[가-힣]/.test(name) ? 'hangul' : 'latin'];
+  return Math.min(typeScale.tiny.size, screenWidth / 7 / (longestWord * letterWidth));
+}
+
+function HolidayName({ holiday }: { holiday: Holiday }): ReactNode {
+  const name = useWords().name(holiday);
+  const { danger } = usePalette();
+  const fontSize = fontSizeFor(name, useWindowDimensions().width);
+  return (
+    <Text
+      variant="tiny"
+      center
+      maxScale={1}
+      color={danger.text}
+      style={[styles.holiday, { fontSize }]}
+    >
+      {name}
+    </Text>
+  );
+}
 
 export function DayMarks({ day, occurrences }: { day: Day; occurrences: Occurrence[] }): ReactNode {
-  const words = useWords();
-  const { danger, dark } = usePalette();
+  const { dark } = usePalette();
   const holiday = holidayOn(day);
   return (
     <>
@@ -27,18 +53,7 @@ export function DayMarks({ day, occurrences }: { day: Day; occurrences: Occurren
           />
         ))}
       </View>
-      {holiday && (
-        <Text
-          variant="tiny"
-          center
-          maxScale={1}
-          numberOfLines={2}
-          color={danger.text}
-          style={styles.holiday}
-        >
-          {words.name(holiday)}
-        </Text>
-      )}
+      {holiday && <HolidayName holiday={holiday} />}
     </>
   );
 }

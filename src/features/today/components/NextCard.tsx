@@ -34,7 +34,13 @@ export function NextCard({ card, day }: { card: Headline['card']; day: Day }): R
       style={[styles.card, { backgroundColor: header.glass, borderColor: header.glassBorder }]}
     >
       <View style={styles.row}>
-        <Text variant="label" color={header.text} numberOfLines={1} style={styles.heading}>
+        <Text
+          variant="label"
+          maxScale={1.5}
+          color={header.text}
+          numberOfLines={1}
+          style={styles.heading}
+        >
           {card?.heading ?? t('today.planSomething')}
         </Text>
         <Icon name={card ? 'chevron-right' : 'plus'} size={20} color={header.text} />
@@ -42,10 +48,10 @@ export function NextCard({ card, day }: { card: Headline['card']; day: Day }): R
       <View style={[styles.row, styles.times]}>
         {times.map(({ label, time }, index) => (
           <View key={index} style={times.length < 3 && styles.half}>
-            <Text variant="caption" color={header.muted}>
+            <Text variant="caption" maxScale={1.3} color={header.muted}>
               {label}
             </Text>
-            <Text variant="title" color={card ? header.text : header.muted}>
+            <Text variant="title" maxScale={1.1} color={card ? header.text : header.muted}>
               {time}
             </Text>
           </View>
