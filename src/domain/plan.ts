@@ -136,8 +136,12 @@ function planOne(
     choices.alreadyOut && !fromHome
       ? 0
       : (choices.prepMinutes ?? settings.levelMinutes[choices.level]);
+  // Spreading `travel` into this object would double the time that planning takes.
   return {
-    ...travel,
+    trip: travel.trip,
+    route: travel.route,
+    travelMinutes: travel.travelMinutes,
+    source: travel.source,
     occurrence,
     origin,
     fromHome,

@@ -8,7 +8,7 @@ import type { Statuses } from '../appointments/statuses';
 import type { Base } from '../base';
 import { coalesce } from '../serial';
 import type { Plans } from './plans';
-import { refine, tripsOf } from './refine';
+import { createRefinement, tripsOf, type Refinement } from './refine';
 import type { Routes } from './routes';
 
 export interface Planner {
@@ -42,6 +42,15 @@ export function createPlanner(base: Base, parts: Parts): Planner {
   const window = createStore<{ plans: Plan[] | null }>(() => ({ plans: null }));
 
   let width = DAY;
+  const refinements = new Set<Refinement>();
+  /** An answer or an overdue alert is waiting for a refinement's next step. */
+  let isWaiting = false;
+
+  function awaitsAnswer(plan: Plan): boolean {
+    const awaits = [...refinements].some((it) => it.awaits(plan));
+    isWaiting ||= awaits;
+    return awaits;
+  }
 
   const apply = coalesce(async () => {
     for (; ; width = Math.min(WIDEST_WINDOW, width * 4)) {
@@ -49,8 +58,9 @@ export function createPlanner(base: Base, parts: Parts): Planner {
       const horizon = now + width;
       const span = [now - LOOK_BACK, horizon + SUMMARY_REACH] as const;
       await Promise.all([plans.load(...span), statuses.table.loadBetween(now - 7 * DAY, span[1])]);
+      isWaiting = false;
       const planned = plansBetween(plans.inputs.getState(), ...span);
-      const decision = alerts.decide(planned, horizon);
+      const decision = alerts.decide(planned, horizon, awaitsAnswer);
       if (!decision.isFull && width < WIDEST_WINDOW) continue;
       if (decision.isFull)
         width = 1.25 * (decision.upcoming[decision.upcoming.length - 1].fireAt - now) + HOUR;
@@ -67,7 +77,10 @@ export function createPlanner(base: Base, parts: Parts): Planner {
       await apply();
       return window.getState().plans ?? [];
     };
-    const planned = await refine(base, { routes, statuses, applied, refresh });
+    const refinement = createRefinement(base, { routes, statuses, applied, refresh });
+    refinements.add(refinement);
+    const planned = await refinement.run().finally(() => refinements.delete(refinement));
+    if (isWaiting) await apply();
     await Promise.all([routes.prune(planned.flatMap(tripsOf)), appointments.purge()]);
   }
 
@@ -78,9 +91,11 @@ export function createPlanner(base: Base, parts: Parts): Planner {
   statuses.table.store.subscribe(
     (next, before) => next.values !== before.values && whenOpen(run)(),
   );
-  plans.inputs.subscribe((next, before) =>
-    whenOpen(next.answers === before.answers ? run : apply)(),
-  );
+  plans.inputs.subscribe((next, before) => {
+    if (next.answers === before.answers) whenOpen(run)();
+    else if (refinements.size > 0) isWaiting = true;
+    else whenOpen(apply)();
+  });
 
   return { window, apply, run };
 }

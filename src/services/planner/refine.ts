@@ -24,11 +24,17 @@ interface Refining {
   refresh: boolean;
 }
 
-/** Fetches each answer that is missing or due, soonest first, until none is left or none comes. */
-export async function refine(
+export interface Refinement {
+  /** Fetches each answer that is missing or due, soonest first, until none is left or none comes. */
+  run(): Promise<Plan[]>;
+  /** It is asking about this plan's trip, or is about to. */
+  awaits(plan: Plan): boolean;
+}
+
+export function createRefinement(
   base: Base,
   { routes, statuses, applied, refresh }: Refining,
-): Promise<Plan[]> {
+): Refinement {
   const asked = new Set<string>();
 
   function isDue(plan: Plan, trip: TripQuery): boolean {
@@ -44,18 +50,22 @@ export async function refine(
     return isNear && (refresh || (answer.computedAt < savedAt - FRESH_AT_SAVE && savedAt <= now));
   }
 
-  for (;;) {
-    const plans = await applied();
-    if (!base.device.getState().online) return plans;
-    const due = plans.flatMap((plan) => tripsOf(plan).filter((trip) => isDue(plan, trip)));
-    const batch = due.slice(0, AT_ONCE);
-    if (batch.length === 0) return plans;
+  async function run(): Promise<Plan[]> {
+    for (;;) {
+      const plans = await applied();
+      if (!base.device.getState().online) return plans;
+      const due = plans.flatMap((plan) => tripsOf(plan).filter((trip) => isDue(plan, trip)));
+      const batch = due.slice(0, AT_ONCE);
+      if (batch.length === 0) return plans;
 
-    for (const trip of batch) asked.add(tripKey(trip));
-    const outcomes = await Promise.allSettled(batch.map(routes.fetch));
-    const failed = batch.filter((_, index) => outcomes[index].status === 'rejected');
-    const isServerDown = failed.length === batch.length;
-    await routes.markOutdated(isServerDown ? due : failed);
-    if (isServerDown) return plans;
+      const outcomes = await Promise.allSettled(batch.map(routes.fetch));
+      for (const trip of batch) asked.add(tripKey(trip));
+      const failed = batch.filter((_, index) => outcomes[index].status === 'rejected');
+      const isServerDown = failed.length === batch.length;
+      await routes.markOutdated(isServerDown ? due : failed);
+      if (isServerDown) return plans;
+    }
   }
+
+  return { run, awaits: (plan) => !!plan.trip && isDue(plan, plan.trip) };
 }

@@ -16,7 +16,9 @@ import { derived } from '@/stores/derived';
 import type { Base } from '../base';
 
 /** Answers kept besides those in use, for other days' screens and for trips made offline. */
-const SPARE_ANSWERS = 150;
+const SPARE_ANSWERS = 100;
+/** Each pruning makes every plan be worked out again, so it waits for this many more. */
+const PRUNING_BATCH = 50;
 const DEPARTURE_SHELF_LIFE = 6 * HOUR;
 
 export interface Routes {
@@ -64,7 +66,7 @@ export function createRoutes({ db, api, platform }: Base): Routes {
       ),
     prune: (inUse) =>
       table.reviseRows([], (rows) => {
-        if (rows.size <= SPARE_ANSWERS) return [];
+        if (rows.size <= inUse.length + SPARE_ANSWERS + PRUNING_BATCH) return [];
         const used = new Set(inUse.map(tripKey));
         const stale = platform.clock.now() - DEPARTURE_SHELF_LIFE;
         let kept = 0;
