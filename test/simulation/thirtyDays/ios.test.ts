@@ -1,0 +1,3 @@
+import { testThirtyDaysOn } from './seeds';
+
+testThirtyDaysOn('ios');
