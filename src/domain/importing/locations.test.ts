@@ -16,6 +16,7 @@ it.each([
   ['봄식당, 대한민국 서울특별시 강남구 테헤란로 152', ['봄식당', '서울특별시 강남구 테헤란로 152']],
   ['Spring Cafe, Seoul, South Korea', ['Spring Cafe']],
   ['코엑스 https://example.com/map?pin=1', ['코엑스']],
+  ['연세대학교 대우관 B101', ['연세대학교 대우관']],
   ['302호', []],
   ['https://zoom.us/j/1?pwd=secret', []],
 ])('searches for %s as %j', (location, queries) =>
@@ -61,6 +62,21 @@ it.each([
   ['부산역', [place('부산역', 'station', 330)], '부산역'],
   ['테니스장', [place('테니스장', 'landmark'), place('잠원 테니스장', 'landmark', 5)], undefined],
   ['CGV', [place('CGV', 'landmark'), place('CGV 강변', 'landmark', 9)], undefined],
+  [
+    '코엑스',
+    [
+      place('코엑스', 'landmark'),
+      place('코엑스 아쿠아리움', 'landmark', 0.2),
+      place('코엑스 광장', 'landmark', 0.4),
+      place('코엑스 마곡', 'landmark', 21),
+    ],
+    '코엑스',
+  ],
+  [
+    '한양대학교',
+    [place('한양대학교 서울캠퍼스', 'school'), place('한양대학교 ERICA캠퍼스', 'school', 30)],
+    undefined,
+  ],
   ['강남구', [place('강남구', 'area')], undefined],
   ['서울', [place('서울역', 'station')], undefined],
   ['회의실', [place('회의실', 'other')], undefined],
@@ -68,4 +84,10 @@ it.each([
   ['해운대 모르는가게', [place('해운대역', 'station')], undefined],
 ])('matches %s only when it can mean one place', (query, found, name) => {
   expect(confidentMatch(query, found, place('Home', 'address'))?.name).toBe(name);
+});
+
+it('takes 신촌역 for the one on Line 2, but asks between namesakes far apart', () => {
+  const on = (line, km) => place('신촌역', 'station', km, { lines: [{ name: line }] });
+  expect(confidentMatch('신촌역', [on('경의중앙선', 0.7), on('2호선', 0)])?.lat).toBe(37.5);
+  expect(confidentMatch('신촌역', [on('경의중앙선', 50), on('2호선', 0)])).toBeUndefined();
 });

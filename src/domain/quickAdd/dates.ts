@@ -25,6 +25,10 @@ const NUMERIC_DATE = pattern`${ON}(?<![\d./a-z])(\d\d?)(?:/|\.\s?)(\d\d?)(?:[/.]
 const MONTH_FIRST = pattern`${ON}\b${MONTH}\.?\s?(\d\d?)(?:st|nd|rd|th)?\b(?:,?\s(20\d\d)\b)?`;
 const DAY_FIRST = pattern`${ON}\b(?:the\s)?(\d\d?)(?:st|nd|rd|th)?\s?(?:of\s)?${MONTH}\b(?:,?\s(20\d\d)\b)?`;
 const DATE_ALONE = pattern`(?:(이번\s?달|다음\s?달|담달)\s?|(?<![\d가-힣])(?<!박\s))(\d\d?)일${PARTICLE}`;
+const NTH = ['첫', '둘', '셋', '넷', '다섯'];
+const NTH_WEEKDAY = pattern`(?:(\d\d?)\s?월\s?|(이번|다음|담)\s?달\s?|${WORD_START})(${NTH.join('|')}|마지막)째?\s?주?\s?(${KOREAN_FULL_WEEKDAY})(?:${PARTICLE})?`;
+const ENGLISH_NTH = ['first', 'second', 'third', 'fourth', 'fifth'];
+const ENGLISH_NTH_WEEKDAY = pattern`${ON}\b(?:the\s)?(${ENGLISH_NTH.join('|')}|last)\s(${ENGLISH_WEEKDAY})\s(?:of|in)\s${MONTH}\b`;
 const ORDINAL_ALONE = pattern`${ON}\bthe\s(\d\d?)(?:st|nd|rd|th)\b(?!\sfloor)`;
 const KOREAN_AHEAD = pattern`${WORD_START}(?:(\d{1,3})\s?(일|주일?)|(하루|이틀|사흘|나흘|일주일))\s?(?:뒤|후)${PARTICLE}`;
 const ENGLISH_AHEAD = pattern`\bin\s(\d{1,3}|a|${ENGLISH_NUMBER})\s(day|week)s?\b`;
@@ -75,10 +79,28 @@ function nextWithDate(today: Day, date: number): Reading<Day> | undefined {
   return day ? { value: day, sure: day === days[0] } : undefined;
 }
 
+/** A guess, since people count a month's weeks in more than one way. An index of -1 is the last. */
+function nthWeekday(
+  today: Day,
+  monthsAhead: number[],
+  index: number,
+  weekday: number,
+): Reading<Day> | null {
+  const day = monthsAhead
+    .map((ahead) =>
+      Array.from({ length: 31 }, (_, date) => inMonth(today, ahead, date + 1))
+        .filter((it) => it && weekdayOf(it) === weekday)
+        .at(index),
+    )
+    .find((it) => it && it >= today);
+  return day ? guessed(day) : null;
+}
+
 /** Null for a date that does not exist, such as 2/30. */
 export function takeCalendarDate(line: Line, today: Day): Reading<Day> | null | undefined {
   const monthNumber = (name: string): number => MONTHS.indexOf(name.slice(0, 3).toLowerCase()) + 1;
   const thisYear = dayToDate(today).getFullYear();
+  const monthsUntil = (month: number): number => (month + 11 - dayToDate(today).getMonth()) % 12;
   const readers: [RegExp, (match: string[]) => Reading<Day> | null | undefined][] = [
     [
       FULL_DATE,
@@ -86,6 +108,20 @@ export function takeCalendarDate(line: Line, today: Day): Reading<Day> | null | 
         +year <= 12
           ? dated(today, +year, +month, 2000 + +date)
           : dated(today, +month, +date, 2000 + (+year % 100)),
+    ],
+    [
+      NTH_WEEKDAY,
+      ([, month, which, nth, name]) => {
+        const months = month ? [monthsUntil(+month)] : which ? [Number(which !== '이번')] : [0, 1];
+        return nthWeekday(today, months, NTH.indexOf(nth), weekdaysIn(name)[0]);
+      },
+    ],
+    [
+      ENGLISH_NTH_WEEKDAY,
+      ([, nth, name, month]) => {
+        const index = ENGLISH_NTH.indexOf(nth.toLowerCase());
+        return nthWeekday(today, [monthsUntil(monthNumber(month))], index, weekdaysIn(name)[0]);
+      },
     ],
     [
       KOREAN_DATE,

@@ -56,6 +56,16 @@ describe('a whole line', () => {
     ['', {}],
   ])('%s', (text, expected) => expect(read(text)).toEqual(expected));
 
+  it("does not take someone else's home for the user's", () => {
+    const placeIn = (text) =>
+      parse(text, TUESDAY_NOON, { isKnownPlace: (name) => name === '집' }).placeQuery?.value;
+    expect(['내일 6시 엄마 집', '친구 집에서 7시', '7시 민지랑 집에서'].map(placeIn)).toEqual([
+      undefined,
+      undefined,
+      '집',
+    ]);
+  });
+
   it('reads decomposed Hangul and full-width digits like any other', () => {
     expect(read('내일 １９：００ 강남역'.normalize('NFD'))).toEqual(read('내일 19:00 강남역'));
   });
@@ -70,6 +80,10 @@ describe('dates', () => {
     ['담주 월', '2027-03-15'],
     ['다다음 주 일요일', '2027-03-28'],
     ['이번 주말', '2027-03-13?'],
+    ['4월 첫째주 토요일', '2027-04-03?'],
+    ['다음달 마지막 금요일', '2027-04-30?'],
+    ['셋째 주 수요일', '2027-03-17?'],
+    ['the last Friday of April', '2027-04-30?'],
     ['25일', '2027-03-25'],
     ['5일', '2027-04-05?'],
     ['다음달 5일', '2027-04-05'],

@@ -93,6 +93,13 @@ function findPlace(words: string[], isKnown: (name: string) => boolean): Span | 
   return { from, to, sure: false };
 }
 
+/** `엄마 집` is neither the user's home nor a place that a search knows. */
+function isAnothersHome(words: string[], { to }: Span): boolean {
+  const [owner = GAP, last] = [words[to - 2], words[to - 1]];
+  const notOwners = [ACTIVITY, CHATTER, /^(?:울|내|저희)$|.(?:랑|하고|과|와)$/];
+  return /^집(?:에서)?$/.test(last) && owner !== GAP && !notOwners.some((it) => it.test(owner));
+}
+
 function trimConnectives(words: string[]): string[] {
   const carries = words.map((word) => !CONNECTIVE.test(word));
   return words.slice(Math.max(0, carries.indexOf(true)), carries.lastIndexOf(true) + 1);
@@ -111,7 +118,8 @@ export function takePlaceAndTitle(
     .split(' ')
     .filter(Boolean);
 
-  const span = labelled ? undefined : findPlace(words, isKnown);
+  const found = labelled ? undefined : findPlace(words, isKnown);
+  const span = found && !isAnothersHome(words, found) ? found : undefined;
   const placeWords = span ? words.splice(span.from, span.to - span.from) : (labelled ?? []);
   const query = trimConnectives(placeWords)
     .map((word) => word.replace(AT_PARTICLE, ''))

@@ -11,12 +11,14 @@ export const ACTIVITY = new RegExp(
     송년회 신년회 환영회 송별회 뒤풀이 졸업식 입학식 예배 미사 봉사 진료 검진 검사 치료 예약 접종 커트 염색
     네일 촬영 여행 피크닉 나들이 픽업 마중 출발 출국 비행기 기차 방문 구경 하기 보기 먹기 가기
     고기 삼겹살 곱창 족발 치킨 피자 파스타 초밥 마라탕 국밥 냉면 와인 와인바 술집 맛집 카페 게임 노래방 총회
+    투어 토크
   `)}$|^${anyOf(`
     breakfast brunch lunch dinner coffee drinks? beers? meeting meetup call interview class lecture lesson
     study exam seminar workshop conference standup review presentation work shift workout yoga pilates swim
     swimming run running hike hiking walk tennis soccer football futsal climbing game movie film concert
     show exhibition shopping date party birthday wedding appointment checkup haircut picnic flight train
     visit meet catch up gym dentist doctor bbq practice session trip team family club group pt ktx srt
+    tour baseball basketball golf
   `)}$`,
   'i',
 );
