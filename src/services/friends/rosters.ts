@@ -58,6 +58,7 @@ export function createRosters(base: Base, parts: Parts): Rosters {
   });
   const live = createStore<Record<string, boolean>>(() => ({}));
   const listeners = new Map<string, () => void>();
+  const doubted = new Set<string>();
   const onScreen = new Set<{ id: string }>();
 
   const load = (id: string): Promise<unknown> =>
@@ -78,8 +79,16 @@ export function createRosters(base: Base, parts: Parts): Rosters {
       remember(false);
     }
     const unsubscribe = cloud.watch(paths.participants(id), {
-      lost: stop,
+      lost() {
+        stop();
+        if (doubted.has(id) || !sync.connection.state.getState().user) return;
+        // The user may have been taken out of it, which a fresh connection will tell.
+        doubted.add(id);
+        sync.connection.close();
+        void sync.exchange();
+      },
       next(docs) {
+        doubted.delete(id);
         heard = docs.flatMap(({ data }) => participantDocSchema.safeParse(data).data ?? []);
         remember(true);
       },

@@ -23,6 +23,8 @@ import { REFUSED, UNREACHABLE, type Doc, type Documents, type Observer } from '.
 import { withValue } from './fields';
 
 const MICROSECONDS = 1_000_000;
+/** The SDK also answers from its cache for a moment when a document leaves a query. */
+const CACHE_GRACE = 2000;
 
 function toDoc(snapshot: QueryDocumentSnapshot): Doc {
   const { updatedAt, ...data } = snapshot.data();
@@ -49,6 +51,7 @@ export function firestoreDocuments(firestore: () => Firestore): Documents {
     listeners.add(observer);
     const changed = new Map<string, QueryDocumentSnapshot>();
     let wasLive = false;
+    let doubt: ReturnType<typeof setTimeout> | undefined;
     const stop = onSnapshot(
       source,
       { includeMetadataChanges: true },
@@ -57,7 +60,11 @@ export function firestoreDocuments(firestore: () => Firestore): Documents {
           if (change.type === 'removed') changed.delete(change.doc.ref.path);
           else changed.set(change.doc.ref.path, change.doc);
         }
-        if (snapshot.metadata.fromCache) return wasLive ? observer.lost() : undefined;
+        clearTimeout(doubt);
+        if (snapshot.metadata.fromCache) {
+          if (wasLive) doubt = setTimeout(observer.lost, CACHE_GRACE);
+          return;
+        }
         wasLive = true;
         observer.next((report === 'all' ? snapshot.docs : [...changed.values()]).map(toDoc));
         changed.clear();
@@ -65,6 +72,7 @@ export function firestoreDocuments(firestore: () => Firestore): Documents {
       observer.lost,
     );
     return () => {
+      clearTimeout(doubt);
       listeners.delete(observer);
       stop();
     };

@@ -176,6 +176,8 @@ export function createMirror<T>({ db }: Base, parts: MirrorParts, mapping: Mappi
         for (const write of writes) if (await writer.put(write)) landed.add(write.path);
       }),
     );
+    // While one is asked about, the feeds usually show the rest, which saves a read for each.
+    if (ids.length > 1) await checkOn(ids.slice(-1), user, landed);
     await checkOn(ids, user, landed);
   }
 
