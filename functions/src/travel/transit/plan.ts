@@ -1,8 +1,9 @@
 import { metersBetween } from '@/domain/geo';
-import { MINUTE } from '@/domain/time';
+import { MINUTE, type Instant } from '@/domain/time';
 import type { Route } from '@/domain/travel';
 import type { Trip, Walker } from '../types';
 import { planWalk } from '../walk/plan';
+import { BEST_PACE } from '../walk/walker';
 import { createAccess, unmappedSeconds } from './access';
 import { reachesIntoNight, SECOND } from './calendar';
 import { bestJourney, lastJourney, lastTrainJourney, queryFor } from './choice';
@@ -13,10 +14,9 @@ import type { LiveDays } from './timeline';
 import { planUncovered } from './uncovered';
 
 /** Nobody waits for a bus to save a walk this short. */
-const ALWAYS_WALK_MINUTES = 15;
+const ALWAYS_WALK = 15 * MINUTE;
 /** A walk up to this long is a better answer than a taxi, a night bus or a guess. */
-const RATHER_WALK_MINUTES = 30;
-const WALKABLE_METERS = 3000;
+const RATHER_WALK = 30 * MINUTE;
 /** How much longer than an estimated trip the night's buses may take. */
 const NIGHT_PATIENCE = 90 * MINUTE;
 
@@ -28,10 +28,6 @@ interface Dependencies {
   liveDays?(): Promise<LiveDays | undefined>;
 }
 
-function isNoWorse({ anchor }: Trip, route: Route, other: Route): boolean {
-  return anchor === 'arriveBy' ? route.leaveAt >= other.leaveAt : route.arriveAt <= other.arriveAt;
-}
-
 /** Whether reaching and leaving the stations is as far as going straight there. */
 function isDetour({ origin, destination }: Trip, { legs }: Route): boolean {
   const unmapped = legs.filter((leg) => leg.kind === 'bus' && !leg.line);
@@ -39,11 +35,15 @@ function isDetour({ origin, destination }: Trip, { legs }: Route): boolean {
   return meters >= metersBetween(origin, destination);
 }
 
+/** The time that the trip takes up, with any wait before or after it. */
+function spanOf({ anchor, time }: Trip, { leaveAt, arriveAt }: Route): [Instant, Instant] {
+  return anchor === 'arriveBy' ? [Date.parse(leaveAt), time] : [time, Date.parse(arriveAt)];
+}
+
 /** A last train and three night buses can fill a whole night without any one wait being long. */
-function takesAllNight({ origin, destination, anchor, time }: Trip, route: Route): boolean {
-  const [from, until] =
-    anchor === 'arriveBy' ? [Date.parse(route.leaveAt), time] : [time, Date.parse(route.arriveAt)];
-  const usual = unmappedSeconds(origin, destination, time) * SECOND;
+function takesAllNight(trip: Trip, route: Route): boolean {
+  const [from, until] = spanOf(trip, route);
+  const usual = unmappedSeconds(trip.origin, trip.destination, trip.time) * SECOND;
   const byBus = route.legs.some((leg) => leg.kind === 'bus');
   return byBus && reachesIntoNight(from, until) && until - from > usual + NIGHT_PATIENCE;
 }
@@ -96,14 +96,20 @@ export function createTransitPlanner(
 ): TransitPlanner {
   const ride = pack ? createRider(pack, dependencies) : planUncovered;
 
-  return async (trip, lastTrain) => {
-    if (metersBetween(trip.origin, trip.destination) > WALKABLE_METERS)
-      return ride(trip, lastTrain);
+  function walkWithin(trip: Trip, limit: number): Route | undefined {
+    if (metersBetween(trip.origin, trip.destination) * BEST_PACE * SECOND > limit) return undefined;
     const walk = planWalk(trip, dependencies.walker);
-    if (walk.travelMinutes <= ALWAYS_WALK_MINUTES) return walk;
+    const [from, until] = spanOf(trip, walk);
+    return until - from <= limit ? walk : undefined;
+  }
+
+  return async (trip, lastTrain) => {
+    const shortWalk = walkWithin(trip, ALWAYS_WALK);
+    if (shortWalk) return shortWalk;
 
     const route = await ride(trip, lastTrain);
-    if (route.caveat && walk.travelMinutes <= RATHER_WALK_MINUTES) return walk;
-    return !lastTrain && isNoWorse(trip, walk, route) ? walk : route;
+    const [from, until] = spanOf(trip, route);
+    const limit = Math.max(route.caveat ? RATHER_WALK : 0, lastTrain ? 0 : until - from);
+    return walkWithin(trip, limit) ?? route;
   };
 }

@@ -13,6 +13,14 @@ describe('when no train will do', () => {
     expect(route.trainDeparture).toBeNull();
   });
 
+  test.each([{ arriveBy: at('15:40') }, { departAt: at('13:50') }])(
+    'for %o, a long walk beats a train that goes the long way round',
+    async (time) => {
+      const plan = plannerFor(timetableOf([run('1', 'A 14:00, I 14:45, B 15:30')]));
+      expect((await plan('A', 'B', time)).legs.map((leg) => leg.kind)).toEqual(['walk']);
+    },
+  );
+
   test.each([{ arriveBy: at('04:30') }, { arriveBy: at('05:40') }, { departAt: at('01:30') }])(
     'for %o, it says that nothing runs and gives the time by car',
     async (time) => {

@@ -21,7 +21,7 @@ export interface CreditedWalker extends Walker {
 const REACH: Reach = { maxMeters: 500, slackMeters: 40 };
 /** How much longer than the straight line a walk through a town is. */
 const DETOUR = 1.3;
-const BEST_PACE = paceOf(FOOT_KMH.path);
+export const BEST_PACE = paceOf(FOOT_KMH.path);
 const PACES: Paces = {
   byProfile: Float32Array.from(Object.values(FOOT_KMH), paceOf),
   gap: BEST_PACE * DETOUR,
