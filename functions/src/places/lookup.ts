@@ -5,7 +5,7 @@ import type { Gazetteer } from './gazetteer';
 import { localityFit, wordFit, type Fit } from './locality';
 import { KNOWN_WIDELY } from './pack';
 import { misspeltPatterns, patternOf, unfinishedPatterns, type Pattern } from './pattern';
-import { distancePenalty, PENALTY, Shortlist, WHOLE_NAME } from './ranking';
+import { distancePenalty, PENALTY, Shortlist, SIGNED_AT_STATION, WHOLE_NAME } from './ranking';
 import { hasInitials } from './text';
 
 interface Terms {
@@ -93,9 +93,15 @@ export class Lookup {
   /** There is no 코엑스역, and the data has no 강릉역, but both say where to go. */
   asMissingStation(words: string[]): void {
     const [, name] = /^(..+)역$/.exec(words.join('')) ?? [];
-    const isStation = (place: number): boolean => this.places.kind(place) === 'station';
-    if (!name || this.places.index.named(`${name}역`).some(isStation)) return;
+    if (!name || this.namesStation(`${name}역`)) return;
     this.offer(patternOf(name), { ...WHOLE_AND_WELL_KNOWN, penalty: PENALTY.split });
+  }
+
+  /** 남부터미널 is signed 예술의전당 too, but the hall itself is a long walk on. */
+  asStationNeighbour(words: string[]): void {
+    const name = words.join('');
+    if (!name || !this.namesStation(`${name}역`) || this.namesStation(name)) return;
+    this.offer(patternOf(name), { minMatch: WHOLE_NAME, penalty: -SIGNED_AT_STATION });
   }
 
   asMisspelling(words: string[]): void {
@@ -116,6 +122,10 @@ export class Lookup {
     for (const [[start]] of splitsOf(words.slice(0, 1)).reverse()) {
       if (this.foundNothing) this.offer(patternOf(start), WHOLE_AND_WELL_KNOWN);
     }
+  }
+
+  private namesStation(name: string): boolean {
+    return this.places.index.named(name).some((place) => this.places.kind(place) === 'station');
   }
 
   private distancePenalty(place: number): number {

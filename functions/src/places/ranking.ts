@@ -21,6 +21,9 @@ export const PENALTY = {
   otherDistrict: 60,
 };
 
+/** Lifts a place over the station that has its name on the signs. */
+export const SIGNED_AT_STATION = 25;
+
 export function matchScore(offset: number, startsWord: boolean, share: number): number {
   if (share === 1) return WHOLE_NAME;
   return (offset === 0 ? NAME_START : startsWord ? WORD_START : MID_WORD) + COVERAGE * share;

@@ -5,6 +5,7 @@ import { MAX_QUERY_LENGTH, placesResponseSchema } from '@/api/schemas/places';
 import { samplePlaces } from '../../../dev/sample/places';
 import { sampleStation } from '../../../dev/sample/stations';
 import { buildPlacesPack } from '../../../tools/places/buildPlacesPack';
+import { stationEntry } from '../../../tools/places/stations';
 import { decodePack, encodePack } from '../packs/format';
 import { createPlaceSearch } from './search';
 
@@ -54,6 +55,7 @@ describe('what people type', () => {
     ['홍대역', '홍대입구역'],
     ['hongdae', '홍대입구역'],
     ['고터', '고속터미널역'],
+    ['종3', '종로3가역'],
     ['삳', '사당역'],
     ['ㄳㄷㅈㅌ', '가산디지털단지역'],
     ['서울역', '서울역'],
@@ -108,6 +110,24 @@ describe('results', () => {
   it('put the nearest branch first', () => {
     expect(names('스타벅스', sampleStation('신림'))[0]).toBe('스타벅스 신림역점');
     expect(names('스타벅스', sampleStation('합정'))[0]).toBe('스타벅스 홍대입구역점');
+  });
+
+  it('put a place before the station that is signed with its name', () => {
+    const here = { lat: 37.48, lng: 127.01 };
+    const station = stationEntry({
+      name: '남부터미널',
+      aliases: ['예술의전당'],
+      lines: [],
+      address: '',
+      ...here,
+    });
+    const hall = { name: '예술의전당', kind: 'landmark', prominence: 25, ...here } as const;
+    const find = createPlaceSearch(buildPlacesPack([station, hall], []));
+    expect(find({ query: '예술의전당' })).toMatchObject([
+      { kind: 'landmark' },
+      { kind: 'station' },
+    ]);
+    expect(find({ query: '예술의전당역' })[0].name).toBe('남부터미널역');
   });
 
   it('put a station before the shop next door that is named after it', () => {

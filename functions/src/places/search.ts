@@ -42,6 +42,7 @@ export function createPlaceSearch(
       lookup.asName(spelledOut(queryWords(reading)), { penalty: PENALTY.otherLayout });
     }
     lookup.asMissingStation(inFull);
+    lookup.asStationNeighbour(inFull);
     if (lookup.foundNothing) lookup.asMisspelling(words);
     if (lookup.foundNothing) lookup.withFewerWords(inFull);
     return lookup.results;
