@@ -49,6 +49,14 @@ describe('npm run data', () => {
     expect(readFileSync(join(out, 'transit.pack'), 'utf8')).toBe('old');
   });
 
+  it('reads a feed or a map that lies at the top of the folder', async () => {
+    const { transit } = await buildPacks(folderOf({ 'city.zip': zipOf(GTFS) }), silentLog);
+    expect(transit?.meta.datasets).toMatchObject([{ date: '2026-10-01' }]);
+    await expect(buildPacks(folderOf({ 'city.osm.pbf': 'broken' }), silentLog)).rejects.toThrow(
+      'city.osm.pbf: it is not a whole',
+    );
+  });
+
   it('refuses a folder that is missing or holds no source', async () => {
     const folder = folderOf({ 'README.md': '' });
     await expect(buildPacks(folder, silentLog)).rejects.toThrow('it holds none of the files');

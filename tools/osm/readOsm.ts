@@ -42,7 +42,7 @@ export async function readOsm(
   folder: string,
   collectors: OsmCollector[],
 ): Promise<Dataset | undefined> {
-  const file = findNewest(folder, 'osm/*.pbf');
+  const file = findNewest(folder, 'osm/*.pbf', '*.pbf');
   if (!file) return undefined;
   const geometry = new GeometryStore();
   let stampSeconds: number | undefined;

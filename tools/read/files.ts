@@ -26,8 +26,7 @@ export function seriesOf({ name }: DataFile): string {
     .replace(/^[-_ ]+|[-_ ]+$/g, '');
 }
 
-/** The files that match a pattern such as `rail/kric-timetable-*.xlsx`, oldest first. */
-export function findFiles(folder: string, pattern: string): DataFile[] {
+function filesMatching(folder: string, pattern: string): DataFile[] {
   const directory = join(folder, dirname(pattern));
   if (!statSync(directory, { throwIfNoEntry: false })?.isDirectory()) return [];
   const wanted = new RegExp(
@@ -37,12 +36,18 @@ export function findFiles(folder: string, pattern: string): DataFile[] {
   return readdirSync(directory)
     .filter((name) => wanted.test(name))
     .sort()
-    .map((name) => dataFile(join(directory, name)))
+    .map((name) => dataFile(join(directory, name)));
+}
+
+/** The files that match a pattern such as `rail/kric-timetable-*.xlsx`, oldest first. */
+export function findFiles(folder: string, ...patterns: string[]): DataFile[] {
+  return patterns
+    .flatMap((pattern) => filesMatching(folder, pattern))
     .sort((a, b) => (a.date ?? '').localeCompare(b.date ?? ''));
 }
 
-export function findNewest(folder: string, pattern: string): DataFile | undefined {
-  return findFiles(folder, pattern).at(-1);
+export function findNewest(folder: string, ...patterns: string[]): DataFile | undefined {
+  return findFiles(folder, ...patterns).at(-1);
 }
 
 /** For a file whose rows do not say how old they are. */

@@ -9,7 +9,7 @@ import type { Timetable } from './timetable';
 export async function readTimetable(folder: string, log: ImportLog): Promise<Timetable> {
   const parts = [await readRail(folder, log), await readSeoulBuses(folder, log)];
   const newestFeeds = new Map(
-    findFiles(folder, 'gtfs/*.zip').map((file) => [seriesOf(file), file]),
+    findFiles(folder, 'gtfs/*.zip', '*.zip').map((file) => [seriesOf(file), file]),
   );
   for (const { path } of newestFeeds.values()) parts.push(await readGtfs(path, log));
   return {
