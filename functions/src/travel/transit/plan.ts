@@ -48,6 +48,12 @@ function takesAllNight(trip: Trip, route: Route): boolean {
   return byBus && reachesIntoNight(from, until) && until - from > usual + NIGHT_PATIENCE;
 }
 
+/** Nobody takes one to beat a slow night bus or a wait after the last train. */
+function isLongNightWalk({ leaveAt, arriveAt }: Route): boolean {
+  const [from, until] = [leaveAt, arriveAt].map(Date.parse);
+  return until - from > RATHER_WALK && reachesIntoNight(from, until);
+}
+
 function createRider(
   pack: TransitPack,
   { walker, planCar, liveDays }: Dependencies,
@@ -110,6 +116,7 @@ export function createTransitPlanner(
     const route = await ride(trip, lastTrain);
     const [from, until] = spanOf(trip, route);
     const limit = Math.max(route.caveat ? RATHER_WALK : 0, lastTrain ? 0 : until - from);
-    return walkWithin(trip, limit) ?? route;
+    const walk = walkWithin(trip, limit);
+    return walk && !isLongNightWalk(walk) ? walk : route;
   };
 }

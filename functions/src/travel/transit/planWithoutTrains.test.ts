@@ -37,6 +37,15 @@ describe('when no train will do', () => {
     expect(route).toMatchObject({ caveat: 'nightBus', leaveAt: at('03:51'), trainDeparture: null });
   });
 
+  test('a slow night bus is not given up for an hour on foot', async () => {
+    const headwayRoutes = [bus(['A2', 'B2'], '23:30', '28:00', 60)];
+    const plan = plannerFor(timetableOf(allDay(), { headwayRoutes }));
+    const route = await plan('A', 'B', { arriveBy: at('03:30') });
+    const onFoot = await plan('A', 'B', { arriveBy: at('03:30'), mode: 'walk' });
+    expect(route.caveat).toBe('nightBus');
+    expect(route.travelMinutes).toBeGreaterThan(onFoot.travelMinutes);
+  });
+
   test("yesterday's last train is not stretched to 04:30 by night buses", async () => {
     const headwayRoutes = [
       bus(['C2', 'I2'], '23:30', '25:00', 65),
