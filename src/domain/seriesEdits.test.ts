@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { appointmentSchema, newAppointment, REPEAT_RULES, type Appointment } from './appointment';
 import { holidayOn } from './holidays';
 import { occurrencesBetween } from './occurrences';
-import { applyDelete, applyEdit, SCOPES, undoDelete } from './seriesEdits';
+import { applyDelete, applyEdit, SCOPES, scopesFor, undoDelete } from './seriesEdits';
 import { DEFAULT_SETTINGS, defaultChoices } from './settings';
 import { DAY, shiftDay } from './time';
 
@@ -120,4 +120,36 @@ test('a delete removes its scope, and undo restores it', () => {
       expect(undoDelete(deleted, record, days[chosen])).toEqual(record);
     }),
   );
+});
+
+test.each([
+  ['daily', [], '03-10', '03-08', ['this']],
+  ['weekdays', [], '03-10', '03-13', ['this']],
+  ['weekdays', [], '03-12', '03-13', ['this']],
+  ['weekly', [1, 3], '03-08', '03-10', ['this']],
+  ['weekly', [1, 3], '03-10', '03-07', ['this']],
+  ['weekly', [1, 3], '03-10', '03-11', SCOPES],
+  ['weekly', [1, 3], '03-10', '03-09', SCOPES],
+  ['weekdays', [], '03-01', '03-08', SCOPES],
+  ['weekdays', [], '03-10', '03-10', SCOPES],
+] as const)('%s %j: moving %s to %s can apply to %j', (rule, weekdays, from, to, scopes) => {
+  const [record] = fc.sample(series, { seed: 3, numRuns: 1 });
+  const when = { ...record.event.when, day: '2027-03-01' };
+  const repeat = { rule, weekdays: [...weekdays], until: null, skipHolidays: false };
+  const dates = expand({ ...record, event: { ...record.event, when, repeat } });
+  const moved = dates.find(({ originalDay }) => originalDay === `2027-${from}`)!;
+  const edit = { event: { when: { ...when, day: `2027-${to}` } }, choices: {} };
+  expect(scopesFor(moved, edit)).toEqual(scopes);
+});
+
+test('a date that was moved off its day changes its time alone, so that it stays moved', () => {
+  const [record] = fc.sample(series, { seed: 3, numRuns: 1 });
+  const [first] = expand(record);
+  const when = { ...first.when, day: shiftDay(first.originalDay, -1) };
+  const [moved] = expand(
+    ...applyEdit(record, first, { event: { when }, choices: {} }, 'this', 'b'),
+  );
+  const retimed = { event: { when: { ...when, startMinute: 600 } }, choices: {} };
+  expect(scopesFor(moved, retimed)).toEqual(['this']);
+  expect(scopesFor(moved, { event: { title: 'New' }, choices: {} })).toEqual(SCOPES);
 });

@@ -34,12 +34,26 @@ function isFirstDate({ event }: Appointment, day: Day): boolean {
   return !event.repeat || firstRepeatDay(event.repeat, event.when.day) === day;
 }
 
+/** Other dates can follow a move to a free weekday. Any other move would drop or double some. */
+function othersCanFollow(repeat: Repeat, from: Day, to: Day): boolean {
+  const days = daysBetween(from, to);
+  const passed = Array.from({ length: Math.min(7, Math.abs(days)) }, (_, index) =>
+    weekdayOf(shiftDay(from, Math.sign(days) * (index + 1))),
+  );
+  return passed.every((weekday) => repeat.rule === 'weekly' && !repeat.weekdays.includes(weekday));
+}
+
 /** The choices worth offering. A guest cannot split a series, and one date has no repeat. */
-export function scopesFor({ appointment, originalDay }: Occurrence, edit?: Edit): Scope[] {
+export function scopesFor({ appointment, originalDay, when }: Occurrence, edit?: Edit): Scope[] {
+  const { repeat } = appointment.event;
   const endsSooner = (edit?.event.repeat?.until ?? originalDay) < originalDay;
-  if (!appointment.event.repeat || endsSooner) return ['all'];
+  if (!repeat || endsSooner) return ['all'];
   if (appointment.invite) return ['this', 'all'];
-  return edit && 'repeat' in edit.event ? ['following', 'all'] : [...SCOPES];
+  if (edit && 'repeat' in edit.event) return ['following', 'all'];
+  const to = edit?.event.when?.day;
+  if (!to) return [...SCOPES];
+  const canLead = isFirstDate(appointment, originalDay) || othersCanFollow(repeat, when.day, to);
+  return canLead && when.day === originalDay ? [...SCOPES] : ['this'];
 }
 
 function withEntry<T extends object>(map: Record<Day, T>, day: Day, entry: T): Record<Day, T> {
