@@ -25,7 +25,7 @@ export function useSave(form: DraftForm, editing: Occurrence | undefined): Savin
   const [scopes, setScopes] = useState<Scope[]>();
   const [saved, setSaved] = useState<Saving['saved']>();
 
-  function finish(record: Appointment, { occurrence, fromHome }: Plan): void {
+  function finish(record: Appointment, { occurrence }: Plan): void {
     const around = plansBetween(
       plans.inputs.getState(),
       occurrence.start,
@@ -46,7 +46,9 @@ export function useSave(form: DraftForm, editing: Occurrence | undefined): Savin
           own?.occurrence.id ?? occurrenceId(record.id, editing.originalDay),
         ),
       );
-    if (!fromHome) void track(settings.change({ alreadyOut: occurrence.choices.alreadyOut }));
+    const { alreadyOut } = occurrence.choices;
+    const wasAnswered = alreadyOut !== (editing?.choices ?? settings.get()).alreadyOut;
+    if (wasAnswered) void track(settings.change({ alreadyOut }));
     void track(recentPlaces.remember(occurrence.place));
   }
 
