@@ -145,20 +145,20 @@ export const common = bilingual({
     gettingThere: '가는 방법',
     gettingReady: '준비 시간',
     conflict: '시간 겹침',
-    conflictText: '“{{title}}” 끝나기 {{overlap}} 전인 {{time}}에 출발해야 해요.',
+    conflictText: '“{{title}}” 약속이 끝나기 {{overlap}} 전인 {{time}}에 출발해야 해요.',
     originQuestion: '거기서 바로 갈까요, 집에서 갈까요?',
-    originQuestionText: '{{place}}에서 {{end}}에 끝나고, “{{title}}” 약속은 {{start}}에 시작해요.',
+    originQuestionText:
+      '앞 약속은 {{end}}에 {{place}}에서 끝나고, “{{title}}” 약속은 {{start}}에 시작해요.',
     startFrom: { previous: '거기서 바로', home: '집에서' },
     caveat: {
       noService: '그 시간에는 열차나 버스가 다니지 않아요. 택시 기준으로 계산했어요.',
-      nightBus: '그 시간에는 열차가 없어 심야버스로 안내해요. 시간은 대략적이에요.',
+      nightBus: '그 시간에는 열차가 없어 심야버스로 안내해요. 시간은 실제와 다를 수 있어요.',
       farFromStop: '가까운 역이나 정류장을 찾지 못한 구간이 있어 그 구간은 추정했어요.',
       uncovered:
         '지도와 시간표가 없는 구간이라 시간을 추정했어요. 이동 시간을 직접 입력할 수도 있어요.',
-      noRoad:
-        '바다를 건너거나 너무 멀어서 이동 시간을 넣지 못했어요. 이동 시간을 직접 입력해 주세요.',
+      noRoad: '바다를 건너거나 너무 멀어서 이동 시간을 계산하지 못했어요. 직접 입력해 주세요.',
     },
-    noTrain: '열차 없음: 택시로',
+    noTrain: '열차 없음 · 택시 기준',
     bound: '{{name}}행',
     towards: '{{name}} 방면',
     busLine: '{{name}}번 버스',
@@ -195,7 +195,7 @@ export const common = bilingual({
       unreadable:
         '지금은 휴대폰 저장 공간을 읽을 수 없어요. 저장된 내용은 그대로예요. 잠금을 풀거나 휴대폰을 다시 켠 뒤 시도해 주세요.',
       newerFormat:
-        '더 새로운 버전의 슬슬에서 저장한 일정이에요. 저장된 내용은 그대로예요. 앱을 업데이트해 주세요.',
+        '더 높은 버전의 슬슬에서 저장한 일정이에요. 저장된 내용은 그대로예요. 앱을 업데이트해 주세요.',
       unwritable: '저장하지 못했어요. 휴대폰 저장 공간을 비우고 다시 시도해 주세요.',
       damaged_one: '읽을 수 없는 항목 1개를 따로 보관했어요. 빠진 약속이 없는지 확인해 주세요.',
       damaged_other:

@@ -44,7 +44,7 @@ export const onboarding = bilingual({
   },
   ko: {
     headline: '늘 조금씩 늦는다면,\n슬슬 준비해 볼까요?',
-    pitch: '장소와 시간만 적으면 나머지는 거꾸로 계산해 드려요. 가입하지 않아도 돼요.',
+    pitch: '장소와 시간만 적으면 나머지는 알아서 계산해 드려요. 가입하지 않아도 돼요.',
     promise: {
       ready: '언제 준비를 시작할지',
       leave: '언제 문을 나설지',
@@ -58,10 +58,10 @@ export const onboarding = bilingual({
       title: '집이 어디인가요?',
       text: '여기서부터 시간을 계산해요. 친구에게는 보이지 않아요.',
     },
-    habits: { title: '평소에는 어떤가요?', text: '약속마다 다르게 정할 수도 있어요.' },
+    habits: { title: '평소에 어떻게 나가나요?', text: '약속마다 다르게 정할 수도 있어요.' },
     notifications: {
       title: '때맞춰 알려 드릴게요',
-      text: '꼭 필요한 네 순간에만 알림을 보내요.',
+      text: '꼭 필요한 순간에만 알림을 보내요.',
       allow: '알림 허용',
     },
     location: {
@@ -83,7 +83,7 @@ export const onboarding = bilingual({
       auto: '원하면 상태도 자동으로',
       autoText: '설정에서 나중에 켤 수 있어요',
       private: '친구에게는 보내지 않아요',
-      privateText: '친구는 위치가 아니라 “가는 중”만 봐요',
+      privateText: '위치 대신 “가는 중” 같은 상태만 보여요',
     },
   },
 });

@@ -62,7 +62,7 @@ export const settings = bilingual({
   ko: {
     usualTravel: '주로 가는 방법',
     arriveEarly: '일찍 도착하기',
-    tooMany: '최대 {{max}}분까지예요. 지금은 {{value}}분 그대로예요.',
+    tooMany: '{{max}}분까지만 정할 수 있어서 {{value}}분으로 두었어요.',
     defaultLevel: '기본 단계',
     alerts: '알림',
     night: '전날 밤 알림',
@@ -87,7 +87,7 @@ export const settings = bilingual({
     travelData: '이동 시간과 장소',
     inTheApp: '앱에 담긴 자료',
     holidayCredit: '우주항공청 월력요항(holidays-kr). 아직 발표되지 않은 해는 잠정 날짜예요.',
-    fontCredit: '길형진의 글꼴, SIL Open Font License 1.1',
+    fontCredit: '길형진 제작, SIL Open Font License 1.1',
     version: '버전',
     check: {
       title: '알림 점검',

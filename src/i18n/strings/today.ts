@@ -46,7 +46,7 @@ export const today = bilingual({
     arriving: '도착 예정',
     nothingToday: '오늘은 약속이 없어요',
     nothingPlanned: '약속이 없는 날',
-    allDone: '더 갈 곳이 없어요',
+    allDone: '오늘 이동은 끝났어요',
     count_one: '약속 1개',
     count_other: '약속 {{count}}개',
     planSomething: '언제, 어디로 가나요?',

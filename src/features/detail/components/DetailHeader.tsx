@@ -28,6 +28,12 @@ export function DetailHeader({
   const { id, title, start, end, place, appointment } = occurrence;
   const { repeat } = appointment.event;
   const isOwn = !appointment.invite;
+  const [firstDay, lastDay] = [start, end - 1].map((instant) => dayOf(instant, words.zone));
+  const notes = [
+    lastDay !== firstDay && t('editor.endsOn', { date: words.date(lastDay, 'short') }),
+    repeat && repeatText(repeat, words),
+    repeat?.skipHolidays && t('detail.exceptHolidays'),
+  ].filter(Boolean);
   return (
     <Hero style={styles.hero}>
       <View style={styles.bar}>
@@ -63,10 +69,10 @@ export function DetailHeader({
       </Text>
       <Text
         color={header.muted}
-      >{`${words.date(dayOf(start, words.zone), 'short')} · ${clock(start)}–${clock(end)} · ${words.name(place)}`}</Text>
-      {repeat && (
+      >{`${words.date(firstDay, 'short')} · ${clock(start)}–${clock(end)} · ${words.name(place)}`}</Text>
+      {notes.length > 0 && (
         <Text variant="caption" color={header.muted}>
-          {repeatText(repeat, words)}
+          {notes.join(' · ')}
         </Text>
       )}
     </Hero>
