@@ -27,11 +27,11 @@ export const ledgerSchema = z.object({
 });
 export type Ledger = z.infer<typeof ledgerSchema>;
 
-export interface AlertInputs {
+interface AlertInputs {
   plans: Plan[];
   statusOf(plan: Plan): Status;
   /** The server is being asked about this trip, so its times may be about to change. */
-  awaitsAnswer?(plan: Plan): boolean;
+  awaitsAnswer(plan: Plan): boolean;
   settings: Pick<Settings, 'nightReminder' | 'remindAgain'>;
   ledger: Ledger;
   zone: string;
@@ -58,7 +58,7 @@ export interface AlertDecision extends AlertWindow {
 }
 
 export const LEAVE_WARNING = 5 * MINUTE;
-export const LAST_TRAIN_WARNING = 10 * MINUTE;
+const LAST_TRAIN_WARNING = 10 * MINUTE;
 const NIGHT_MINUTE = 22 * 60;
 /** Long enough for the server's answer to a save, which the user is watching. */
 const JUST_SAVED = 30_000;
@@ -128,7 +128,7 @@ class Decider {
       if (outcome === 'upcoming') continue;
       const isNews = outcome === 'missed' && this.inputs.ledger.alerts[alert.id] !== null;
       // Fired on a guess, it would not fire again at the true time.
-      if (isNews && !this.isJustSaved(plan) && this.inputs.awaitsAnswer?.(plan)) continue;
+      if (isNews && !this.isJustSaved(plan) && this.inputs.awaitsAnswer(plan)) continue;
       if (outcome === 'missed') this.decision.ledger.alerts[alert.id] = null;
       overdue = isNews && ahead ? alert : undefined;
     }
@@ -164,14 +164,14 @@ class Decider {
     const told = ledger.told[key] ?? { leaveAt, since: now };
     const isWatched = now - told.since < JUST_SAVED || this.isJustSaved(plan);
     const needsNoTelling = isWatched || leaveAt >= told.leaveAt || leaveAt > now + DAY;
-    const tell =
-      !needsNoTelling &&
-      told.leaveAt - leaveAt >= WORTH_TELLING &&
-      !this.inputs.awaitsAnswer?.(plan);
+    // A guess that stands only until the server answers is neither told nor remembered.
+    const isFleeting = leaveAt !== told.leaveAt && this.inputs.awaitsAnswer(plan);
+    const tell = !isFleeting && !needsNoTelling && told.leaveAt - leaveAt >= WORTH_TELLING;
     const alert = tripAlert(plan, 'earlier', now, `${leaveAt}`);
     if (tell) this.fireNow(alert);
     else this.want(alert);
-    this.decision.ledger.told[key] = tell || needsNoTelling ? { ...told, leaveAt } : told;
+    const isBelieved = tell || (needsNoTelling && !isFleeting);
+    this.decision.ledger.told[key] = isBelieved ? { ...told, leaveAt } : told;
   }
 
   onTheWay(plan: Plan): void {

@@ -136,7 +136,7 @@ function planOne(
     choices.alreadyOut && !fromHome
       ? 0
       : (choices.prepMinutes ?? settings.levelMinutes[choices.level]);
-  // Spreading `travel` into this object would double the time that planning takes.
+  // Spreading `travel` into an object this large is slow.
   return {
     trip: travel.trip,
     route: travel.route,

@@ -19,7 +19,7 @@ interface Parts {
 }
 
 /** Does a task with no screen, and waits for all that follows from it. */
-export type Wake = (task: () => Promise<unknown>) => Promise<void>;
+type Wake = (task: () => Promise<unknown>) => Promise<void>;
 
 /** Connects every way in which a phone can start or wake the app to the planner's one step. */
 export function connectLifecycle(base: Base, parts: Parts): Wake {

@@ -17,7 +17,7 @@ const BUDGET = { ios: 60, android: 120 };
 const NEAR = 3 * HOUR;
 
 export interface Alerts {
-  decide(plans: Plan[], horizon: Instant, awaitsAnswer?: (plan: Plan) => boolean): AlertDecision;
+  decide(plans: Plan[], horizon: Instant, awaitsAnswer: (plan: Plan) => boolean): AlertDecision;
   /** Compares the decision with what the phone holds, and applies the difference. */
   apply(decision: AlertDecision): Promise<void>;
 }

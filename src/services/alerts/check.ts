@@ -6,7 +6,7 @@ import { CHANNELS } from './channels';
 import { payloadOf, type Tray } from './tray';
 
 /** What, besides the permission itself, decides whether an alert is heard. */
-export interface AlertHealth {
+interface AlertHealth {
   audible: boolean;
   backgroundRefresh: boolean;
   pending: Instant[];
