@@ -1,6 +1,6 @@
 import type { Answers, TripQuery } from './answers';
 import { LEVELS, type Level } from './appointment';
-import { hasNoJourney, type Plan } from './plan';
+import { firstRide, hasNoJourney, type Plan } from './plan';
 import type { Settings } from './settings';
 import { floorToMinute, MINUTE, type Instant } from './time';
 import { MODES, straightLineMinutes, type Mode, type Route } from './travel';
@@ -37,9 +37,25 @@ export function leavingAt(
   };
 }
 
+/** A plan meets its train on the dot, which someone who has missed that train will not. */
+const WAIT_FOR_NEXT_RIDE = 5 * MINUTE;
+const RECENT_ANSWER_MINUTES = 15;
+
 /** The planned trip, moved to start now. */
 export function arrivalIfLeaving(plan: Plan, now: Instant): Instant {
-  return floorToMinute(now) + plan.arriveAt - plan.leaveAt;
+  const hasMissedRide = floorToMinute(now) > plan.leaveAt && !!firstRide(plan.route);
+  return (
+    floorToMinute(now) + plan.arriveAt - plan.leaveAt + (hasMissedRide ? WAIT_FOR_NEXT_RIDE : 0)
+  );
+}
+
+/** The answer for this minute, or a recent one whose train can still be caught. */
+function catchableRoute(answers: Answers, trip: TripQuery): Route | undefined {
+  for (let ago = 0; ago <= RECENT_ANSWER_MINUTES; ago++) {
+    const route = answers.exact({ ...trip, time: trip.time - ago * MINUTE })?.route;
+    if (route) return ago === 0 || Date.parse(route.leaveAt) >= trip.time ? route : undefined;
+  }
+  return undefined;
 }
 
 export interface Departure {
@@ -58,7 +74,7 @@ export function departureNow(
 ): Departure {
   const { origin, occurrence } = plan;
   const trip = leavingAt(plan, now, mode);
-  const route = trip ? answers.exact(trip)?.route : undefined;
+  const route = trip ? catchableRoute(answers, trip) : undefined;
   const estimate = (): Instant => {
     if (!trip || mode === occurrence.choices.mode) return arrivalIfLeaving(plan, now);
     const known = answers.nearest(trip) ?? answers.nearest({ ...trip, anchor: 'arriveBy' });

@@ -1,4 +1,4 @@
-import type { Plan } from './plan';
+import { hasNoJourney, type Plan } from './plan';
 import type { Status } from './status';
 import { MINUTE, type Instant } from './time';
 
@@ -32,5 +32,13 @@ export function nextStep(
   const plan = runningLate && !(upcoming && now >= upcoming.prepStartAt) ? runningLate : upcoming;
   if (!plan) return undefined;
   const status = statusOf(plan);
+  return { plan, status, phase: phaseOf(plan, status, now) };
+}
+
+/** A trip that the user is looking at. One who overslept has said nothing, and still needs help. */
+export function stepOf(plan: Plan, status: Status, now: Instant): NextStep | undefined {
+  const { start, end } = plan.occurrence;
+  const until = status === 'idle' && hasNoJourney(plan) ? start : Math.min(end, start + LATE_GRACE);
+  if (status === 'arrived' || now >= until) return undefined;
   return { plan, status, phase: phaseOf(plan, status, now) };
 }

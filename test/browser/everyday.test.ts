@@ -117,7 +117,7 @@ test('someone late sees what still fits, then the new arrival, a faster way, and
     .toContain('map.kakao.com/link/to/');
 });
 
-test('a missed train is replaced by the next one', async () => {
+test('a missed train is replaced by the next one, and help goes on offline after the start', async () => {
   const phone = await openPhone({ home: '신림' });
   const app = on(phone.page);
   await phone.add({ title: 'Meeting', place: '강남', start: '15:00' });
@@ -127,6 +127,11 @@ test('a missed train is replaced by the next one', async () => {
   const ride = await phone.page.getByText(/^Line 2 from Sillim, /).innerText();
   expect(ride.slice(-5) > '14:45' && ride.slice(-5) < '15:00').toBe(true);
   await app.sees(/^\d+ min late$/);
+
+  await phone.setAirplane(true);
+  await phone.setClock('15:04');
+  await app.sees(/^Arriving about 15:[23]\d \(estimate\)$/);
+  await app.button(/^Share “/).waitFor();
 });
 
 test('after 41, 44 and 47 minutes it proposes 44, and changes nothing unasked', async () => {

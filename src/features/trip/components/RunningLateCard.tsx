@@ -6,7 +6,7 @@ import { Chip } from '@/components/Chip';
 import { MODE_ICONS } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { fasterDeparture, leavingAt } from '@/domain/late';
+import { fasterDeparture, leavingAt, type Departure } from '@/domain/late';
 import type { NextStep } from '@/domain/nextStep';
 import { firstRide } from '@/domain/plan';
 import { MODES } from '@/domain/travel';
@@ -14,6 +14,13 @@ import { useCore, useNow, useWords } from '@/stores/hooks';
 import { useAnswersFor } from '@/stores/planHooks';
 import { useArrival } from '../hooks/useArrival';
 import { RideRow } from './RideRow';
+
+const isEstimate = ({ route }: Departure): boolean => !route || route.basis === 'distance';
+
+function promiseOf(other: Departure): 'mayBeSooner' | 'wouldMakeIt' | 'wouldBeSooner' {
+  if (isEstimate(other)) return 'mayBeSooner';
+  return other.minutesLate === 0 ? 'wouldMakeIt' : 'wouldBeSooner';
+}
 
 /** Once it is time to go: the next train, the new arrival, and what else would make it. */
 export function RunningLateCard({ step }: { step: NextStep }): ReactNode {
@@ -55,7 +62,7 @@ export function RunningLateCard({ step }: { step: NextStep }): ReactNode {
       }
     >
       <Text variant="title">
-        {t(route && route.basis !== 'distance' ? 'trip.arriving' : 'trip.arrivingEstimate', {
+        {t(isEstimate(arrival) ? 'trip.arrivingEstimate' : 'trip.arriving', {
           time: clock(arriveAt),
         })}
       </Text>
@@ -65,10 +72,10 @@ export function RunningLateCard({ step }: { step: NextStep }): ReactNode {
         <Notice
           tone="accent"
           icon={MODE_ICONS[faster.mode]}
-          title={t(faster.minutesLate === 0 ? 'trip.wouldMakeIt' : 'trip.wouldBeSooner', {
+          title={t(`trip.${promiseOf(faster)}`, {
             way: t(`trip.way.${faster.mode}`),
           })}
-          text={t(faster.route ? 'trip.arriving' : 'trip.arrivingEstimate', {
+          text={t(isEstimate(faster) ? 'trip.arrivingEstimate' : 'trip.arriving', {
             time: clock(faster.arriveAt),
           })}
           actions={[
@@ -80,7 +87,7 @@ export function RunningLateCard({ step }: { step: NextStep }): ReactNode {
           ]}
         />
       )}
-      {minutesLate > 0 && (
+      {minutesLate > 0 && arriveAt > now && (
         <Button
           kind="soft"
           icon="send"
