@@ -17,6 +17,7 @@ it.each([
   ['Spring Cafe, Seoul, South Korea', ['Spring Cafe']],
   ['코엑스 https://example.com/map?pin=1', ['코엑스']],
   ['연세대학교 대우관 B101', ['연세대학교 대우관']],
+  ['Microsoft Teams Meeting; 코엑스 3층', ['코엑스']],
   ['302호', []],
   ['https://zoom.us/j/1?pwd=secret', []],
 ])('searches for %s as %j', (location, queries) =>

@@ -47,7 +47,7 @@ export function locationQueries(location: string): string[] {
         .trim()
         .replace(/^대한민국 /, ''),
     )
-    .filter((part) => part.length > 1 && part.length <= MAX_PLACE_NAME);
+    .filter((part) => part.length > 1 && part.length <= MAX_PLACE_NAME && !isOnline(part));
   // After the name, only a street address is as exact. "Seoul" alone would match a station.
   return parts.filter((part, index) => index === 0 || /\D\s\d/.test(part)).slice(0, MAX_QUERIES);
 }
