@@ -1,4 +1,5 @@
 import { firstRide, isEstimate, type Plan } from '@/domain/plan';
+import type { Instant } from '@/domain/time';
 import type { Leg } from '@/domain/travel';
 import type { Words } from './words';
 
@@ -19,10 +20,15 @@ export function directionText(ride: Leg, { t, name }: Words): string {
     .join(' · ');
 }
 
+/** A late train may make up time, so the rider is there when it was due. */
+export function dueAt({ departAt, delaySeconds = 0 }: Leg): Instant {
+  return Date.parse(departAt) - Math.max(0, delaySeconds) * 1000;
+}
+
 /** A headway or an old timetable gives no exact departure. */
-export function departureText({ departAt, approximate }: Leg, { t, clock }: Words): string {
-  const time = clock(Date.parse(departAt));
-  return approximate ? t('common.about', { value: time }) : time;
+export function departureText(ride: Leg, { t, clock }: Words): string {
+  const time = clock(dueAt(ride));
+  return ride.approximate ? t('common.about', { value: time }) : time;
 }
 
 /** `Line 2 from Sillim, 14:36` */

@@ -1,10 +1,10 @@
 import type { IconName } from '@/components/Icon';
 import { LEAVE_WARNING } from '@/domain/alerts';
 import { minutesBetween } from '@/domain/late';
-import { hasNoJourney, isRide, type Plan } from '@/domain/plan';
+import { hasNoJourney, isEstimate, isRide, type Plan } from '@/domain/plan';
 import type { Instant } from '@/domain/time';
 import type { Leg } from '@/domain/travel';
-import { directionText, lineText, originText, wayText } from '@/i18n/trips';
+import { directionText, dueAt, lineText, originText, wayText } from '@/i18n/trips';
 import type { Words } from '@/i18n/words';
 import type { ToneName } from '@/theme/palette';
 
@@ -30,7 +30,7 @@ function leavingNotes(plan: Plan, words: Words): string {
   const { t, duration } = words;
   const [first, second] = plan.route?.legs ?? [];
   if (first?.kind === 'walk' && second && isRide(second)) {
-    const minutes = duration(minutesBetween(plan.leaveAt, Date.parse(second.departAt)));
+    const minutes = duration(minutesBetween(plan.leaveAt, dueAt(second)));
     return notesOf(
       t(second.kind === 'rail' ? 'detail.toPlatform' : 'detail.toStop', { duration: minutes }),
       first.to.exit && t('detail.exit', { exit: first.to.exit }),
@@ -65,7 +65,7 @@ function rideStep(ride: Leg, words: Words): Step {
       lateBy > 0 &&
         t('detail.delayed', {
           duration: words.duration(lateBy),
-          time: clock(Date.parse(ride.departAt) - (ride.delaySeconds ?? 0) * 1000),
+          time: clock(dueAt(ride)),
         }),
     ),
   };
@@ -135,6 +135,7 @@ export function stepsOf(plan: Plan, words: Words): Step[] {
     ),
     {
       at: plan.arriveAt,
+      approximate: isEstimate(plan) || legs.some((leg) => isRide(leg) && leg.approximate),
       mark: finish,
       title: t('detail.arrive'),
       notes: spare > 0 ? t('detail.spare', { duration: duration(spare) }) : t('detail.noSpare'),
