@@ -1,6 +1,6 @@
 import { useQueries } from '@tanstack/react-query';
-import { useCallback, useEffect, useMemo } from 'react';
-import { useStore } from 'zustand';
+import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useStore, type StoreApi } from 'zustand';
 import { tripKey, type TripQuery } from '@/domain/answers';
 import { nextStep, type NextStep } from '@/domain/nextStep';
 import { splitOccurrenceId } from '@/domain/occurrences';
@@ -9,7 +9,16 @@ import { currentStatus, type Progress, type Status } from '@/domain/status';
 import type { Instant } from '@/domain/time';
 import { useCore, useNow, useOnline } from './hooks';
 
-export const usePlanInputs = (): PlanInputs => useStore(useCore().plans.inputs);
+/** Redraws a turn after the store changes, so that no screen holds up the alerts of a save. */
+function useAfterAlerts<T>(store: StoreApi<T>): T {
+  const subscribe = useCallback(
+    (redraw: () => void) => store.subscribe(() => setTimeout(redraw)),
+    [store],
+  );
+  return useSyncExternalStore(subscribe, store.getState);
+}
+
+export const usePlanInputs = (): PlanInputs => useAfterAlerts(useCore().plans.inputs);
 
 /** Reads the stored months around a span, for as long as a screen shows it. */
 export function useLoadedSpan(from: Instant, to: Instant): void {
@@ -71,7 +80,7 @@ export function useProgress(occurrenceId = ''): Progress | undefined {
 
 /** Null until the planner's first run. */
 export function useNextStep(): NextStep | undefined | null {
-  const plans = useStore(useCore().planner.window, (state) => state.plans);
+  const { plans } = useAfterAlerts(useCore().planner.window);
   const statusOf = useStatusOf();
   const now = useNow();
   return useMemo(() => plans && nextStep(plans, statusOf, now), [plans, statusOf, now]);

@@ -44,7 +44,7 @@ export function DayView({ header, notices, plans, dayStart, dayEnd }: Props): Re
       <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={styles.content}>
         {!pinsHeader && top}
         {blocks.length > 0 ? (
-          <Timeline blocks={blocks} scale={scale} />
+          <Timeline dayStart={dayStart} blocks={blocks} scale={scale} />
         ) : (
           <EmptyState
             icon="coffee-outline"

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/Text';
-import { MINUTE } from '@/domain/time';
+import { MINUTE, type Instant } from '@/domain/time';
 import { useWords } from '@/stores/hooks';
 import { useFontScale, usePalette } from '@/theme/ThemeProvider';
 import { space } from '@/theme/tokens';
 import type { TimeScale } from '../hooks/useTimeScale';
 import type { Block } from '../layout';
 import { AppointmentBlock } from './AppointmentBlock';
+import type { BlockProps } from './blockProps';
 import { LeadInBlock } from './LeadInBlock';
 
 const GAP = 3;
@@ -17,13 +18,36 @@ const LABEL_MAX_SCALE = 1.4;
 /** An hour's label makes way for the now-line's when they are this close. */
 const LABEL_CLEARANCE = 10 * MINUTE;
 
-export function Timeline({ blocks, scale }: { blocks: Block[]; scale: TimeScale }): ReactNode {
+const PlacedBlock = memo(function PlacedBlock({
+  block: { kind, plan },
+  ...frame
+}: BlockProps['frame'] & { block: Block }): ReactNode {
   const { navigate } = useNavigation();
+  const onPress = (): void => navigate('Detail', { occurrenceId: plan.occurrence.id });
+  return kind === 'appointment' ? (
+    <AppointmentBlock plan={plan} frame={frame} onPress={onPress} />
+  ) : (
+    <LeadInBlock kind={kind} plan={plan} frame={frame} onPress={onPress} />
+  );
+});
+
+interface Props {
+  dayStart: Instant;
+  blocks: Block[];
+  scale: TimeScale;
+}
+
+export function Timeline({ dayStart, blocks, scale }: Props): ReactNode {
   const { t, clock } = useWords();
   const { border, danger } = usePalette();
   const gutter = LABEL_WIDTH * Math.min(useFontScale(), LABEL_MAX_SCALE);
-  const lane = useWindowDimensions().width - 2 * space.lg - gutter + GAP;
-  const { hours, now, yOf } = scale;
+  const screen = useWindowDimensions();
+  const lane = screen.width - 2 * space.lg - gutter + GAP;
+  const { hours, now, yOf, focusY } = scale;
+  // A new day's first frame has only the blocks in view.
+  const isWhole = useDeferredValue<Instant | null>(dayStart, null) === dayStart;
+  const isDrawn = (top: number, bottom: number): boolean =>
+    isWhole || (bottom > focusY - space.xl && top < focusY + screen.height / 2);
 
   return (
     <View style={[styles.timeline, { height: yOf(hours[hours.length - 1]) }]}>
@@ -35,19 +59,20 @@ export function Timeline({ blocks, scale }: { blocks: Block[]; scale: TimeScale 
           <View style={[styles.line, { backgroundColor: border }]} />
         </View>
       ))}
-      {blocks.map(({ key, kind, plan, from, to, column, columns }) => {
-        const width = lane / columns;
-        const frame = {
-          top: yOf(from),
-          height: Math.max(2, yOf(to) - yOf(from) - GAP),
-          left: gutter + column * width,
-          width: width - GAP,
-        };
-        const onPress = (): void => navigate('Detail', { occurrenceId: plan.occurrence.id });
-        return kind === 'appointment' ? (
-          <AppointmentBlock key={key} plan={plan} frame={frame} onPress={onPress} />
-        ) : (
-          <LeadInBlock key={key} kind={kind} plan={plan} frame={frame} onPress={onPress} />
+      {blocks.map((block) => {
+        const [top, bottom] = [yOf(block.from), yOf(block.to)];
+        const width = lane / block.columns;
+        return (
+          isDrawn(top, bottom) && (
+            <PlacedBlock
+              key={block.key}
+              block={block}
+              top={top}
+              height={Math.max(2, bottom - top - GAP)}
+              left={gutter + block.column * width}
+              width={width - GAP}
+            />
+          )
         );
       })}
       {now !== undefined && (
