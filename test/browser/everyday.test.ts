@@ -107,7 +107,7 @@ test('someone late sees what still fits, then the new arrival, a faster way, and
 
   await app.sees('A taxi or car would make it');
   await app.button('Switch').click();
-  await app.sees('On time');
+  await app.sees('Grab your things and get to the door.');
   await app.button('Leaving now').dblclick();
   await expect.poll(() => app.radio('On the way').isChecked()).toBe(true);
   await app.button('Directions').click();

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import type { Plan } from '@/domain/plan';
 import { stepFrom } from '@/domain/status';
-import { HOUR } from '@/domain/time';
+import { HOUR, MINUTE } from '@/domain/time';
 import { useCore, useNow, useWords } from '@/stores/hooks';
 import { useStatusOf } from '@/stores/planHooks';
 
@@ -11,13 +11,16 @@ import { useStatusOf } from '@/stores/planHooks';
 const DOUBLE_TAP = 600;
 /** Any sooner, a tap would be a slip, and would cancel that day's alert. */
 const OFFERED_FROM = 12 * HOUR;
+/** With less than this left, there is no getting ready to start. */
+const AT_THE_DOOR = 5 * MINUTE;
 
 export function StatusButton({ plan }: { plan: Plan }): ReactNode {
   const { statuses, track } = useCore();
   const { t } = useWords();
   const now = useNow();
   const status = useStatusOf()(plan);
-  const skipsPreparing = status === 'idle' && (plan.prepMinutes === 0 || now >= plan.leaveAt);
+  const skipsPreparing =
+    status === 'idle' && (plan.prepMinutes === 0 || now > plan.leaveAt - AT_THE_DOOR);
   const next = skipsPreparing ? 'moving' : stepFrom(status, 1);
   const shown = useRef({ next, since: -Infinity });
   useLayoutEffect(() => {
