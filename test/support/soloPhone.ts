@@ -10,7 +10,7 @@ import { draftFrom, stationPlace, type Sketch } from '../../dev/demo/drafts';
 import { MemoryDisk } from '../../dev/phone/disk';
 import { SimulatedPhone } from '../../dev/phone/phone';
 import type { PhoneSetup } from '../../dev/phone/state';
-import { routeTaking } from './routes';
+import { hhmm, routeTaking } from './routes';
 
 type Changes = Partial<Omit<Draft, 'when' | 'choices'>> & {
   when?: Partial<Draft['when']>;
