@@ -6,6 +6,7 @@ import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 import * as android from './plugins/android';
 import * as ios from './plugins/ios';
 import { SYSTEM_TEXTS } from './plugins/systemTexts';
+import { withPrivateWidgetPicture } from './plugins/widgetPicture';
 import { APP_ID } from './src/domain/directions';
 import { LINK_PREFIX } from './src/domain/links';
 import { WIDGET_NAME } from './src/services/widget/entries';
@@ -124,6 +125,7 @@ export default ({ config }: ConfigContext): ExpoConfig =>
     android.withLargeStorage,
     android.withTranslatableStrings,
     android.withKoreanWidgetPreview,
+    withPrivateWidgetPicture,
     ios.withoutUnusedCapabilities,
     ios.withTranslatedWidget,
     ios.withTimeForButtons,

@@ -65,6 +65,32 @@ describe('the Android project', () => {
     expect(provider).toContain('updatePeriodMillis="1800000"');
   });
 
+  test("replaces the widget library's open provider with one that checks its caller", async () => {
+    const LIBRARY = 'node_modules/react-native-android-widget/android/src/main';
+    const providersOf = (it) => it.manifest.application[0].provider.map(({ $ }) => ({ ...$ }));
+    const [open, ...others] = providersOf(
+      await AndroidConfig.Manifest.readAndroidManifestAsync(
+        join(folder, LIBRARY, 'AndroidManifestNew.xml'),
+      ),
+    );
+    const openClass = `com.reactnativeandroidwidget${open['android:name']}`;
+    expect(others).toEqual([]);
+    expect(providersOf(manifest)).toEqual([
+      { 'android:name': openClass, 'tools:node': 'remove' },
+      { ...open, 'android:name': 'kr.seulseul.app.widget.WidgetPictureProvider' },
+    ]);
+    expect(JSON.stringify(manifest.manifest.queries)).toContain('android.intent.category.HOME');
+
+    const ours = read(`${MAIN}/java/kr/seulseul/app/widget/WidgetPictureProvider.java`);
+    const theirs = read(`${LIBRARY}/java/${openClass.replaceAll('.', '/')}.java`);
+    const waysIn = (source) => source.match(/public \w+ (open\w+|call)\(/g);
+    expect(ours).toContain(`class WidgetPictureProvider extends ${openClass} `);
+    expect(waysIn(ours)).toEqual(waysIn(theirs));
+    expect(ours).toMatch(
+      /if \(!callerIsSystemHost\(\) && !callerIsChosenLauncher\(\)\) {[^}]*throw [^}]*}\s*return super/,
+    );
+  });
+
   test.each([
     ['values', 'drawable', 'Seulseul', 'Next appointment'],
     ['values-b+ko', 'drawable-ko', '슬슬', '다음 약속'],
