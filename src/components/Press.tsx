@@ -14,6 +14,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { isStrayTap, type Touch } from './strayTap';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   onPress(): unknown;
@@ -24,8 +25,9 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
 const SpringyPressable = Animated.createAnimatedComponent(Pressable);
 const SPRING = { damping: 30, stiffness: 600, mass: 1 };
 
-function withHaptic(onPress: () => unknown): () => void {
-  return () => {
+function withHaptic(onPress: () => unknown): (touch: Touch) => void {
+  return (touch) => {
+    if (isStrayTap(touch)) return;
     // On Android, an impact would ignore the user's touch feedback setting.
     const haptic =
       Platform.OS === 'android'

@@ -6,6 +6,7 @@ import { useWords } from '@/stores/hooks';
 import { usePalette } from '@/theme/ThemeProvider';
 import { space } from '@/theme/tokens';
 import { IconButton } from './Button';
+import { isStrayTap } from './strayTap';
 import { Text } from './Text';
 
 interface Props {
@@ -36,7 +37,7 @@ export function Sheet({ title, text, onClose, children }: Props): ReactNode {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={(touch) => isStrayTap(touch) || onClose()}
           style={[styles.fill, { minHeight: top + space.lg }]}
         />
         <Animated.View entering={APPEAR} style={[styles.sheet, { backgroundColor: surface }]}>

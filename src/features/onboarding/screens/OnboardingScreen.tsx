@@ -58,7 +58,7 @@ export function OnboardingScreen(): ReactNode {
     </>
   );
   return (
-    <StepFrame step={step} onBack={back} buttons={buttons}>
+    <StepFrame key={step} step={step} onBack={back} buttons={buttons}>
       <PermissionReasons permission={step} />
     </StepFrame>
   );
