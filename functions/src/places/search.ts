@@ -37,6 +37,9 @@ export function createPlaceSearch(
     lookup.asAddress(query);
     lookup.asName(words);
     if (inFull.join() !== words.join()) lookup.asName(inFull);
+    // A shop's branch is written 강남역점, where the map has only the shop beside 강남역.
+    if (/\s\S{2,}점\s*$/.test(query))
+      lookup.asName(queryWords(query.trim().slice(0, -1)), { penalty: PENALTY.split });
     for (const reading of koreanLayoutReadings(query)) {
       lookup.asAddress(reading);
       lookup.asName(spelledOut(queryWords(reading)), { penalty: PENALTY.otherLayout });
