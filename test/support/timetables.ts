@@ -7,7 +7,7 @@ export const TEST_DATASET: Dataset = {
   credit: 'Test data',
 };
 
-export const LINES: Line[] = [
+const LINES: Line[] = [
   { id: 'red', name: '빨강선', nameEn: 'Red Line', kind: 'rail', color: '#D4003B' },
   { id: 'blue', name: '파랑선', nameEn: 'Blue Line', kind: 'rail', color: '#0052A4' },
   { id: 'bus', name: '100', kind: 'bus', color: '#3D5BAB' },
