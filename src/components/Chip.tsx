@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Status } from '@/domain/status';
 import type { ToneName } from '@/theme/palette';
+import { filledWith } from '@/theme/sharedStyle';
 import { usePalette } from '@/theme/ThemeProvider';
 import { radius, space } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -23,7 +24,7 @@ interface Props {
 export function Chip({ label, icon, tone = 'neutral' }: Props): ReactNode {
   const { soft, text } = usePalette()[tone];
   return (
-    <View style={[styles.chip, { backgroundColor: soft }]}>
+    <View style={[styles.chip, filledWith(soft)]}>
       {icon && <Icon name={icon} size={14} color={text} />}
       <Text variant="small" color={text} style={styles.label}>
         {label}

@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { Level } from '@/domain/appointment';
 import type { Status } from '@/domain/status';
 import type { Mode } from '@/domain/travel';
@@ -32,7 +32,7 @@ interface Props {
 }
 
 /** Decoration only: the control around it carries the label. */
-export function Icon({ name, size = 22, color }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, size = 22, color }: Props): ReactNode {
   const { muted } = usePalette();
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={color ?? muted} />;
-}
+});

@@ -1,5 +1,6 @@
 import { Children, type ReactNode } from 'react';
-import { Platform, Text as NativeText, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { inkedWith } from '@/theme/sharedStyle';
 import { usePalette, useTextStyle } from '@/theme/ThemeProvider';
 import type { TextVariant } from '@/theme/tokens';
 
@@ -34,8 +35,8 @@ export function Text({
       lineBreakStrategyIOS="hangul-word"
       style={[
         type,
-        { color: color ?? (muted ? palette.muted : palette.text) },
-        center && { textAlign: 'center' },
+        inkedWith(color ?? (muted ? palette.muted : palette.text)),
+        center && styles.center,
         style,
       ]}
       {...props}
@@ -44,3 +45,5 @@ export function Text({
     </NativeText>
   );
 }
+
+const styles = StyleSheet.create({ center: { textAlign: 'center' } });

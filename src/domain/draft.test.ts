@@ -49,3 +49,15 @@ test('things are listed once each, however they are separated', () => {
     { seed: 4 },
   );
 });
+
+test.each([
+  ['12:10', '2027-03-09', 15],
+  ['21:30', '2027-03-09', 23],
+  ['23:30', '2027-03-10', 0],
+])('a new appointment at %s starts in the future', (time, day, hour) => {
+  const now = Date.parse(`2027-03-09T${time}+09:00`);
+  expect(blankDraft('2027-03-09', DEFAULT_SETTINGS, now, SEOUL).when).toMatchObject({
+    day,
+    startMinute: hour * 60,
+  });
+});

@@ -9,7 +9,7 @@ import {
 import { firstRepeatDay, type Occurrence } from './occurrences';
 import type { Place } from './place';
 import { defaultChoices, type Settings } from './settings';
-import { dayOf, HOUR, minuteOfDay, MINUTES_PER_DAY, type Day, type Instant } from './time';
+import { dayOf, minuteOfDay, MINUTES_PER_DAY, shiftDay, type Day, type Instant } from './time';
 
 /** What the editor holds. Any of it may be unfinished. */
 export interface Draft extends Omit<EventFields, 'place'> {
@@ -35,18 +35,23 @@ export interface DraftErrors {
   bring?: 'tooManyThings';
 }
 
-const NOON = 12 * 60;
+const NOON = 12;
 /** A new appointment today starts late enough to get ready and travel. */
-const HEAD_START = 3 * HOUR;
+const HEAD_START_HOURS = 2;
 
 export function blankDraft(day: Day, settings: Settings, now: Instant, zone: string): Draft {
-  const soon = now + HEAD_START;
   const isToday = day === dayOf(now, zone);
-  const soonHour = dayOf(soon, zone) === day ? Math.floor(minuteOfDay(soon, zone) / 60) : 23;
+  const nextHour = Math.floor(minuteOfDay(now, zone) / 60) + 1;
+  const hour = isToday ? Math.max(nextHour, Math.min(23, nextHour + HEAD_START_HOURS)) : NOON;
   return {
     title: '',
     place: null,
-    when: { day, startMinute: isToday ? soonHour * 60 : NOON, durationMinutes: 60, zone },
+    when: {
+      day: shiftDay(day, Math.floor(hour / 24)),
+      startMinute: (hour % 24) * 60,
+      durationMinutes: 60,
+      zone,
+    },
     repeat: null,
     choices: defaultChoices(settings),
   };

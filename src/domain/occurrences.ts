@@ -38,10 +38,12 @@ export function splitOccurrenceId(id: string): { appointmentId: string; original
 }
 
 function ruleIncludes(repeat: Repeat, firstDay: Day, day: Day, weekday: number): boolean {
-  if (day < firstDay || (repeat.until !== null && day > repeat.until)) return false;
-  if (repeat.skipHolidays && holidayOn(day)) return false;
-  if (repeat.rule === 'weekly') return repeat.weekdays.includes(weekday);
-  return weekday <= (repeat.rule === 'daily' ? 7 : 5);
+  const { rule, weekdays, until, skipHolidays } = repeat;
+  const isItsWeekday =
+    rule === 'weekly' ? weekdays.includes(weekday) : rule === 'daily' || weekday <= 5;
+  return (
+    isItsWeekday && day >= firstDay && day <= (until ?? day) && !(skipHolidays && holidayOn(day))
+  );
 }
 
 /** No weekday is a holiday five weeks running. */

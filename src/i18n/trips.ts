@@ -28,7 +28,7 @@ export function dueAt({ departAt, delaySeconds = 0 }: Leg): Instant {
 /** A headway or an old timetable gives no exact departure. */
 export function departureText(ride: Leg, { t, clock }: Words): string {
   const time = clock(dueAt(ride));
-  return ride.approximate ? t('common.about', { value: time }) : time;
+  return ride.approximate ? t('common.aboutTime', { time }) : time;
 }
 
 /** `Line 2 from Sillim, 14:36` */

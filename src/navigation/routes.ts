@@ -1,10 +1,10 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Day } from '@/domain/time';
+import type { Day, Instant } from '@/domain/time';
 
 export type TabRoutes = {
-  Today: { day?: Day } | undefined;
+  Today: { day?: Day; focusAt?: Instant } | undefined;
   Calendar: undefined;
   Friends: { code?: string } | undefined;
   Settings: undefined;

@@ -10,6 +10,7 @@ import {
 import { useStore } from 'zustand';
 import { useCore } from '@/stores/hooks';
 import { paletteFor, SWATCHES, type Palette } from './palette';
+import { sharedStyle } from './sharedStyle';
 import { fonts, typeScale, type TextVariant } from './tokens';
 
 const ThemeContext = createContext({ palette: paletteFor(SWATCHES.blue, false), fontScale: 1 });
@@ -21,13 +22,13 @@ export const useFontScale = (): number => useContext(ThemeContext).fontScale;
 export function useTextStyle(variant: TextVariant, maxScale = Infinity): TextStyle {
   const { font, size, line, maxScale: ownLimit } = typeScale[variant];
   const scale = Math.min(useFontScale(), ownLimit, maxScale);
-  return {
+  return sharedStyle(`${variant} ${scale}`, () => ({
     fontFamily: font,
     fontSize: size * scale,
     lineHeight: line * scale,
     fontVariant: ['tabular-nums'],
     letterSpacing: font === fonts.heavy ? -0.02 * size : 0,
-  };
+  }));
 }
 
 function paperTheme(palette: Palette): MD3Theme {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { weeksOfMonth } from '@/domain/months';
 import type { Day } from '@/domain/time';
 import { useWords } from '@/stores/hooks';
+import { filledWith } from '@/theme/sharedStyle';
 import { usePalette } from '@/theme/ThemeProvider';
 import { space, TARGET } from '@/theme/tokens';
 import { Tap } from '../Press';
@@ -40,7 +41,7 @@ export function MonthGrid({
         onPress={() => onPress(day)}
         style={[styles.cell, { minHeight: cellHeight }]}
       >
-        <View style={[styles.number, isHighlighted && { backgroundColor: accent.solid }]}>
+        <View style={[styles.number, isHighlighted && filledWith(accent.solid)]}>
           <Text
             variant="strong"
             maxScale={1.35}

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 
 const SWIPE_DISTANCE = 40;
 
@@ -12,13 +13,18 @@ export function Swipe({
   onTurn(step: 1 | -1): void;
   children: ReactNode;
 }): ReactNode {
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-SWIPE_DISTANCE / 2, SWIPE_DISTANCE / 2])
-    .failOffsetY([-SWIPE_DISTANCE / 2, SWIPE_DISTANCE / 2])
-    .onEnd(({ translationX }) => {
-      if (Math.abs(translationX) >= SWIPE_DISTANCE) onTurn(translationX < 0 ? 1 : -1);
-    });
+  const turn = useLatestCallback(onTurn);
+  const pan = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .activeOffsetX([-SWIPE_DISTANCE / 2, SWIPE_DISTANCE / 2])
+        .failOffsetY([-SWIPE_DISTANCE / 2, SWIPE_DISTANCE / 2])
+        .onEnd(({ translationX }) => {
+          if (Math.abs(translationX) >= SWIPE_DISTANCE) turn(translationX < 0 ? 1 : -1);
+        }),
+    [turn],
+  );
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View collapsable={false}>{children}</View>

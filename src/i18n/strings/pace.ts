@@ -19,7 +19,7 @@ export const pace = bilingual({
     privacy: 'Worked out on this phone only. Forgotten taps don’t count.',
   },
   ko: {
-    title: '나의 실제 속도',
+    title: '내 실제 준비 시간',
     proposal: '“{{level}}” 준비에 보통 {{minutes}}분 걸려요',
     proposalText: '지금은 {{minutes}}분으로 계산하고 있어요. 실제 속도에 맞출까요?',
     keep: '{{minutes}}분 유지',

@@ -35,12 +35,17 @@ export function createDatabase(platform: Pick<Platform, 'storage' | 'clock'>): D
   const state = createStore<DatabaseState>(() => ({ phase: 'opening', damaged: 0 }));
   const disk = new Disk(platform);
   const serial = createSerial();
-  const tables: Pick<Table<unknown>, 'open'>[] = [];
+  const tables: Pick<Table<unknown>, 'prefix' | 'open'>[] = [];
   let opening: Promise<void> | undefined;
 
   async function openTables(keys: string[]): Promise<void> {
     const now = platform.clock.now();
-    for (const table of tables) await table.open(keys, now - OPENING_SPAN, now + OPENING_SPAN);
+    const byPrefix = new Map<string, string[]>(tables.map(({ prefix }) => [prefix, []]));
+    for (const key of keys)
+      byPrefix.get(key.slice(0, key.indexOf('/', key.indexOf('/') + 1) + 1))?.push(key);
+    for (const table of tables) {
+      await table.open(byPrefix.get(table.prefix) ?? [], now - OPENING_SPAN, now + OPENING_SPAN);
+    }
   }
 
   function open(): Promise<void> {
@@ -59,6 +64,7 @@ export function createDatabase(platform: Pick<Platform, 'storage' | 'clock'>): D
 
   const host: TableHost = {
     disk,
+    open,
     inTurn: (task) => open().then(() => serial(task)),
     onDamaged: () => state.setState(({ damaged }) => ({ damaged: damaged + 1 })),
   };

@@ -18,6 +18,7 @@ export interface TableOptions<T> {
 
 export interface TableHost {
   disk: Disk;
+  open(): Promise<void>;
   /** Runs once the store is open, one task at a time. */
   inTurn<R>(task: () => Promise<R>): Promise<R>;
   onDamaged(): void;
@@ -42,7 +43,7 @@ export class Table<T> {
   readonly store = createStore<TableState<T>>(() => ({ rows: new Map(), values: [] }));
   /** The month of each stored record that has not been read. */
   private readonly unread = new Map<string, string>();
-  private readonly prefix: string;
+  readonly prefix: string;
   private readonly rowSchema: z.ZodType<Row<T>>;
 
   constructor(
@@ -108,13 +109,12 @@ export class Table<T> {
     });
   }
 
-  /** Starts again from the keys on disk. Only the database calls this, in its turn. */
+  /** Starts again from its keys on disk. Only the database calls this, in its turn. */
   async open(keys: string[], from: Instant, to: Instant): Promise<void> {
     const [first, last] = [monthOf(from), monthOf(to)];
     this.unread.clear();
     this.publish([...this.store.getState().rows.keys()].map((id) => [id, undefined]));
     for (const key of keys) {
-      if (!key.startsWith(this.prefix)) continue;
       const monthEnd = key.indexOf('/', this.prefix.length);
       this.unread.set(key.slice(monthEnd + 1), key.slice(this.prefix.length, monthEnd));
     }
@@ -124,7 +124,8 @@ export class Table<T> {
   }
 
   private async load(isWanted: (month: string) => boolean): Promise<void> {
-    const ids = await this.host.inTurn(async () => this.unreadIds(isWanted));
+    await this.host.open();
+    const ids = this.unreadIds(isWanted);
     for (let index = 0; index < ids.length; index += LOAD_BATCH) {
       await this.host.inTurn(() => this.read(ids.slice(index, index + LOAD_BATCH)));
     }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Text } from '@/components/Text';
 import { holidayOn, type Holiday } from '@/domain/holidays';
 import type { Occurrence } from '@/domain/occurrences';
@@ -10,6 +10,7 @@ import { usePalette } from '@/theme/ThemeProvider';
 import { typeScale } from '@/theme/tokens';
 
 const MOST_DOTS = 3;
+const DOT_PITCH = 9;
 /** As shares of the font size. */
 const LETTER_WIDTH = { hangul: 0.88, latin: 0.52 };
 
@@ -37,29 +38,32 @@ function HolidayName({ holiday }: { holiday: Holiday }): ReactNode {
   );
 }
 
+/** The later dots are the first one's shadows, so that a month is a third of the views. */
+function dotsStyle([first, ...others]: string[]): ViewStyle {
+  return {
+    backgroundColor: first,
+    marginRight: others.length * DOT_PITCH,
+    boxShadow:
+      others.map((color, index) => `${(index + 1) * DOT_PITCH}px 0 0 ${color}`).join(', ') ||
+      undefined,
+  };
+}
+
 export function DayMarks({ day, occurrences }: { day: Day; occurrences: Occurrence[] }): ReactNode {
   const { dark } = usePalette();
   const holiday = holidayOn(day);
+  const colors = occurrences
+    .slice(0, MOST_DOTS)
+    .map(({ choices: { color } }) => (dark ? toneFor(color, dark).solid : color));
   return (
     <>
-      <View style={styles.dots}>
-        {occurrences.slice(0, MOST_DOTS).map(({ choices }, index) => (
-          <View
-            key={index}
-            style={[
-              styles.dot,
-              { backgroundColor: dark ? toneFor(choices.color, dark).solid : choices.color },
-            ]}
-          />
-        ))}
-      </View>
+      <View style={[styles.dot, dotsStyle(colors)]} />
       {holiday && <HolidayName holiday={holiday} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  dots: { height: 9, flexDirection: 'row', alignItems: 'center', gap: 3 },
-  dot: { width: 6, height: 6, borderRadius: 3 },
+  dot: { width: 6, height: 6, marginVertical: 2, borderRadius: 3 },
   holiday: { marginHorizontal: -3, letterSpacing: -0.3 },
 });

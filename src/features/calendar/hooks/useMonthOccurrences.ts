@@ -17,12 +17,9 @@ export function useMonthOccurrences(month: Day): Map<Day, Occurrence[]> {
     for (const occurrence of occurrencesBetween(appointments, from, to)) {
       if (!isAttending(occurrence.appointment)) continue;
       const last = dayOf(Math.min(occurrence.end, to) - 1, zone);
-      for (
-        let day = dayOf(Math.max(occurrence.start, from), zone);
-        day <= last;
-        day = shiftDay(day, 1)
-      ) {
-        byDay.set(day, [...(byDay.get(day) ?? []), occurrence]);
+      for (let day = dayOf(Math.max(occurrence.start, from), zone); ; day = shiftDay(day, 1)) {
+        if (!byDay.get(day)?.push(occurrence)) byDay.set(day, [occurrence]);
+        if (day >= last) break;
       }
     }
     return byDay;

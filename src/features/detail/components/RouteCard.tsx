@@ -11,11 +11,21 @@ import { useCore, useWords } from '@/stores/hooks';
 import { radius } from '@/theme/tokens';
 import { MAP_HEIGHT, RouteDiagram } from './RouteDiagram';
 
-function restsOnText({ source, route }: Plan, { t, name, date }: Words): string {
-  const basis = source === 'typed' || source === 'cached' ? source : (route?.basis ?? 'distance');
+function basisText({ source, route }: Plan, { t }: Words): string {
+  if (source === 'typed' || source === 'cached') return t(`detail.restsOn.${source}`);
+  if (route?.caveat === 'farFromStop') return t('detail.restsOn.partly');
+  const isOld =
+    route?.legs.some(({ kind, approximate }) => kind === 'rail' && approximate) &&
+    route.legs.every(({ kind }) => kind !== 'bus');
+  return t(`detail.restsOn.${isOld ? 'oldTimetable' : (route?.basis ?? 'distance')}`);
+}
+
+function restsOnText(plan: Plan, words: Words): string {
+  const { name, date } = words;
   const datasets =
-    route?.datasets.map((dataset) => `${name(dataset)} · ${date(dataset.date, 'withYear')}`) ?? [];
-  return [t(`detail.restsOn.${basis}`), ...datasets].join('\n');
+    plan.route?.datasets.map((dataset) => `${name(dataset)} · ${date(dataset.date, 'withYear')}`) ??
+    [];
+  return [basisText(plan, words), ...datasets].join('\n');
 }
 
 export function RouteCard({ plan }: { plan: Plan }): ReactNode {

@@ -43,12 +43,14 @@ export function EditorForm({ initial, editing, navigation }: Props): ReactNode {
   const showSaved = useEffectEvent((occurrence?: Occurrence) => {
     if (editing && occurrence) return navigation.popTo('Detail', { occurrenceId: occurrence.id });
     const day = occurrence && dayOf(occurrence.start, zone);
-    navigation.popTo('Tabs', { screen: 'Today', params: { day: day === today ? undefined : day } });
+    const params = { day: day === today ? undefined : day, focusAt: occurrence?.start };
+    navigation.popTo('Tabs', { screen: 'Today', params });
   });
   useEffect(() => saved && showSaved(saved.occurrence), [saved]);
 
   function saveOrShowErrors(): void {
     if (save()) return;
+    form.showAllErrors();
     const { prep, travel, bring, ...above } = draftErrors(form.draft);
     if (Object.keys(above).length > 0) scroller.current?.scrollTo({ y: 0 });
     else scroller.current?.scrollToEnd();

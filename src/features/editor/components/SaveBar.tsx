@@ -10,7 +10,10 @@ import { useNow, useWords } from '@/stores/hooks';
 
 function summary(plan: Plan, now: Instant, { t, clock }: Words): [caption: string, times: string] {
   if (minutesBetween(plan.leaveAt, now) > 0 && now < plan.occurrence.start) {
-    return [t('today.leave'), t('trip.arriving', { time: clock(arrivalIfLeaving(plan, now)) })];
+    return [
+      `${t('today.leave')} (${t('common.basis.estimate')})`,
+      t('trip.arriving', { time: clock(arrivalIfLeaving(plan, now)) }),
+    ];
   }
   const estimate = isEstimate(plan) ? ` (${t('common.basis.estimate')})` : '';
   return plan.prepMinutes > 0

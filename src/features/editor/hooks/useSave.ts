@@ -19,7 +19,7 @@ interface Saving {
 }
 
 export function useSave(form: DraftForm, editing: Occurrence | undefined): Saving {
-  const { appointments, recentPlaces, settings, statuses, plans, track } = useCore();
+  const { appointments, recentPlaces, settings, statuses, plans, planner, track } = useCore();
   const words = useWords();
   const toast = useToast();
   const [scopes, setScopes] = useState<Scope[]>();
@@ -56,11 +56,11 @@ export function useSave(form: DraftForm, editing: Occurrence | undefined): Savin
     const record = editing
       ? await appointments.edit(editing, editBetween(editing, draft), scope, form.newId)
       : await appointments.create(draft, form.newId);
+    await track(planner.apply());
     finish(record, preview);
   }
 
   function save(scope?: Scope): boolean {
-    form.showAllErrors();
     const draft = checkDraft(form.draft);
     if (!draft || !form.plan) return false;
     const edit = editing && editBetween(editing, draft);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Press } from '@/components/Press';
@@ -6,7 +6,7 @@ import { useWords } from '@/stores/hooks';
 import { usePalette } from '@/theme/ThemeProvider';
 import { space } from '@/theme/tokens';
 
-export function AddButton({ onPress }: { onPress(): void }): ReactNode {
+export const AddButton = memo(function AddButton({ onPress }: { onPress(): void }): ReactNode {
   const { t } = useWords();
   const { accent } = usePalette();
   return (
@@ -21,7 +21,7 @@ export function AddButton({ onPress }: { onPress(): void }): ReactNode {
       <Icon name="plus" size={30} color={accent.onSolid} />
     </Press>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

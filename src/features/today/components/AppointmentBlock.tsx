@@ -6,6 +6,7 @@ import { Tap } from '@/components/Press';
 import { Text } from '@/components/Text';
 import { FriendChips } from '@/features/sharing';
 import { useWords } from '@/stores/hooks';
+import { filledWith } from '@/theme/sharedStyle';
 import { useFontScale, usePalette } from '@/theme/ThemeProvider';
 import { space } from '@/theme/tokens';
 import type { BlockProps } from './blockProps';
@@ -35,7 +36,7 @@ export function AppointmentBlock({ plan, frame, onPress }: BlockProps): ReactNod
       onPress={onPress}
       style={[styles.block, frame, { backgroundColor: surface, boxShadow: shadow }]}
     >
-      <View style={[styles.stripe, { backgroundColor: occurrence.choices.color }]} />
+      <View style={[styles.stripe, filledWith(occurrence.choices.color)]} />
       <View
         style={[
           styles.content,

@@ -16,21 +16,22 @@ interface Props {
   plans: Plan[];
   dayStart: Instant;
   dayEnd: Instant;
+  focusAt?: Instant;
 }
 
 /** On a short screen the header scrolls away with the day, and the day is not scrolled to now. */
-export function DayView({ header, notices, plans, dayStart, dayEnd }: Props): ReactNode {
+export function DayView({ header, notices, plans, dayStart, dayEnd, focusAt }: Props): ReactNode {
   const { t } = useWords();
   const { background } = usePalette();
   const pinsHeader = useHasRoomForHero();
   const blocks = useMemo(() => layOutDay(plans, dayStart, dayEnd), [plans, dayStart, dayEnd]);
-  const scale = useTimeScale(blocks, dayStart, dayEnd);
+  const scale = useTimeScale(blocks, dayStart, dayEnd, focusAt);
 
   const scroller = useRef<ScrollView>(null);
   const showWhatMatters = useEffectEvent(() => {
     if (pinsHeader) scroller.current?.scrollTo({ y: scale.focusY, animated: false });
   });
-  useEffect(() => showWhatMatters(), [dayStart, plans.length, scale.first]);
+  useEffect(() => showWhatMatters(), [dayStart, focusAt, plans.length, scale.first]);
 
   const top = (
     <>

@@ -8,6 +8,7 @@ import { firstRide, isEstimate, type Plan } from '@/domain/plan';
 import { departureText, modeText } from '@/i18n/trips';
 import type { Words } from '@/i18n/words';
 import { useWords } from '@/stores/hooks';
+import { filledWith } from '@/theme/sharedStyle';
 import { useFontScale, usePalette } from '@/theme/ThemeProvider';
 import type { BlockProps } from './blockProps';
 
@@ -54,7 +55,7 @@ export function LeadInBlock({
     <Tap
       aria-label={`${title}, ${detail}`}
       onPress={onPress}
-      style={[styles.block, frame, { backgroundColor: soft }, width < 110 && styles.tight]}
+      style={[styles.block, frame, filledWith(soft), width < 110 && styles.tight]}
     >
       {height >= 13 && width >= 30 && (
         <>

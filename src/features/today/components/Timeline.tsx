@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/Text';
-import { MINUTE, type Instant } from '@/domain/time';
+import { HOUR, MINUTE, type Instant } from '@/domain/time';
 import { useWords } from '@/stores/hooks';
+import { filledWith } from '@/theme/sharedStyle';
 import { useFontScale, usePalette } from '@/theme/ThemeProvider';
 import { space } from '@/theme/tokens';
 import type { TimeScale } from '../hooks/useTimeScale';
@@ -13,10 +14,29 @@ import type { BlockProps } from './blockProps';
 import { LeadInBlock } from './LeadInBlock';
 
 const GAP = 3;
+const RULE_HEIGHT = 28;
 const LABEL_WIDTH = 48;
 const LABEL_MAX_SCALE = 1.4;
 /** An hour's label makes way for the now-line's when they are this close. */
 const LABEL_CLEARANCE = 10 * MINUTE;
+
+interface RuleProps {
+  label: string;
+  gutter: number;
+  spacing: number;
+}
+
+const HourRule = memo(function HourRule({ label, gutter, spacing }: RuleProps): ReactNode {
+  const { border } = usePalette();
+  return (
+    <View aria-hidden style={[styles.rule, { marginBottom: spacing - RULE_HEIGHT / 2 }]}>
+      <Text variant="caption" muted maxScale={LABEL_MAX_SCALE} style={{ width: gutter }}>
+        {label}
+      </Text>
+      <View style={[styles.line, filledWith(border)]} />
+    </View>
+  );
+});
 
 const PlacedBlock = memo(function PlacedBlock({
   block: { kind, plan },
@@ -51,13 +71,13 @@ export function Timeline({ dayStart, blocks, scale }: Props): ReactNode {
 
   return (
     <View style={[styles.timeline, { height: yOf(hours[hours.length - 1]) }]}>
-      {hours.map((hour, index) => (
-        <View key={index} aria-hidden style={[styles.rule, { top: yOf(hour) }]}>
-          <Text variant="caption" muted maxScale={LABEL_MAX_SCALE} style={{ width: gutter }}>
-            {now !== undefined && Math.abs(hour - now) < LABEL_CLEARANCE ? '' : clock(hour)}
-          </Text>
-          <View style={[styles.line, { backgroundColor: border }]} />
-        </View>
+      {hours.map((hour) => (
+        <HourRule
+          key={hour - dayStart}
+          label={now !== undefined && Math.abs(hour - now) < LABEL_CLEARANCE ? '' : clock(hour)}
+          gutter={gutter}
+          spacing={yOf(hours[0] + HOUR)}
+        />
       ))}
       {blocks.map((block) => {
         const [top, bottom] = [yOf(block.from), yOf(block.to)];
@@ -79,7 +99,7 @@ export function Timeline({ dayStart, blocks, scale }: Props): ReactNode {
         <View
           role="img"
           aria-label={t('today.nowLine', { time: clock(now) })}
-          style={[styles.rule, { top: yOf(now) }]}
+          style={[styles.rule, styles.now, { top: yOf(now) }]}
         >
           <Text
             variant="small"
@@ -89,8 +109,8 @@ export function Timeline({ dayStart, blocks, scale }: Props): ReactNode {
           >
             {clock(now)}
           </Text>
-          <View style={[styles.dot, { backgroundColor: danger.solid }]} />
-          <View style={[styles.line, styles.nowLine, { backgroundColor: danger.solid }]} />
+          <View style={[styles.dot, filledWith(danger.solid)]} />
+          <View style={[styles.line, styles.nowLine, filledWith(danger.solid)]} />
         </View>
       )}
     </View>
@@ -100,15 +120,12 @@ export function Timeline({ dayStart, blocks, scale }: Props): ReactNode {
 const styles = StyleSheet.create({
   timeline: { margin: space.lg, marginVertical: space.xl },
   rule: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    height: 28,
-    marginTop: -15,
+    height: RULE_HEIGHT,
+    marginTop: -RULE_HEIGHT / 2,
     flexDirection: 'row',
     alignItems: 'center',
-    pointerEvents: 'none',
   },
+  now: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   line: { flex: 1, height: 1 },
   nowLine: { height: 1.5, opacity: 0.4 },
   dot: { width: 8, height: 8, borderRadius: 4 },

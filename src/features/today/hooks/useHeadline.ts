@@ -89,6 +89,10 @@ export function useHeadline(day: Day, plans: Plan[]): Headline | null {
   if (step && dayOf(step.plan.prepStartAt - TONIGHT, zone) <= today) {
     return stepHeadline(step, arrival?.arriveAt, day, now, words);
   }
+  const running = plans.findLast(
+    ({ occurrence }) => occurrence.start <= now && now < occurrence.end,
+  );
+  if (running) return { title: t('today.underWay'), card: plannedCard(running, day, words) };
   const title = t(plans.length > 0 ? 'today.allDone' : 'today.nothingToday');
   return { title, card: step && plannedCard(step.plan, day, words) };
 }

@@ -9,7 +9,7 @@ export interface TimeScale {
   /** Undefined on other days. */
   now?: Instant;
   yOf(instant: Instant): number;
-  /** Where to scroll: to now, or on to the next block if that is far off. */
+  /** Where to scroll: to what was just saved, to now, or to the next block if that is far off. */
   focusY: number;
 }
 
@@ -18,8 +18,18 @@ const LEAST_HOURS = 4;
 const NEAR = 2.5 * HOUR;
 const LEAD_IN = 20 * MINUTE;
 
+function nowOrNextBlock(blocks: Block[], now: Instant): Instant {
+  const next = blocks.find(({ to }) => to > now) ?? blocks.at(-1);
+  return next && (next.to < now || next.from - now > NEAR) ? next.from : now;
+}
+
 /** Whole hours around the day's blocks, at one even scale. */
-export function useTimeScale(blocks: Block[], dayStart: Instant, dayEnd: Instant): TimeScale {
+export function useTimeScale(
+  blocks: Block[],
+  dayStart: Instant,
+  dayEnd: Instant,
+  focusAt?: Instant,
+): TimeScale {
   const clock = useNow();
   const perMinute = POINTS_PER_MINUTE * Math.max(1, useFontScale());
   const now = clock >= dayStart && clock < dayEnd ? clock : undefined;
@@ -36,8 +46,7 @@ export function useTimeScale(blocks: Block[], dayStart: Instant, dayEnd: Instant
   );
   const yOf = (instant: Instant): number => ((instant - first) / MINUTE) * perMinute;
 
-  const next = now === undefined ? undefined : (blocks.find(({ to }) => to > now) ?? blocks.at(-1));
-  const focus =
-    now === undefined || !next ? first : next.to < now || next.from - now > NEAR ? next.from : now;
+  const saved = blocks.find(({ plan }) => plan.occurrence.start === focusAt);
+  const focus = saved?.from ?? (now === undefined ? first : nowOrNextBlock(blocks, now));
   return { first, hours, now, yOf, focusY: Math.max(0, yOf(focus - LEAD_IN)) };
 }

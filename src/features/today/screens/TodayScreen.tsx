@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, type ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { instantAt, shiftDay, type Day } from '@/domain/time';
+import useLatestCallback from 'use-latest-callback';
+import type { Plan } from '@/domain/plan';
+import { instantAt, shiftDay } from '@/domain/time';
 import type { TabProps } from '@/navigation/routes';
 import { useToday, useWords } from '@/stores/hooks';
 import { useAnswersFor, usePlansBetween } from '@/stores/planHooks';
@@ -9,21 +11,22 @@ import { AddButton } from '../components/AddButton';
 import { DayView } from '../components/DayView';
 import { TodayHeader } from '../components/TodayHeader';
 import { TodayNotices } from '../components/TodayNotices';
+import { useShownDay } from '../hooks/useShownDay';
 
-export function TodayScreen({ route, navigation }: TabProps<'Today'>): ReactNode {
+/** Asks the server about a day beyond the alert window, once that day has been drawn. */
+function MissingAnswers({ plans }: { plans: Plan[] }): null {
+  useAnswersFor(useDeferredValue(plans, []).map(({ trip }) => trip));
+  return null;
+}
+
+export function TodayScreen({ route }: TabProps<'Today'>): ReactNode {
   const { navigate } = useNavigation();
   const { zone } = useWords();
   const today = useToday();
-  const day = route.params?.day ?? today;
+  const { day, focusAt, showDay } = useShownDay(route.params);
   const [dayStart, dayEnd] = [day, shiftDay(day, 1)].map((it) => instantAt(it, 0, zone));
+  const add = useLatestCallback(() => navigate('Editor', { day }));
   const plans = usePlansBetween(dayStart, dayEnd);
-  useAnswersFor(day >= today ? plans.map(({ trip }) => trip) : []);
-
-  // Today is stored as no day at all, so that the screen turns over at midnight.
-  const showDay = useCallback(
-    (chosen: Day) => navigation.setParams({ day: chosen === today ? undefined : chosen }),
-    [navigation, today],
-  );
 
   return (
     <View style={styles.screen}>
@@ -33,8 +36,10 @@ export function TodayScreen({ route, navigation }: TabProps<'Today'>): ReactNode
         plans={plans}
         dayStart={dayStart}
         dayEnd={dayEnd}
+        focusAt={focusAt}
       />
-      <AddButton onPress={() => navigate('Editor', { day })} />
+      <AddButton onPress={add} />
+      {day >= today && <MissingAnswers plans={plans} />}
     </View>
   );
 }
