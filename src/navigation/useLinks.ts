@@ -1,6 +1,7 @@
 import {
   getActionFromState,
   getStateFromPath,
+  StackActions,
   type LinkingOptions,
   type NavigationContainerRef,
 } from '@react-navigation/native';
@@ -38,7 +39,13 @@ export function useLinks(navigation: NavigationContainerRef<StackRoutes>, isRead
     links.setState({ waiting: null });
     try {
       const state = getStateFromPath(waiting.replace(LINK_PREFIX, ''), PATHS);
-      const action = state && getActionFromState(state, PATHS);
+      if (!state) return;
+      const [{ name, params }] = state.routes;
+      // A reused screen would keep its open sheet, and so delete or share the wrong appointment.
+      const action =
+        name === navigation.getCurrentRoute()?.name
+          ? StackActions.replace(name, params)
+          : getActionFromState(state, PATHS);
       if (action) navigation.dispatch(action);
     } catch {
       // A malformed link from another app leads nowhere.

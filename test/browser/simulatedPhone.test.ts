@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
+import { detailLink } from '@/domain/links';
 import { clockText, SEOUL } from '@/domain/time';
 import { HOST } from '../../dev/stack';
 import { stack } from '../support/stack';
+import { on } from './screens';
 import { openPhone } from './support/phone';
 
 const times = (alerts) => alerts.map(({ at }) => clockText(at, SEOUL));
@@ -49,6 +51,23 @@ test('a kill keeps storage and alerts, and a button then runs the app with no sc
   await phone.reinstall();
   expect(await phone.core((core) => core.settings.get().home)).toBeNull();
   expect(await phone.pending()).toEqual([]);
+});
+
+test("an alert's tap does not carry another appointment's delete question over", async () => {
+  const phone = await openPhone({ home: '신림' });
+  const { button, heading } = on(phone.page);
+  await phone.answerPlans(20);
+  const daily = { mode: 'car', repeat: { rule: 'daily', until: '2027-03-11' } } as const;
+  await phone.add({ ...daily, title: 'Gym', place: '강남', start: '15:00' });
+  const other = await phone.add({ ...daily, title: 'Class', place: '잠실', start: '19:00' });
+  await phone.openUrl(detailLink(`${other}@2027-03-09`));
+  await button('Delete').click();
+  await heading('Which dates should go?').waitFor();
+
+  await phone.setClock('14:10');
+  await phone.tap();
+  await heading('Gym').waitFor();
+  expect(await heading('Which dates should go?').count()).toBe(0);
 });
 
 test('a jam moves the alerts of a drive earlier', async () => {
