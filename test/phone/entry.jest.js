@@ -15,7 +15,8 @@ const complaints = ['error', 'warn'].map((level) => jest.spyOn(console, level));
 const sees = (text) => phone.screens.screen.findAllByText(text);
 async function tap(name, role = 'button') {
   const { screen, fireEventAsync } = phone.screens;
-  await fireEventAsync.press((await screen.findAllByRole(role, { name })).at(-1));
+  const touch = { timeStamp: Date.now(), nativeEvent: {} };
+  await fireEventAsync.press((await screen.findAllByRole(role, { name })).at(-1), touch);
 }
 
 const seoulTime = (instant) => new Date(instant + 9 * 3_600_000).toISOString().slice(11, 16);
