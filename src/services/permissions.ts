@@ -1,5 +1,6 @@
 import type { PermissionResponse } from 'expo';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { CHANNELS } from './alerts/channels';
 import type { Tray } from './alerts/tray';
 import type { Base } from './base';
 
@@ -20,9 +21,19 @@ type Ask = () => Promise<PermissionResponse>;
 export function createPermissions({ platform }: Base, tray: Tray): Permissions {
   const { notifications, location, linking } = platform;
   const granted = createStore<Partial<Record<Permission, boolean>>>(() => ({}));
+
+  /** Android lets the trips' channel be switched off alone, which stops their alerts just as well. */
+  async function readNotifications(): Promise<PermissionResponse> {
+    const response = await notifications.getPermissionsAsync();
+    if (!response.granted || platform.os !== 'android') return response;
+    const channel = await notifications.getNotificationChannelAsync(CHANNELS.trips);
+    const isOff = channel?.importance === notifications.AndroidImportance.NONE;
+    return isOff ? { ...response, granted: false, canAskAgain: false } : response;
+  }
+
   const system: Record<Permission, { read: Ask; prompt: Ask }> = {
     notifications: {
-      read: () => notifications.getPermissionsAsync(),
+      read: readNotifications,
       prompt: () => tray.prepare().then(() => notifications.requestPermissionsAsync()),
     },
     location: {

@@ -41,6 +41,7 @@ export function nativeModulesOf(phone) {
       setNotificationCategoryAsync: async (id, actions) => (phone.categories[id] = actions),
     },
     ExpoNotificationChannelManager: {
+      getNotificationChannelAsync: async (id) => phone.channels[id] ?? null,
       setNotificationChannelAsync: async (id, channel) => (phone.channels[id] = channel),
     },
     ExpoNotificationChannelGroupManager: {},

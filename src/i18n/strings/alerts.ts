@@ -29,6 +29,7 @@ export const alerts = bilingual({
     reopenTitle: 'Open Seulseul to keep alerts coming',
     reopenBody:
       'That was the last alert your phone was holding. Opening the app sets the next ones.',
+    blocked: 'No alert can reach you until notifications are on.',
     widgetStale: 'Open the app to see what’s next',
   },
   ko: {
@@ -54,6 +55,7 @@ export const alerts = bilingual({
     night_other: '내일 약속이 {{count}}개 있어요',
     reopenTitle: '알림을 계속 받으려면 슬슬을 열어 주세요',
     reopenBody: '휴대폰에 예약된 마지막 알림이었어요. 앱을 열면 다음 알림이 예약돼요.',
+    blocked: '알림을 켜기 전에는 아무 알림도 울리지 않아요.',
     widgetStale: '앱을 열어 다음 약속을 확인하세요',
   },
 });

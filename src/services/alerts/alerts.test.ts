@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { soloPhone } from '../../../test/support/soloPhone';
+import { CHANNELS } from './channels';
 
 /** At 14:30, deletes the appointment that the one at 15:00 was to be reached from. */
 async function afterLosingItsOrigin(answer: () => number) {
@@ -43,4 +44,15 @@ test('Android sets near alarms again at every launch, and all of them once it is
   expect(setAgain()).toBe(3);
   await phone.after(phone.open());
   expect(setAgain()).toBe(6);
+});
+
+test("notifications count as off while Android's channel for trips is off", async () => {
+  const phone = await soloPhone({ os: 'android' });
+  await phone.add();
+  for (const isOn of [false, true]) {
+    phone.leave();
+    phone.notifications.switchChannel(CHANNELS.trips, isOn);
+    await phone.after(phone.open());
+    expect(phone.core.permissions.granted.getState().notifications).toBe(isOn);
+  }
 });

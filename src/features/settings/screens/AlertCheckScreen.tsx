@@ -38,7 +38,14 @@ export function AlertCheckScreen({ navigation }: StackProps<'AlertCheck'>): Reac
     ['location', granted.location, () => track(permissions.fix('location'))],
     ['backgroundLocation', granted.backgroundLocation, () => setExplaining(true)],
   ] as const;
-  const next = Math.min(...(health?.pending ?? []));
+
+  function nextAlertText(): string {
+    if (granted.notifications === false) return t('alerts.blocked');
+    if (!health?.pending.length) return t('settings.check.none');
+    const next = Math.min(...health.pending);
+    const when = `${words.date(dayOf(next, words.zone), 'short')} ${words.clock(next)}`;
+    return t('settings.check.next', { when });
+  }
 
   return (
     <Screen header={<TitleBar title={t('settings.check.title')} onBack={navigation.goBack} />}>
@@ -63,13 +70,7 @@ export function AlertCheckScreen({ navigation }: StackProps<'AlertCheck'>): Reac
         })}
       </Card>
       <Card title={t('settings.check.test')}>
-        <Text muted>
-          {health?.pending.length
-            ? t('settings.check.next', {
-                when: `${words.date(dayOf(next, words.zone), 'short')} ${words.clock(next)}`,
-              })
-            : t('settings.check.none')}
-        </Text>
+        {health && <Text muted>{nextAlertText()}</Text>}
         <Button
           icon="bell-ring-outline"
           label={t('settings.check.send')}
