@@ -27,15 +27,19 @@ const northOf = ({ lat, lng }: Point, meters: number): Point => ({
 });
 
 function PositionSection({ phone }: { phone: SimulatedPhone }): ReactNode {
-  const { position, geofences } = phone.state;
+  const { os, app, position, geofences } = phone.state;
   const metersTo = (station: Point): number => metersBetween(position, station);
   const [nearest] = STATIONS.toSorted((a, b) => metersTo(a) - metersTo(b));
   const meters = metersTo(nearest);
   const regions = Object.values(geofences).flat();
+  const warning =
+    os === 'android' && app === 'killed'
+      ? 'Android does not start an ended app for a geofence. Open or wake the app first.'
+      : undefined;
   return (
     <Section
       title="Position"
-      note={regions.length > 0 ? undefined : 'Geofences appear here while the app watches a trip.'}
+      note={regions.length > 0 ? warning : 'Geofences appear here while the app watches a trip.'}
     >
       <div className="card">
         <SelectRow
@@ -47,7 +51,8 @@ function PositionSection({ phone }: { phone: SimulatedPhone }): ReactNode {
         />
         {regions.map((region, index) => {
           const inside = isInside(region, position);
-          const label = `${inside ? 'Inside' : 'Outside'} the ${region.radius} m geofence`;
+          const end = region.identifier?.includes('|origin|') ? 'the start' : 'the place';
+          const label = `${inside ? 'Within' : 'Beyond'} ${region.radius} m of ${end}`;
           const target = northOf(centerOf(region), inside ? 2 * region.radius : 0);
           return (
             <Row key={index} icon="map-marker-radius-outline" label={label}>

@@ -56,7 +56,8 @@ export type PhoneSetup = Partial<
   Omit<PhoneState, 'permissions'> & { permissions: Partial<PhoneState['permissions']> }
 >;
 
-const NEAR_SILLIM_STATION = { lat: 37.4823, lng: 126.9277 };
+/** Inside the geofence around the demo home. */
+const NEAR_SILLIM_STATION = { lat: 37.4833, lng: 126.9287 };
 
 export function newPhoneState(setup: PhoneSetup = {}): PhoneState {
   return {
