@@ -4,6 +4,9 @@ import type { SimulatedPhone } from '../phone/phone';
 import { draftFrom, type Sketch, stationPlace } from './drafts';
 import { demoWeek } from './week';
 
+const POLL = 100;
+const PATIENCE = 30_000;
+
 export interface DemoPerson {
   names: { ko: string; en: string };
   homeStation: string;
@@ -58,7 +61,10 @@ export class DemoActor {
   async accept(appointmentId: string): Promise<void> {
     const { social, appointments } = this.core;
     await social.exchange();
-    if (!appointments.table.get(appointmentId)) throw new Error('the invitation did not arrive');
+    for (let waited = 0; !appointments.table.get(appointmentId); waited += POLL) {
+      if (waited >= PATIENCE) throw new Error('the invitation did not arrive');
+      await new Promise((resolve) => setTimeout(resolve, POLL));
+    }
     await social.sharing.accept(appointmentId);
   }
 

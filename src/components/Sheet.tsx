@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -24,8 +25,10 @@ export function Sheet({ title, text, onClose, children }: Props): ReactNode {
   const { t } = useWords();
   const { scrim, surface } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { TitleBar } from '@/components/Headers';
@@ -11,8 +12,10 @@ interface Props extends PlaceSearchProps {
 
 /** Place search over the whole screen. Picking closes it. */
 export function PlacePicker({ title, onClose, onPick, ...search }: Props): ReactNode {
+  const isFocused = useIsFocused();
   return (
     <Modal
+      visible={isFocused}
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
