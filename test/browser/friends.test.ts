@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { paths } from '@/api/schemas/documents';
+import { DOUBLE_TAP_TIME } from '@/components/strayTap';
 import { detailLink } from '@/domain/links';
 import { formatFriendCode, friendLink } from '@/services/friends/links';
 import { stationPlace } from '../../dev/demo/drafts';
@@ -13,6 +14,9 @@ import { type BrowserPhone, openPhone } from './support/phone';
 const DINNER = { title: 'Dinner', place: '강남', start: '15:00' };
 
 const press = ({ page }: BrowserPhone, name: string | RegExp) => on(page).button(name).click();
+/** For a sheet's button, which may lie where the one that opened the sheet was. */
+const confirm = (phone: BrowserPhone, name: string) =>
+  phone.page.waitForTimeout(DOUBLE_TAP_TIME).then(() => press(phone, name));
 const goTo = ({ page }: BrowserPhone, name: string) => on(page).tab(new RegExp(name)).click();
 const sees = ({ page }: BrowserPhone, text: string | RegExp) => on(page).sees(text);
 const isSound = async ({ page }: BrowserPhone) => expect(await faultsOn(page)).toEqual([]);
@@ -79,7 +83,7 @@ test('acceptance 5: a guest’s plan starts from the guest’s own home', async 
   expect(await jun.pending()).toHaveLength(3);
 
   await press(jun, 'Leave appointment');
-  await press(jun, 'Leave appointment');
+  await confirm(jun, 'Leave appointment');
   await sees(mina, 'Not coming');
   expect(await jun.pending()).toEqual([]);
 });
@@ -95,7 +99,7 @@ test('acceptance 10: signing in on a new phone restores friends and shared appoi
   for (const answer of [null, login]) {
     await mina.willSignInAs(answer);
     await press(mina, /^Sign in Optional/);
-    await press(mina, 'Login with Kakao');
+    await confirm(mina, 'Login with Kakao');
     await sees(mina, answer ? 'Everything is saved to your account' : /^Sign-in was cancelled/);
   }
 
@@ -103,7 +107,7 @@ test('acceptance 10: signing in on a new phone restores friends and shared appoi
   await mina.setPermission('notifications', 'granted');
   await mina.willSignInAs(login);
   await press(mina, /Sign in$/);
-  await press(mina, 'Login with Kakao');
+  await confirm(mina, 'Login with Kakao');
   await sees(mina, 'Dinner');
   await sees(mina, 'Film');
   await goTo(mina, 'Friends');
@@ -163,6 +167,13 @@ test('a newcomer picks a name, swaps codes, sees a conflict before answering, an
   await press(jun, 'Block');
   await press(jun, 'Unblock: Mina');
   await sees(jun, 'No friends yet');
+
+  let requests = 0;
+  jun.page.on('request', (it) => void (it.postData()?.includes('"action":"add"') && requests++));
+  await jun.page.getByLabel('Friend’s code').fill(await codeOf(mina));
+  await on(jun.page).button('Add friend').dblclick();
+  await sees(jun, 'Request sent to Mina');
+  expect(requests).toBe(1);
 });
 
 test('signing out warns of unsent changes, and deleting the account starts over', async () => {
@@ -174,8 +185,12 @@ test('signing out warns of unsent changes, and deleting the account starts over'
   await goTo(phone, 'Settings');
   await sees(phone, '1 change is waiting to be sent');
   await press(phone, 'Sign out');
-  await press(phone, 'Sign out');
+  await sees(phone, 'Sign out?');
+  const { x, y } = (await on(phone.page).button('Sign out').boundingBox())!;
+  await confirm(phone, 'Sign out');
   await sees(phone, '1 change hasn’t reached your account');
+  // An impatient second tap must not land on "Discard".
+  await phone.page.mouse.click(x + 40, y + 20);
   await isSound(phone);
   await press(phone, 'Discard and sign out');
   await sees(phone, 'Signed out');
@@ -183,10 +198,10 @@ test('signing out warns of unsent changes, and deleting the account starts over'
 
   await phone.setAirplane(false);
   await press(phone, /Sign in$/);
-  await press(phone, 'Sign in with Apple');
+  await confirm(phone, 'Sign in with Apple');
   await goTo(phone, 'Settings');
   await press(phone, 'Delete account');
-  await press(phone, 'Delete everything');
+  await confirm(phone, 'Delete everything');
   await sees(phone, 'Your account was deleted');
   expect(await phone.core((core) => core.settings.get().home)).toBeNull();
 });

@@ -1,4 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
+import equal from 'fast-deep-equal';
+import { useRef } from 'react';
 import { ApiError } from '@/api/client';
 import { CANCELLED } from '@/services/auth/prompts';
 import { SIGNED_OUT, UNREACHABLE } from '@/services/sync/cloud';
@@ -35,6 +37,8 @@ export function useAction<Input = void>(
     const status = error instanceof ApiError ? error.status : undefined;
     return t(`account.problem.${PROBLEMS[status as keyof typeof PROBLEMS] ?? 'failed'}`);
   };
+  // `isPending` disables a button only at the next render, which a double tap can beat.
+  const running = useRef<{ input: Input }>(undefined);
   const { mutate, isPending, variables, error, reset } = useMutation({
     mutationFn: task,
     networkMode: 'always',
@@ -42,9 +46,16 @@ export function useAction<Input = void>(
       if (!(error instanceof ApiError)) report(error);
       if (failure === 'toast') toast({ text: describe(error) });
     },
+    onSettled() {
+      running.current = undefined;
+    },
   });
   return {
-    run: (input) => mutate(input),
+    run(input) {
+      if (equal(running.current, { input })) return;
+      running.current = { input };
+      mutate(input);
+    },
     busy: isPending,
     input: isPending ? variables : undefined,
     problem: error ? describe(error) : undefined,
