@@ -5,7 +5,7 @@ import { dayOf, type Day, type Instant } from '@/domain/time';
 import type { Words } from '@/i18n/words';
 import type { Companion } from '@/services/friends/companions';
 
-export type ChipProps = ComponentProps<typeof Chip>;
+type ChipProps = ComponentProps<typeof Chip>;
 
 const ANSWER_ICONS = {
   pending: 'email-outline',
@@ -28,4 +28,23 @@ export function lastSeenChip(at: Instant, today: Day, { t, clock, date, zone }: 
   const day = dayOf(at, zone);
   const time = day === today ? clock(at) : `${date(day, 'numeric')} ${clock(at)}`;
   return { icon: 'cloud-off-outline', label: t('friends.people.lastSeen', { time }) };
+}
+
+/** A name, with whatever news there is. `stale` is the "last seen" chip, if the news may be old. */
+export function timelineChip(
+  companion: Companion,
+  stale: ChipProps | undefined,
+  words: Words,
+): ChipProps {
+  const { name, status, eta } = companion;
+  const chip = companionChip(companion, words);
+  const time = eta === null ? undefined : words.clock(eta);
+  const saying = (...news: (string | undefined)[]): ChipProps => ({
+    ...(stale ?? chip),
+    label: [name, ...news].filter(Boolean).join(' · '),
+  });
+  if (status !== 'idle') return saying(chip.label, stale?.label ?? time);
+  // Someone who is running late can give a time before they have started.
+  if (time) return saying(words.t('friends.people.eta', { time }), stale?.label);
+  return { ...chip, label: name };
 }

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { Chip } from '@/components/Chip';
 import type { Occurrence } from '@/domain/occurrences';
 import { STATUSES } from '@/domain/status';
-import type { Companion } from '@/services/friends/companions';
 import { useToday, useWords } from '@/stores/hooks';
-import { companionChip, lastSeenChip, type ChipProps } from '../chips';
+import { lastSeenChip, timelineChip } from '../chips';
 import { countThatFit, type Room } from '../fit';
 import { useCompany } from '../hooks/useCompany';
 
@@ -20,20 +19,11 @@ export function FriendChips({ occurrence, room = HOUR_LONG_BLOCK }: Props): Reac
   const words = useWords();
   const today = useToday();
   const { companions, lastSeenAt } = useCompany(occurrence);
-
-  function chipFor(companion: Companion): ChipProps {
-    const { name, status, eta } = companion;
-    const chip = companionChip(companion, words);
-    if (status === 'idle') return { icon: 'account-outline', label: name };
-    const stale = lastSeenAt ? lastSeenChip(lastSeenAt, today, words) : undefined;
-    const time = stale?.label ?? (eta && words.clock(eta));
-    return { ...(stale ?? chip), label: [name, chip.label, time].filter(Boolean).join(' · ') };
-  }
-
+  const stale = lastSeenAt ? lastSeenChip(lastSeenAt, today, words) : undefined;
   const chips = companions
     .filter(({ answer }) => answer !== 'declined')
     .sort((a, b) => STATUSES.indexOf(b.status) - STATUSES.indexOf(a.status))
-    .map(chipFor);
+    .map((companion) => timelineChip(companion, stale, words));
   const shown = countThatFit(
     chips.map(({ label }) => label),
     room,
