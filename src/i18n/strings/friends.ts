@@ -65,7 +65,7 @@ export const friends = bilingual({
       full: 'An appointment can have {{max}} guests.',
       addFriends: 'Add friends',
       home: 'This appointment is at your home',
-      homeText: 'Friends you invite will see its name, its address and where it is on the map.',
+      homeText: 'Your guests will see its name, its address and where it is on the map.',
       homeConfirm: 'Share anyway',
     },
     invitation: {

@@ -21,9 +21,11 @@ export interface Sharing {
   /** Uploads the appointment if need be, then invites. It needs a connection. */
   invite(appointmentId: string, friendIds: string[]): Promise<void>;
   uninvite(appointmentId: string, friendId: string): Promise<void>;
-  /** Answers are stored at once, and sent when they can be. Leaving later is declining. */
+  /** Answers are stored at once, and sent when they can be. */
   accept(appointmentId: string, choices?: Partial<Choices>): Promise<void>;
   decline(appointmentId: string): Promise<void>;
+  /** Declines after accepting, in every part into which the owner's edits have split a series. */
+  leave(appointmentId: string): Promise<void>;
 }
 
 interface Parts {
@@ -57,6 +59,11 @@ export function revealsHome({ event, exceptions }: Appointment, home: Place | nu
   return [event, ...Object.values(exceptions)].some(({ place }) => isAtHome(place, home));
 }
 
+/** `splitFrom` is whatever its owner wrote, so it counts only within that owner's appointments. */
+function continues(later: Appointment, earlier: Appointment): boolean {
+  return later.splitFrom === earlier.id && later.invite?.ownerId === earlier.invite?.ownerId;
+}
+
 export function createSharing(base: Base, { cloud, sync, appointments, statuses }: Parts): Sharing {
   const { table } = appointments;
 
@@ -75,14 +82,24 @@ export function createSharing(base: Base, { cloud, sync, appointments, statuses 
     });
   }
 
+  async function leave(id: string): Promise<void> {
+    const attended = table.values().filter(({ invite }) => invite?.state === 'accepted');
+    const parts = new Set(attended.filter((it) => it.id === id));
+    for (const part of parts) {
+      for (const it of attended) if (continues(it, part) || continues(part, it)) parts.add(it);
+      await answer(part.id, 'declined');
+    }
+  }
+
   // Someone who is on the way stays so when that date moves to a new series.
   sync.connection.onDocs(async (docs) => {
     for (const { path } of docs) {
       const later = table.get(appointmentIdOf(path) ?? '');
-      if (!later?.splitFrom) continue;
+      const earlier = later?.splitFrom && (await table.fetch(later.splitFrom));
+      if (!earlier || !continues(later, earlier)) continue;
       for (const { occurrenceId } of statuses.table.values()) {
         const { appointmentId, originalDay } = splitOccurrenceId(occurrenceId);
-        const moved = appointmentId === later.splitFrom && occurrenceOn(later, originalDay);
+        const moved = appointmentId === earlier.id && occurrenceOn(later, originalDay);
         if (!moved || moved.originalDay !== originalDay || statuses.table.get(moved.id)) continue;
         await statuses.carryOver(occurrenceId, moved.id);
       }
@@ -108,5 +125,6 @@ export function createSharing(base: Base, { cloud, sync, appointments, statuses 
     },
     accept: (id, choices) => answer(id, 'accepted', choices),
     decline: (id) => answer(id, 'declined'),
+    leave,
   };
 }

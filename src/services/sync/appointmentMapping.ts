@@ -92,14 +92,16 @@ export function appointmentMapping(base: Base, table: Table<Appointment>): Mappi
       const shared = sharedDocIn(copies, id);
       const me = participantDocSchema.safeParse(copies[paths.participant(id, uid)]?.data).data;
       const plan = planDocSchema.safeParse(copies[paths.plan(uid, id)]?.data).data;
-      if (!shared) return row;
+      const isOut = me?.invite === 'declined' || me?.invite === 'removed';
+      // A guest can get out even of an appointment that its owner has made unreadable.
+      if (!shared) return isOut && row?.value.invite ? undefined : row;
       if (shared.deleted) return undefined;
 
       const { ownerId, names, event, exceptions, skipped, splitFrom } = shared;
       let invite: Appointment['invite'] = null;
       if (ownerId !== uid && me?.role !== 'owner') {
         if (!me) return row;
-        if (me.invite === 'declined' || me.invite === 'removed') return undefined;
+        if (isOut) return undefined;
         invite = { state: me.invite, ownerId, ownerName: names[ownerId] ?? '' };
       }
       const own = row?.value ?? (splitFrom ? find(splitFrom) : undefined);

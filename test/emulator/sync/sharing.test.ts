@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { paths } from '@/api/schemas/documents';
 import { HOUR, MINUTE } from '@/domain/time';
+import { db, stamped } from '../../../functions/src/store';
 import { OVER_GRPC, twoFriends } from '../../support/sync/emulatorPhones';
 import { share, TODAY, type SyncPhone } from '../../support/sync/syncPhone';
 
@@ -158,6 +159,44 @@ describe('shared appointments', OVER_GRPC, () => {
 
     await mina.social.sharing.uninvite(later.id, jun.uid);
     await expect.poll(() => jun.record(later.id)).toBeUndefined();
+  });
+
+  test('leaving a series leaves each part into which it was split, and nothing else', async () => {
+    const { mina, jun } = await twoFriends();
+    const [id, other] = [await mina.add({ repeat: { rule: 'daily' } }), await mina.add()];
+    await share(id, mina, jun);
+    await share(other, mina, jun);
+    const later = await mina.edit(id, { event: { title: 'Supper' } }, 'following', '2027-03-12');
+    await expect.poll(() => jun.record(later.id)).toBeDefined();
+
+    await jun.social.sharing.leave(id);
+    await jun.phone.settled();
+    expect(Object.keys(await jun.records())).toEqual([other]);
+  });
+
+  test("an invitation that claims to continue someone else's series takes no status", async () => {
+    const { mina, jun } = await twoFriends();
+    const [own, claim] = [await jun.add(), await mina.add()];
+    await jun.setStatus(own, 'preparing');
+    await mina.core.appointments.table.update(claim, (it) => ({ ...it!, splitFrom: own }));
+    await share(claim, mina, jun);
+    expect(jun.core.statuses.table.values()).toMatchObject([
+      { occurrenceId: jun.occurrence(own).id, status: 'preparing' },
+    ]);
+  });
+
+  test('blocking the owner clears an appointment that the phone can no longer read', async () => {
+    const { mina, jun } = await twoFriends();
+    const id = await mina.add();
+    await share(id, mina, jun);
+    // The rules cannot check the values of this map.
+    await db()
+      .doc(paths.appointment(id))
+      .update(stamped({ exceptions: { [TODAY]: 'nonsense' } }));
+    await jun.reopen();
+    await jun.social.friends.act('block', mina.uid);
+    await jun.reopen();
+    expect(jun.record(id)).toBeUndefined();
   });
 
   test('a status set before sharing is there for the friend who is invited', async () => {

@@ -32,7 +32,7 @@ export function Participants({ occurrence, onInvite, onLeft }: Props): ReactNode
   if (companions.length === 0) return null;
 
   async function leave(): Promise<void> {
-    await sharing.decline(id);
+    await sharing.leave(id);
     toast({ text: t('friends.people.left') });
     onLeft?.();
   }
