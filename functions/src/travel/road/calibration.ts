@@ -18,6 +18,9 @@ export const ROAD_FIT = {
   badDaySpreads: 1.8,
 };
 
+/** A rush hour's spread is far wider than those fitted to, so past this it is not multiplied. */
+const WIDEST_FITTED_ALLOWANCE = 0.5;
+
 /** From this much traffic on, the daytime factor applies in full. */
 const DAYTIME_TRAFFIC = 0.7;
 
@@ -29,5 +32,6 @@ export function calibrate(
   const daytime = Math.min(1, trafficAt(leaveAt + (usualSeconds * 1000) / 2) / DAYTIME_TRAFFIC);
   const expected = fit.overheadSeconds + usualSeconds * mix(1, fit.daytimeFactor, daytime);
   const spread = usualSeconds && slowSeconds / usualSeconds - 1;
-  return { expected, badDay: expected * (1 + fit.badDaySpreads * spread) };
+  const allowance = Math.min(fit.badDaySpreads * spread, Math.max(spread, WIDEST_FITTED_ALLOWANCE));
+  return { expected, badDay: expected * (1 + allowance) };
 }
