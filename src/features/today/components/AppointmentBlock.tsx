@@ -12,7 +12,7 @@ import { space } from '@/theme/tokens';
 import type { BlockProps } from './blockProps';
 
 /** The heights, at normal text size, at which another line fits. */
-const ROOM_FOR = { time: 44, chips: 84, wrapping: 140 };
+const ROOM_FOR = { time: 44, chips: 84, wrapping: 140, secondTitle: 400 };
 const CHIP_ROW_HEIGHT = 30;
 const CONFLICT_CHIP_WIDTH = 92;
 
@@ -61,6 +61,11 @@ export function AppointmentBlock({ plan, frame, onPress }: BlockProps): ReactNod
             <FriendChips occurrence={occurrence} room={chipRoom} />
           </View>
         )}
+        {height >= ROOM_FOR.secondTitle && (
+          <Text variant="caption" muted numberOfLines={1} style={styles.foot}>
+            {`${occurrence.title} · –${clock(occurrence.end)}`}
+          </Text>
+        )}
       </View>
     </Tap>
   );
@@ -73,6 +78,7 @@ const styles = StyleSheet.create({
   short: { justifyContent: 'center', paddingVertical: 0 },
   narrow: { paddingLeft: 6, paddingRight: 2 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  foot: { marginTop: 'auto' },
   title: { flexShrink: 1 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
 });
