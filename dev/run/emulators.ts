@@ -90,6 +90,8 @@ export async function startEmulators(options: EmulatorOptions): Promise<Child> {
     env: {
       PACKS_DIR: packsDir,
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      // Java's second compiler would use more time than it saves in a short, light run.
+      JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
       METADATA_SERVER_DETECTION: 'none',
       NO_UPDATE_NOTIFIER: '1',
       npm_config_offline: 'true',

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { dayOf, dayToDate, type Instant } from '@/domain/time';
 
 /** `Tue 9 Mar` */

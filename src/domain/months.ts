@@ -1,4 +1,5 @@
-import { addMonths, getWeeksInMonth } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { getWeeksInMonth } from 'date-fns/getWeeksInMonth';
 import { dateToDay, dayToDate, shiftDay, weekdayOf, type Day } from './time';
 
 /** A month is named by its first day. */

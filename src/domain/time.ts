@@ -1,4 +1,6 @@
-import { addDays, differenceInCalendarDays, getISODay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { getISODay } from 'date-fns/getISODay';
 
 /** Epoch milliseconds. */
 export type Instant = number;

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { ko } from 'date-fns/locale/ko';
 import { createInstance, type TFunction } from 'i18next';

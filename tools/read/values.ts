@@ -1,4 +1,4 @@
-import { isExists } from 'date-fns';
+import { isExists } from 'date-fns/isExists';
 import { pointSchema, type Point } from '@/domain/geo';
 import type { Day } from '@/domain/time';
 import { DataError } from './dataError';

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { gunzipSync } from 'node:zlib';
-import { lastDayOfMonth } from 'date-fns';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { z } from 'zod';
 import { dateToDay, dayToDate, type Day } from '@/domain/time';
 import { SLOTS } from '../../functions/src/travel/road/week';

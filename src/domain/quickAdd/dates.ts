@@ -1,4 +1,5 @@
-import { addMonths, isExists } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { isExists } from 'date-fns/isExists';
 import { dateToDay, dayToDate, daysBetween, shiftDay, weekdayOf, type Day } from '../time';
 import {
   ENGLISH_NUMBER,

@@ -1,4 +1,4 @@
-import { endOfMonth } from 'date-fns';
+import { endOfMonth } from 'date-fns/endOfMonth';
 import type { Repeat } from '../appointment';
 import { dateToDay, dayToDate, type Day } from '../time';
 import { takeCalendarDate } from './dates';

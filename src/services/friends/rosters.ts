@@ -42,7 +42,7 @@ const rosterSchema = z.object({ participants: z.array(participantDocSchema), see
 /** Nobody starts getting ready earlier than this before an appointment. */
 const NEAR = 12 * HOUR;
 
-export function isNear({ start, end }: Occurrence, now: Instant): boolean {
+function isNear({ start, end }: Occurrence, now: Instant): boolean {
   return start - NEAR <= now && now < end;
 }
 

@@ -7,6 +7,14 @@ import { encodeWorld, WORLD_COOKIE } from '../../../dev/world';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 const MAC_CHROME = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
+const BROWSER_INTERFACE = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'InitialWebUI',
+  'WebUIReloadButton',
+  'PreloadTopChromeWebUI',
+];
 
 let browser: Promise<Browser> | undefined;
 let errors: string[] = [];
@@ -37,6 +45,8 @@ export async function newContext({ at = TEST_START, ...options }: WindowOptions)
     executablePath: findChromium(),
     args: [
       '--disable-quic',
+      // Each window would otherwise load the browser's own interface, which costs more than the app.
+      `--disable-features=${BROWSER_INTERFACE.join()}`,
       '--font-render-hinting=none',
       `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}, EXCLUDE localhost`,
     ],

@@ -12,7 +12,7 @@ import type { Traffic } from '../../../dev/world';
 import { newContext, type WindowOptions } from './chromium';
 import { answerPlans, type PlanAnswer } from './planAnswers';
 
-export { closeBrowser, takeConsoleErrors } from './chromium';
+export { closeBrowser } from './chromium';
 
 interface PhoneOptions
   extends PhoneSetup, Pick<WindowOptions, 'at' | 'colorScheme' | 'deviceScaleFactor'> {

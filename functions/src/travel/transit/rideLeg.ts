@@ -1,4 +1,4 @@
-import { subMonths } from 'date-fns';
+import { subMonths } from 'date-fns/subMonths';
 import { dateToDay, DAY, dayOf, dayToDate, SEOUL, type Instant } from '@/domain/time';
 import type { Dataset, Leg, Named, Waypoint } from '@/domain/travel';
 import { bisect } from '../../places/bisect';
