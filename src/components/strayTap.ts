@@ -4,7 +4,7 @@ export interface Touch {
   nativeEvent: { pageX: number; pageY: number };
 }
 
-export const DOUBLE_TAP_TIME = 350;
+const DOUBLE_TAP_TIME = 350;
 const DOUBLE_TAP_REACH = 16;
 
 let last = { control: undefined as unknown, at: -Infinity, x: 0, y: 0 };

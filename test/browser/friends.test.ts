@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { paths } from '@/api/schemas/documents';
-import { DOUBLE_TAP_TIME } from '@/components/strayTap';
 import { detailLink } from '@/domain/links';
 import { formatFriendCode, friendLink } from '@/services/friends/links';
 import { stationPlace } from '../../dev/demo/drafts';
@@ -14,9 +13,6 @@ import { type BrowserPhone, openPhone } from './support/phone';
 const DINNER = { title: 'Dinner', place: '강남', start: '15:00' };
 
 const press = ({ page }: BrowserPhone, name: string | RegExp) => on(page).button(name).click();
-/** For a sheet's button, which may lie where the one that opened the sheet was. */
-const confirm = (phone: BrowserPhone, name: string) =>
-  phone.page.waitForTimeout(DOUBLE_TAP_TIME).then(() => press(phone, name));
 const goTo = ({ page }: BrowserPhone, name: string) => on(page).tab(new RegExp(name)).click();
 const sees = ({ page }: BrowserPhone, text: string | RegExp) => on(page).sees(text);
 const isSound = async ({ page }: BrowserPhone) => expect(await faultsOn(page)).toEqual([]);
@@ -83,7 +79,7 @@ test('acceptance 5: a guest’s plan starts from the guest’s own home', async 
   expect(await jun.pending()).toHaveLength(3);
 
   await press(jun, 'Leave appointment');
-  await confirm(jun, 'Leave appointment');
+  await press(jun, 'Leave appointment');
   await sees(mina, 'Not coming');
   expect(await jun.pending()).toEqual([]);
 });
@@ -99,7 +95,7 @@ test('acceptance 10: signing in on a new phone restores friends and shared appoi
   for (const answer of [null, login]) {
     await mina.willSignInAs(answer);
     await press(mina, /^Sign in Optional/);
-    await confirm(mina, 'Login with Kakao');
+    await press(mina, 'Login with Kakao');
     await sees(mina, answer ? 'Everything is saved to your account' : /^Sign-in was cancelled/);
   }
 
@@ -107,7 +103,7 @@ test('acceptance 10: signing in on a new phone restores friends and shared appoi
   await mina.setPermission('notifications', 'granted');
   await mina.willSignInAs(login);
   await press(mina, /Sign in$/);
-  await confirm(mina, 'Login with Kakao');
+  await press(mina, 'Login with Kakao');
   await sees(mina, 'Dinner');
   await sees(mina, 'Film');
   await goTo(mina, 'Friends');
@@ -187,7 +183,7 @@ test('signing out warns of unsent changes, and deleting the account starts over'
   await press(phone, 'Sign out');
   await sees(phone, 'Sign out?');
   const { x, y } = (await on(phone.page).button('Sign out').boundingBox())!;
-  await confirm(phone, 'Sign out');
+  await press(phone, 'Sign out');
   await sees(phone, '1 change hasn’t reached your account');
   // An impatient second tap must not land on "Discard".
   await phone.page.mouse.click(x + 40, y + 20);
@@ -198,10 +194,10 @@ test('signing out warns of unsent changes, and deleting the account starts over'
 
   await phone.setAirplane(false);
   await press(phone, /Sign in$/);
-  await confirm(phone, 'Sign in with Apple');
+  await press(phone, 'Sign in with Apple');
   await goTo(phone, 'Settings');
   await press(phone, 'Delete account');
-  await confirm(phone, 'Delete everything');
+  await press(phone, 'Delete everything');
   await sees(phone, 'Your account was deleted');
   expect(await phone.core((core) => core.settings.get().home)).toBeNull();
 });

@@ -1,5 +1,4 @@
 import type { Page } from 'playwright-core';
-import { DOUBLE_TAP_TIME } from '@/components/strayTap';
 
 /** What a user does on the English screens. */
 export function on(page: Page) {
@@ -42,8 +41,6 @@ export function on(page: Page) {
       await pickPlace(home);
       await radio(mode).click();
       await button('Next').click();
-      // The next step's button lies in the same spot.
-      await page.waitForTimeout(DOUBLE_TAP_TIME);
     },
     async fillEditor(title: string, place: string, start: string) {
       await button('Add appointment').click();

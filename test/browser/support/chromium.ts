@@ -39,6 +39,19 @@ export interface WindowOptions extends BrowserContextOptions {
   at?: number | string;
 }
 
+/** Tests click faster than anyone could, so only a double click is to count as a double tap. */
+function clickAtHumanPace() {
+  let value = 0;
+  addEventListener(
+    'click',
+    (click) => {
+      value += click.detail > 1 ? 100 : 1000;
+      Object.defineProperty(click, 'timeStamp', { value });
+    },
+    { capture: true },
+  );
+}
+
 /** A browser profile of its own: empty phones, and a clock and traffic that no other test sees. */
 export async function newContext({ at = TEST_START, ...options }: WindowOptions) {
   browser ??= chromium.launch({
@@ -52,6 +65,7 @@ export async function newContext({ at = TEST_START, ...options }: WindowOptions)
     ],
   });
   const context = await (await browser).newContext({ baseURL: stackUrl(), ...options });
+  await context.addInitScript(clickAtHumanPace);
   context.setDefaultNavigationTimeout(120_000);
   context.on('weberror', (failure) => errors.push(String(failure.error().stack)));
   context.on('console', (message) => {

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import type { Plan } from '@/domain/plan';
@@ -7,8 +7,6 @@ import { HOUR, MINUTE } from '@/domain/time';
 import { useCore, useNow, useWords } from '@/stores/hooks';
 import { useStatusOf } from '@/stores/planHooks';
 
-/** The button turns into the next step, which a double tap must not take as well. */
-const DOUBLE_TAP = 600;
 /** Any sooner, a tap would be a slip, and would cancel that day's alert. */
 const OFFERED_FROM = 12 * HOUR;
 /** With less than this left, there is no getting ready to start. */
@@ -22,21 +20,15 @@ export function StatusButton({ plan }: { plan: Plan }): ReactNode {
   const skipsPreparing =
     status === 'idle' && (plan.prepMinutes === 0 || now > plan.leaveAt - AT_THE_DOOR);
   const next = skipsPreparing ? 'moving' : stepFrom(status, 1);
-  const shown = useRef({ next, since: -Infinity });
-  useLayoutEffect(() => {
-    if (shown.current.next !== next) shown.current = { next, since: performance.now() };
-  }, [next]);
-
   const isNear = now >= plan.prepStartAt - OFFERED_FROM && now < plan.occurrence.end;
   if (!next || next === 'idle' || !isNear) return null;
   return (
     <Button
+      // Each step is a new control, so that a double tap takes only one.
+      key={next}
       label={t(`common.statusAction.${next}`)}
       style={styles.button}
-      onPress={() => {
-        if (performance.now() - shown.current.since < DOUBLE_TAP) return;
-        void track(statuses.advance(plan, next));
-      }}
+      onPress={() => track(statuses.advance(plan, next))}
     />
   );
 }
