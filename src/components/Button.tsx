@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { usePalette } from '@/theme/ThemeProvider';
 import { radius, space, TARGET } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -66,7 +67,7 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({
+const StillIconButton = memo(function StillIconButton({
   icon,
   label,
   color,
@@ -79,6 +80,11 @@ export function IconButton({
       <Icon name={icon} size={size} color={color ?? text} />
     </Tap>
   );
+});
+
+/** A new `onPress` alone does not redraw it. */
+export function IconButton({ onPress, ...props }: IconButtonProps): ReactNode {
+  return <StillIconButton onPress={useLatestCallback(onPress)} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import { addMonths } from 'date-fns/addMonths';
-import { getWeeksInMonth } from 'date-fns/getWeeksInMonth';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { dateToDay, dayToDate, shiftDay, weekdayOf, type Day } from './time';
 
 /** A month is named by its first day. */
@@ -17,9 +17,7 @@ export function weekOf(day: Day): Day[] {
   return Array.from({ length: 7 }, (_, index) => shiftDay(day, index - sinceSunday));
 }
 
-/** Days of other months are null. */
-export function weeksOfMonth(month: Day): (Day | null)[][] {
-  return Array.from({ length: getWeeksInMonth(dayToDate(month)) }, (_, week) =>
-    weekOf(shiftDay(month, week * 7)).map((day) => (monthOf(day) === month ? day : null)),
-  );
+export function daysOfMonth(month: Day): Day[] {
+  const length = getDaysInMonth(dayToDate(month));
+  return Array.from({ length }, (_, index) => month.slice(0, 8) + `${index + 1}`.padStart(2, '0'));
 }

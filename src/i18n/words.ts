@@ -3,6 +3,7 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { ko } from 'date-fns/locale/ko';
 import { createInstance, type TFunction } from 'i18next';
 import type { Place } from '@/domain/place';
+import { remembered } from '@/domain/remembered';
 import { clockText, dayToDate, type Day, type Instant } from '@/domain/time';
 import type { Named } from '@/domain/travel';
 import { resources } from './resources';
@@ -36,7 +37,8 @@ const i18n = createInstance();
 void i18n.init({ resources, lng: 'ko', initAsync: false, interpolation: { escapeValue: false } });
 
 function createWords(language: Language, zone: string): Words {
-  const t = i18n.getFixedT(language);
+  // A month or a busy day asks for the same few texts over and over.
+  const t = remembered(i18n.getFixedT(language)) as TFunction;
   const locale = language === 'ko' ? ko : enGB;
   const pick = (korean: string, english?: string): string =>
     (language === 'en' && english) || korean;
@@ -45,7 +47,9 @@ function createWords(language: Language, zone: string): Words {
     zone,
     t,
     clock: (instant) => clockText(instant, zone),
-    date: (day, style) => format(dayToDate(day), DATE_PATTERNS[style][language], { locale }),
+    date: remembered((day, style) =>
+      format(dayToDate(day), DATE_PATTERNS[style][language], { locale }),
+    ),
     weekday: (weekday, width) => locale.localize.day((weekday % 7) as 0, { width }),
     duration(total) {
       const [hours, minutes] = [Math.floor(total / 60), total % 60];
@@ -57,13 +61,9 @@ function createWords(language: Language, zone: string): Words {
   };
 }
 
-const created = new Map<string, Words>();
+const sharedWords = remembered(createWords);
 
 /** Any language but Korean gets English. */
 export function wordsFor(languageCode: string, zone: string): Words {
-  const language = languageCode.startsWith('ko') ? 'ko' : 'en';
-  const key = `${language} ${zone}`;
-  const words = created.get(key) ?? createWords(language, zone);
-  created.set(key, words);
-  return words;
+  return sharedWords(languageCode.startsWith('ko') ? 'ko' : 'en', zone);
 }

@@ -1,4 +1,5 @@
 import tinycolor from 'tinycolor2';
+import { remembered } from '@/domain/remembered';
 
 /** One hue in the four ways a screen uses it. Each pair has a contrast of 4.5 or more. */
 export interface Tone {
@@ -94,17 +95,7 @@ export function inkOn(ground: string): string {
 const mix = (ground: string, color: string, percent: number): string =>
   tinycolor.mix(ground, color, percent).toHexString();
 
-function remembered<T>(derive: (color: string, dark: boolean) => T): typeof derive {
-  const results = new Map<string, T>();
-  return (color, dark) => {
-    const key = `${color}${dark}`;
-    const result = results.get(key) ?? derive(color, dark);
-    results.set(key, result);
-    return result;
-  };
-}
-
-export const toneFor = remembered((color, dark): Tone => {
+export const toneFor = remembered((color: string, dark: boolean): Tone => {
   if (!dark) {
     const soft = mix(WHITE, color, tinycolor(color).isLight() ? 18 : 11);
     const text = readableOn(color, [soft, SLATE[100]], false);
@@ -115,7 +106,7 @@ export const toneFor = remembered((color, dark): Tone => {
   return { solid, onSolid: SLATE[900], soft, text: readableOn(solid, [soft], true) };
 });
 
-export const paletteFor = remembered((themeColor, dark): Palette => {
+export const paletteFor = remembered((themeColor: string, dark: boolean): Palette => {
   // The header's lightest corner must still carry its dimmest text through the frosted card.
   const tint = readableOn(mix(SLATE[900], themeColor, 62), [SLATE[400]], false);
   return {

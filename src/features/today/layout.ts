@@ -2,7 +2,6 @@ import type { Plan } from '@/domain/plan';
 import { MINUTE, type Instant } from '@/domain/time';
 
 export interface Block {
-  key: string;
   kind: 'prep' | 'travel' | 'appointment';
   plan: Plan;
   from: Instant;
@@ -15,7 +14,7 @@ export interface Block {
 const SHORTEST_APPOINTMENT = 28 * MINUTE;
 
 function blocksOf(plan: Plan, dayStart: Instant, dayEnd: Instant): Block[] {
-  const { id, start, end } = plan.occurrence;
+  const { start, end } = plan.occurrence;
   const spans: [Block['kind'], Instant, Instant][] = [
     ['prep', plan.prepStartAt, plan.leaveAt],
     ['travel', plan.leaveAt, plan.leaveAt + plan.travelMinutes * MINUTE],
@@ -27,7 +26,6 @@ function blocksOf(plan: Plan, dayStart: Instant, dayEnd: Instant): Block[] {
     if (to <= from) return [];
     const shortest = kind === 'appointment' ? SHORTEST_APPOINTMENT : 0;
     return {
-      key: `${id}/${kind}`,
       kind,
       plan,
       from,

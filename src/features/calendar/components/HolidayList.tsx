@@ -1,21 +1,19 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { holidayOn } from '@/domain/holidays';
-import { weeksOfMonth } from '@/domain/months';
+import { daysOfMonth } from '@/domain/months';
 import type { Day } from '@/domain/time';
 import { useWords } from '@/stores/hooks';
 import { usePalette } from '@/theme/ThemeProvider';
 import { space } from '@/theme/tokens';
 
 /** The names in full and at the user's text size, which the grid has no room for. */
-export function HolidayList({ month }: { month: Day }): ReactNode {
+export const HolidayList = memo(function HolidayList({ month }: { month: Day }): ReactNode {
   const words = useWords();
   const { danger } = usePalette();
-  const holidays = weeksOfMonth(month)
-    .flat()
-    .flatMap((day) => (day && holidayOn(day)) || []);
+  const holidays = daysOfMonth(month).flatMap((day) => holidayOn(day) ?? []);
   if (holidays.length === 0) return null;
   return (
     <Card title={words.t('calendar.holidays')}>
@@ -34,7 +32,7 @@ export function HolidayList({ month }: { month: Day }): ReactNode {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

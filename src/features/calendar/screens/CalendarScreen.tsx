@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { MonthArrows } from '@/components/calendar/MonthArrows';
@@ -61,7 +61,7 @@ export function CalendarScreen({ navigation }: TabProps<'Calendar'>): ReactNode 
         </Card>
       </Swipe>
       <UpNextCard />
-      <HolidayList month={month} />
+      <HolidayList month={useDeferredValue(month)} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
-import { Press } from '@/components/Press';
+import { Tap } from '@/components/Press';
 import { Text } from '@/components/Text';
 import type { Day } from '@/domain/time';
 import { useWords } from '@/stores/hooks';
@@ -24,7 +24,7 @@ export function NextCard({ card, day }: { card: Headline['card']; day: Day }): R
       time: NO_TIME,
     }));
   return (
-    <Press
+    <Tap
       aria-label={card ? undefined : t('today.planSomething')}
       onPress={() =>
         card
@@ -57,7 +57,7 @@ export function NextCard({ card, day }: { card: Headline['card']; day: Day }): R
           </View>
         ))}
       </View>
-    </Press>
+    </Tap>
   );
 }
 

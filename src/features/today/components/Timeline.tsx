@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { HOUR, MINUTE, type Instant } from '@/domain/time';
@@ -9,9 +8,7 @@ import { useFontScale, usePalette } from '@/theme/ThemeProvider';
 import { space } from '@/theme/tokens';
 import type { TimeScale } from '../hooks/useTimeScale';
 import type { Block } from '../layout';
-import { AppointmentBlock } from './AppointmentBlock';
-import type { BlockProps } from './blockProps';
-import { LeadInBlock } from './LeadInBlock';
+import { Blocks, LaterBlocks, type Placed } from './Blocks';
 
 const GAP = 3;
 const RULE_HEIGHT = 28;
@@ -38,19 +35,6 @@ const HourRule = memo(function HourRule({ label, gutter, spacing }: RuleProps): 
   );
 });
 
-const PlacedBlock = memo(function PlacedBlock({
-  block: { kind, plan },
-  ...frame
-}: BlockProps['frame'] & { block: Block }): ReactNode {
-  const { navigate } = useNavigation();
-  const onPress = (): void => navigate('Detail', { occurrenceId: plan.occurrence.id });
-  return kind === 'appointment' ? (
-    <AppointmentBlock plan={plan} frame={frame} onPress={onPress} />
-  ) : (
-    <LeadInBlock kind={kind} plan={plan} frame={frame} onPress={onPress} />
-  );
-});
-
 interface Props {
   dayStart: Instant;
   blocks: Block[];
@@ -64,10 +48,19 @@ export function Timeline({ dayStart, blocks, scale }: Props): ReactNode {
   const screen = useWindowDimensions();
   const lane = screen.width - 2 * space.lg - gutter + GAP;
   const { hours, now, yOf, focusY } = scale;
-  // A new day's first frame has only the blocks in view.
-  const isWhole = useDeferredValue<Instant | null>(dayStart, null) === dayStart;
-  const isDrawn = (top: number, bottom: number): boolean =>
-    isWhole || (bottom > focusY - space.xl && top < focusY + screen.height / 2);
+  const placed = blocks.map((block): Placed => {
+    const width = lane / block.columns;
+    const top = yOf(block.from);
+    return {
+      block,
+      top,
+      height: Math.max(2, yOf(block.to) - top - GAP),
+      left: gutter + block.column * width,
+      width: width - GAP,
+    };
+  });
+  const isAbove = ({ top, height }: Placed): boolean => top + height < focusY - space.xl;
+  const isBelow = ({ top }: Placed): boolean => top > focusY + screen.height / 2;
 
   return (
     <View style={[styles.timeline, { height: yOf(hours[hours.length - 1]) }]}>
@@ -79,22 +72,9 @@ export function Timeline({ dayStart, blocks, scale }: Props): ReactNode {
           spacing={yOf(hours[0] + HOUR)}
         />
       ))}
-      {blocks.map((block) => {
-        const [top, bottom] = [yOf(block.from), yOf(block.to)];
-        const width = lane / block.columns;
-        return (
-          isDrawn(top, bottom) && (
-            <PlacedBlock
-              key={block.key}
-              block={block}
-              top={top}
-              height={Math.max(2, bottom - top - GAP)}
-              left={gutter + block.column * width}
-              width={width - GAP}
-            />
-          )
-        );
-      })}
+      <LaterBlocks dayStart={dayStart} placed={placed.filter(isAbove)} />
+      <Blocks placed={placed.filter((it) => !isAbove(it) && !isBelow(it))} />
+      <LaterBlocks dayStart={dayStart} placed={placed.filter(isBelow)} />
       {now !== undefined && (
         <View
           role="img"
