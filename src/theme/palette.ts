@@ -106,6 +106,11 @@ export const toneFor = remembered((color: string, dark: boolean): Tone => {
   return { solid, onSolid: SLATE[900], soft, text: readableOn(solid, [soft], true) };
 });
 
+/** An appointment's colour as a dot or stripe, which must still show on a dark card. */
+export function markColor(color: string, dark: boolean): string {
+  return dark ? toneFor(color, dark).solid : color;
+}
+
 export const paletteFor = remembered((themeColor: string, dark: boolean): Palette => {
   // The header's lightest corner must still carry its dimmest text through the frosted card.
   const tint = readableOn(mix(SLATE[900], themeColor, 62), [SLATE[400]], false);

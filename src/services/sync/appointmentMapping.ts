@@ -92,7 +92,8 @@ export function appointmentMapping(base: Base, table: Table<Appointment>): Mappi
       const shared = sharedDocIn(copies, id);
       const me = participantDocSchema.safeParse(copies[paths.participant(id, uid)]?.data).data;
       const plan = planDocSchema.safeParse(copies[paths.plan(uid, id)]?.data).data;
-      const isOut = me?.invite === 'declined' || me?.invite === 'removed';
+      const state = me?.invite;
+      const isOut = state === 'declined' || state === 'removed';
       // A guest can get out even of an appointment that its owner has made unreadable.
       if (!shared) return isOut && row?.value.invite ? undefined : row;
       if (shared.deleted) return undefined;
@@ -100,9 +101,9 @@ export function appointmentMapping(base: Base, table: Table<Appointment>): Mappi
       const { ownerId, names, event, exceptions, skipped, splitFrom } = shared;
       let invite: Appointment['invite'] = null;
       if (ownerId !== uid && me?.role !== 'owner') {
-        if (!me) return row;
+        if (!state) return row;
         if (isOut) return undefined;
-        invite = { state: me.invite, ownerId, ownerName: names[ownerId] ?? '' };
+        invite = { state, ownerId, ownerName: names[ownerId] ?? '' };
       }
       const own = row?.value ?? (splitFrom ? find(splitFrom) : undefined);
       const remote: Appointment = {

@@ -5,7 +5,7 @@ import { holidayOn, type Holiday } from '@/domain/holidays';
 import type { Occurrence } from '@/domain/occurrences';
 import type { Day } from '@/domain/time';
 import { useWords } from '@/stores/hooks';
-import { toneFor } from '@/theme/palette';
+import { markColor } from '@/theme/palette';
 import { usePalette } from '@/theme/ThemeProvider';
 import { typeScale } from '@/theme/tokens';
 
@@ -54,7 +54,7 @@ export function DayMarks({ day, occurrences }: { day: Day; occurrences: Occurren
   const holiday = holidayOn(day);
   const colors = occurrences
     .slice(0, MOST_DOTS)
-    .map(({ choices: { color } }) => (dark ? toneFor(color, dark).solid : color));
+    .map(({ choices: { color } }) => markColor(color, dark));
   return (
     <>
       <View style={[styles.dot, dotsStyle(colors)]} />

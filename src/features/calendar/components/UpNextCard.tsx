@@ -9,11 +9,14 @@ import { dayOf } from '@/domain/time';
 import { firstStepText } from '@/i18n/trips';
 import { useToday, useWords } from '@/stores/hooks';
 import { useNextStep } from '@/stores/planHooks';
+import { markColor } from '@/theme/palette';
+import { usePalette } from '@/theme/ThemeProvider';
 
 export const UpNextCard = memo(function UpNextCard(): ReactNode {
   const { navigate } = useNavigation();
   const words = useWords();
   const today = useToday();
+  const { dark } = usePalette();
   const plan = useNextStep()?.plan;
   const { t } = words;
   if (!plan) {
@@ -40,7 +43,9 @@ export const UpNextCard = memo(function UpNextCard(): ReactNode {
       }
     >
       <Row
-        leading={<View style={[styles.stripe, { backgroundColor: choices.color }]} />}
+        leading={
+          <View style={[styles.stripe, { backgroundColor: markColor(choices.color, dark) }]} />
+        }
         title={title}
         subtitle={`${words.clock(start)} · ${words.name(place)}`}
         chevron={false}

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  link: { flex: 1, width: 2, marginVertical: -1 },
+  link: { flex: 1, width: 2 },
   texts: { flex: 1, paddingTop: space.xs },
   spaced: { paddingBottom: 14 },
 });

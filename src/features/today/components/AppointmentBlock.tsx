@@ -6,6 +6,7 @@ import { Tap } from '@/components/Press';
 import { Text } from '@/components/Text';
 import { FriendChips } from '@/features/sharing';
 import { useWords } from '@/stores/hooks';
+import { markColor } from '@/theme/palette';
 import { filledWith } from '@/theme/sharedStyle';
 import { useFontScale, usePalette } from '@/theme/ThemeProvider';
 import { space } from '@/theme/tokens';
@@ -18,7 +19,7 @@ const CONFLICT_CHIP_WIDTH = 92;
 
 export function AppointmentBlock({ plan, frame, onPress }: BlockProps): ReactNode {
   const { t, clock, name } = useWords();
-  const { surface, shadow, danger } = usePalette();
+  const { surface, shadow, danger, dark } = usePalette();
   const fontScale = useFontScale();
   const [height, width] = [frame.height / fontScale, frame.width / fontScale];
   const { occurrence, conflict } = plan;
@@ -36,7 +37,7 @@ export function AppointmentBlock({ plan, frame, onPress }: BlockProps): ReactNod
       onPress={onPress}
       style={[styles.block, frame, { backgroundColor: surface, boxShadow: shadow }]}
     >
-      <View style={[styles.stripe, filledWith(occurrence.choices.color)]} />
+      <View style={[styles.stripe, filledWith(markColor(occurrence.choices.color, dark))]} />
       <View
         style={[
           styles.content,

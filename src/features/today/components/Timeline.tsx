@@ -43,7 +43,7 @@ interface Props {
 
 export function Timeline({ dayStart, blocks, scale }: Props): ReactNode {
   const { t, clock } = useWords();
-  const { border, danger } = usePalette();
+  const { danger } = usePalette();
   const gutter = LABEL_WIDTH * Math.min(useFontScale(), LABEL_MAX_SCALE);
   const screen = useWindowDimensions();
   const lane = screen.width - 2 * space.lg - gutter + GAP;
