@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { conflictText } from '@/components/PlanNotices';
 import type { Appointment } from '@/domain/appointment';
 import { checkDraft, type CheckedDraft } from '@/domain/draft';
-import { occurrenceId, type Occurrence } from '@/domain/occurrences';
+import type { Occurrence } from '@/domain/occurrences';
 import { PLAN_CONTEXT, plansBetween, type Plan } from '@/domain/plan';
 import { editBetween, isEmptyEdit, scopesFor, type Scope } from '@/domain/seriesEdits';
 import { useCore, useToast, useWords } from '@/stores/hooks';
@@ -31,7 +31,9 @@ export function useSave(form: DraftForm, editing: Occurrence | undefined): Savin
       occurrence.start,
       occurrence.start + PLAN_CONTEXT,
     );
-    const own = around.find((it) => it.occurrence.appointment.id === record.id);
+    const own = around.find(
+      ({ occurrence: it }) => it.appointment.id === record.id && it.start === occurrence.start,
+    );
     const clash = around.find((it) =>
       it === own ? it.conflict : own && it.conflict === own.occurrence,
     );
@@ -39,13 +41,9 @@ export function useSave(form: DraftForm, editing: Occurrence | undefined): Savin
       toast({ text: `${words.t('editor.savedWithConflict')} ${conflictText(clash, words)}` });
     setSaved({ occurrence: own?.occurrence });
 
-    if (editing)
-      void track(
-        statuses.carryOver(
-          editing.id,
-          own?.occurrence.id ?? occurrenceId(record.id, editing.originalDay),
-        ),
-      );
+    if (editing && own && record.id !== editing.appointment.id) {
+      void track(statuses.carryOver(editing.id, own.occurrence.id));
+    }
     const { alreadyOut } = occurrence.choices;
     const wasAnswered = alreadyOut !== (editing?.choices ?? settings.get()).alreadyOut;
     if (wasAnswered) void track(settings.change({ alreadyOut }));
