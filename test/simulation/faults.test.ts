@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { isEstimate } from '@/domain/plan';
+import { shiftDay } from '@/domain/time';
 import { draftFrom } from '../../dev/demo/drafts';
 import { hhmm, routeTaking } from '../support/routes';
 import { soloPhone, type SoloPhone } from '../support/soloPhone';
@@ -130,6 +131,27 @@ describe('the store', () => {
       await phone.restart();
       expect([phone.core.db.state.getState().phase, phone.crashes]).toEqual(['open', []]);
     }
+  });
+
+  test('writes and reads no more with 10,000 past appointments than with none', async () => {
+    const costs = [];
+    for (const past of [0, 10_000]) {
+      const { phone, single } = await livedIn();
+      const { appointment } = single.occurrence;
+      const records = Array.from({ length: past }, (_, index) => {
+        const when = { ...appointment.event.when, day: shiftDay('2027-01-31', -(index % 1500)) };
+        return { ...appointment, id: `past${index}`, event: { ...appointment.event, when } };
+      });
+      await phone.core.appointments.table.updateMany([], () => records.map((it) => [it.id, it]));
+      let reads = 0;
+      phone.disk.beforeAccess = (kind) => void (kind === 'read' && reads++);
+      await phone.restart();
+      const before = phone.disk.charactersWritten;
+      await phone.add({ start: '17:00' });
+      costs.push({ reads, written: phone.disk.charactersWritten - before });
+    }
+    expect(costs[0].written).toBeGreaterThan(0);
+    expect(costs[1]).toEqual(costs[0]);
   });
 
   test('keeps one appointment when Save is tapped twice', async () => {
