@@ -90,10 +90,18 @@ class Decider {
 
   constructor(private readonly inputs: AlertInputs) {}
 
+  /** A date that a split has moved to a new series keeps what the ledger says of it. */
+  recorded(alert: Alert): Instant | null | undefined {
+    const { alerts } = this.inputs.ledger;
+    if (alert.id in alerts || !('plan' in alert)) return alerts[alert.id];
+    const { id, splitFrom } = alert.plan.occurrence.appointment;
+    return splitFrom ? alerts[splitFrom + alert.id.slice(id.length)] : undefined;
+  }
+
   /** Carries a fired alert over, or queues a future one. */
   want(alert: Alert, stillHolds = true): 'fired' | 'upcoming' | 'missed' {
-    const { ledger, now } = this.inputs;
-    const firedAt = ledger.alerts[alert.id];
+    const { now } = this.inputs;
+    const firedAt = this.recorded(alert);
     if (typeof firedAt === 'number' && firedAt <= now) {
       this.decision.ledger.alerts[alert.id] = firedAt;
       if (stillHolds) this.decision.standing.add(alert.id);
@@ -126,7 +134,7 @@ class Decider {
       const ahead = !hasReached(status, alert.kind === 'prep' ? 'preparing' : 'moving');
       const outcome = this.want(alert, ahead);
       if (outcome === 'upcoming') continue;
-      const isNews = outcome === 'missed' && this.inputs.ledger.alerts[alert.id] !== null;
+      const isNews = outcome === 'missed' && this.recorded(alert) !== null;
       // Fired on a guess, it would not fire again at the true time.
       if (isNews && !this.isJustSaved(plan) && this.inputs.awaitsAnswer(plan)) continue;
       if (outcome === 'missed') this.decision.ledger.alerts[alert.id] = null;

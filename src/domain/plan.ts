@@ -167,12 +167,17 @@ export function plansBetween(inputs: PlanInputs, from: Instant, to: Instant): Pl
   const occurrences = around.filter(({ appointment }) => isAttending(appointment));
   const plans: Plan[] = [];
   let earlier: Occurrence[] = [];
-  occurrences.forEach((occurrence, index) => {
+  const endsDay = new Map<Day, Occurrence>();
+  for (const occurrence of occurrences) {
+    const day = dayOf(occurrence.start, inputs.zone);
+    if (occurrence.end >= (endsDay.get(day)?.end ?? 0)) endsDay.set(day, occurrence);
+  }
+  const lastOfDay = new Set(endsDay.values());
+  occurrences.forEach((occurrence) => {
     if (occurrence.end > from) {
       earlier = earlier.filter(({ end }) => end > occurrence.start - PLAN_CONTEXT);
       const plan = planOne(occurrence, earlier, home, inputs);
-      const next = occurrences[index + 1];
-      if (!next || dayOf(next.start, inputs.zone) !== dayOf(occurrence.start, inputs.zone)) {
+      if (lastOfDay.has(occurrence)) {
         plan.lastTrain = lastTrainHome(occurrence, home, inputs);
       }
       if (plan.prepStartAt < to) plans.push(plan);

@@ -94,18 +94,52 @@ function endingNoSoonerThan(day: Day, repeat: Repeat | null): Repeat | null {
 
 function movedWhen({ event }: Appointment, occurrence: Occurrence, edit: Edit): When {
   const edited = edit.event.when ?? occurrence.when;
-  if (!event.repeat || edit.event.repeat === null) return edited;
+  if (!event.repeat) return edit.event.when ?? event.when;
   const day = movedFirstDay(event.repeat, event.when.day, occurrence.when.day, edited.day);
   return { ...event.when, ...changedFields(occurrence.when, edited), day };
 }
 
-/** Other dates keep their own exceptions. The edited date gives up those that were just changed. */
+/** One weekday of a series moves with its deleted dates, its exceptions and its last date. */
+function withWeekdayMoved(appointment: Appointment, from: Day, to: Day): Appointment {
+  const { event, exceptions, skipped, dayChoices } = appointment;
+  const repeat = movedRepeat(event.repeat, from, to);
+  if (!repeat || repeat === event.repeat) return appointment;
+  const days = daysBetween(from, to) % 7;
+  const moved = <T>(map: Record<Day, T>): Record<Day, T> =>
+    Object.fromEntries(
+      Object.entries(map).map(([day, it]) => [
+        weekdayOf(day) === weekdayOf(from) ? shiftDay(day, days) : day,
+        it,
+      ]),
+    );
+  const movedEnd = (until: Day): Day => {
+    const last = shiftDay(from, 7 * Math.floor(daysBetween(from, until) / 7) + days);
+    return [last, until, shiftDay(last, 6)].sort()[1];
+  };
+  return {
+    ...appointment,
+    event: { ...event, repeat: { ...repeat, until: repeat.until && movedEnd(repeat.until) } },
+    exceptions: moved(exceptions),
+    skipped: { ...skipped, ...moved(skipped) },
+    dayChoices: moved(dayChoices),
+  };
+}
+
+/** Other dates keep their own exceptions. The edited date gives up those that the series took over. */
 function editEveryDate(appointment: Appointment, occurrence: Occurrence, edit: Edit): Appointment {
   const { event, choices, exceptions, dayChoices } = appointment;
-  const day = occurrence.originalDay;
-  const movedTo = (edit.event.when ?? occurrence.when).day;
-  const { repeat = movedRepeat(event.repeat, occurrence.when.day, movedTo) } = edit.event;
+  const { originalDay: day, title, place } = occurrence;
+  const { when: edited = occurrence.when, ...fields } = edit.event;
+  if (fields.repeat === null) {
+    return {
+      ...appointment,
+      event: { title, place, ...fields, when: edited, repeat: null },
+      choices: { ...occurrence.choices, ...edit.choices },
+    };
+  }
+
   const when = movedWhen(appointment, occurrence, edit);
+  const takenOver = equal({ ...edited, day: when.day }, when) ? edit.event : fields;
   const except = <T extends object>(map: Record<Day, T>, changed: object): Record<Day, T> =>
     map[day]
       ? withEntry(
@@ -114,12 +148,19 @@ function editEveryDate(appointment: Appointment, occurrence: Occurrence, edit: E
           keep(map[day], (field) => !(field in changed)),
         )
       : map;
-  return {
+  const changed: Appointment = {
     ...appointment,
-    event: { ...event, ...edit.event, when, repeat: endingNoSoonerThan(when.day, repeat) },
+    event: { ...event, ...fields, when },
     choices: { ...choices, ...edit.choices },
-    exceptions: except(exceptions, edit.event),
+    exceptions: except(exceptions, takenOver),
     dayChoices: except(dayChoices, edit.choices),
+  };
+  const moved = fields.repeat
+    ? changed
+    : withWeekdayMoved(changed, occurrence.when.day, edited.day);
+  return {
+    ...moved,
+    event: { ...moved.event, repeat: endingNoSoonerThan(when.day, moved.event.repeat) },
   };
 }
 
@@ -156,8 +197,9 @@ export function applyEdit(
   if (scope === 'all' || isFirstDate(appointment, day)) {
     return [editEveryDate(appointment, occurrence, edit)];
   }
-  const rest = continuedFrom(appointment, day, newId);
-  return [editEveryDate(rest, occurrence, edit), endedBefore(appointment, day)];
+  const rest = editEveryDate(continuedFrom(appointment, day, newId), occurrence, edit);
+  const { repeat, when } = rest.event;
+  return [rest, endedBefore(appointment, repeat && when.day < day ? when.day : day)];
 }
 
 export function applyDelete(appointment: Appointment, day: Day, scope: Scope): Appointment {

@@ -16,8 +16,16 @@ export interface Appointments {
   table: Table<Appointment>;
   /** Saving twice with one id gives one appointment. */
   create(draft: CheckedDraft, id?: string): Promise<Appointment>;
-  /** Returns the record that now holds the edited date. `splitId` names it if the series splits. */
-  edit(occurrence: Occurrence, edit: Edit, scope: Scope, splitId?: string): Promise<Appointment>;
+  /**
+   * Returns the record that now holds the edited date, or nothing if it was deleted meanwhile.
+   * `splitId` names that record if the series splits.
+   */
+  edit(
+    occurrence: Occurrence,
+    edit: Edit,
+    scope: Scope,
+    splitId?: string,
+  ): Promise<Appointment | undefined>;
   choose(occurrence: Occurrence, choices: Partial<Choices>, scope: Scope): Promise<unknown>;
   /** Returns the way to undo it. */
   remove(occurrence: Occurrence, scope: Scope): Promise<() => Promise<void>>;
@@ -53,7 +61,8 @@ export function createAppointments({ db, platform }: Base): Appointments {
     let records: Appointment[] = [];
     await table.updateMany([id, splitId], () => {
       const alreadySplit = table.get(splitId);
-      const current = table.get(id) ?? occurrence.appointment;
+      const current = table.get(id);
+      if (!current || current.deleted) return [];
       records = alreadySplit
         ? [alreadySplit]
         : applyEdit(current, occurrence, changes, scope, splitId);

@@ -41,7 +41,7 @@ export function useSave(form: DraftForm, editing: Occurrence | undefined): Savin
       toast({ text: `${words.t('editor.savedWithConflict')} ${conflictText(clash, words)}` });
     setSaved({ occurrence: own?.occurrence });
 
-    if (editing && own && record.id !== editing.appointment.id) {
+    if (editing && own) {
       void track(statuses.carryOver(editing.id, own.occurrence.id));
     }
     const { alreadyOut } = occurrence.choices;
@@ -55,7 +55,9 @@ export function useSave(form: DraftForm, editing: Occurrence | undefined): Savin
       ? await appointments.edit(editing, editBetween(editing, draft), scope, form.newId)
       : await appointments.create(draft, form.newId);
     await track(planner.apply());
-    finish(record, preview);
+    if (record) return finish(record, preview);
+    toast({ text: words.t('detail.goneText') });
+    setSaved({});
   }
 
   function save(scope?: Scope): boolean {
