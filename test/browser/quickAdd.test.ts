@@ -19,15 +19,13 @@ it('turns one Korean line into an appointment with alerts', async () => {
   expect(await saved()).toEqual([]);
   await page.getByRole('button', { name: '저장' }).click();
 
-  await expect
-    .poll(saved)
-    .toMatchObject([
-      {
-        title: '민지랑 저녁',
-        place: { name: '강남역' },
-        when: { day: '2027-03-10', startMinute: 19 * 60 },
-      },
-    ]);
+  await expect.poll(saved).toMatchObject([
+    {
+      title: '민지랑 저녁',
+      place: { name: '강남역' },
+      when: { day: '2027-03-10', startMinute: 19 * 60 },
+    },
+  ]);
   expect((await phone.pending()).filter(({ id }) => !id.startsWith('night/'))).toHaveLength(3);
 });
 
@@ -41,16 +39,14 @@ it("marks guesses, and keeps the user's corrections when the line changes", asyn
   await page.getByRole('status').getByText('Jamsil Station', { exact: true }).waitFor();
   await page.getByRole('button', { name: 'Save' }).click();
 
-  await expect
-    .poll(saved)
-    .toMatchObject([
-      {
-        title: 'Hot yoga',
-        repeat: null,
-        place: { name: '잠실역' },
-        when: { day: '2027-03-12', startMinute: 7 * 60 },
-      },
-    ]);
+  await expect.poll(saved).toMatchObject([
+    {
+      title: 'Hot yoga',
+      repeat: null,
+      place: { name: '잠실역' },
+      when: { day: '2027-03-12', startMinute: 7 * 60 },
+    },
+  ]);
 });
 
 it('says what it could not tell, offline too', async () => {
