@@ -28,7 +28,7 @@ export interface Occurrence {
   choices: Choices;
 }
 
-export function occurrenceId(appointmentId: string, originalDay: Day): string {
+function occurrenceId(appointmentId: string, originalDay: Day): string {
   return `${appointmentId}@${originalDay}`;
 }
 
