@@ -1,13 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '@/stores/hooks';
 import { usePalette } from '@/theme/ThemeProvider';
 import { space } from '@/theme/tokens';
 import { IconButton } from './Button';
-import { isStrayTap } from './strayTap';
+import { Backdrop, SheetFrame } from './SheetFrame';
 import { Text } from './Text';
 
 interface Props {
@@ -23,47 +22,31 @@ const APPEAR = FadeIn.duration(150);
 /** A question or a picker at the bottom of the screen. It shows for as long as it is mounted. */
 export function Sheet({ title, text, onClose, children }: Props): ReactNode {
   const { t } = useWords();
-  const { scrim, surface } = usePalette();
+  const { surface } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   return (
-    <Modal
-      visible={isFocused}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: scrim }]}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={(touch) => isStrayTap(touch) || onClose()}
-          style={[styles.fill, { minHeight: top + space.lg }]}
-        />
-        <Animated.View entering={APPEAR} style={[styles.sheet, { backgroundColor: surface }]}>
-          <View style={styles.head}>
-            <Text variant="heading" role="heading" style={styles.fill}>
-              {title}
+    <SheetFrame title={title} onClose={onClose}>
+      <Backdrop onClose={onClose} minHeight={top + space.lg} />
+      <Animated.View entering={APPEAR} style={[styles.sheet, { backgroundColor: surface }]}>
+        <View style={styles.head}>
+          <Text variant="heading" role="heading" style={styles.fill}>
+            {title}
+          </Text>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: Math.max(bottom, space.lg) }]}
+        >
+          {!!text && (
+            <Text muted style={styles.text}>
+              {text}
             </Text>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-          </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: Math.max(bottom, space.lg) }]}
-          >
-            {!!text && (
-              <Text muted style={styles.text}>
-                {text}
-              </Text>
-            )}
-            {children}
-          </ScrollView>
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </Modal>
+          )}
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </SheetFrame>
   );
 }
 

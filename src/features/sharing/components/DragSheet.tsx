@@ -1,9 +1,10 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/Button';
+import { Backdrop, SheetFrame } from '@/components/SheetFrame';
 import { Text } from '@/components/Text';
 import { useWords } from '@/stores/hooks';
 import { usePalette } from '@/theme/ThemeProvider';
@@ -18,59 +19,51 @@ interface Props {
   children: ReactNode;
 }
 
-/** A sheet that holds a long list and can be swiped away. The modal gives it Android's back button. */
+/** A sheet that holds a long list and can be swiped away. */
 export function DragSheet({ title, subtitle, height, onClose, children }: Props): ReactNode {
   const { t } = useWords();
-  const { scrim, surface, border } = usePalette();
+  const { surface, border } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: scrim }]}>
-        <GestureHandlerRootView style={styles.fill}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.fill} />
-          <BottomSheet
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            enablePanDownToClose
-            enableDynamicSizing={false}
-            enableOverDrag={false}
-            snapPoints={[height]}
-            topInset={top + space.lg}
-            handleComponent={null}
-            backgroundComponent={null}
-            onClose={onClose}
+    <SheetFrame title={title} onClose={onClose}>
+      <GestureHandlerRootView style={styles.fill}>
+        <Backdrop onClose={onClose} />
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          enableDynamicSizing={false}
+          enableOverDrag={false}
+          snapPoints={[height]}
+          topInset={top + space.lg}
+          handleComponent={null}
+          backgroundComponent={null}
+          onClose={onClose}
+        >
+          <View
+            style={[
+              styles.sheet,
+              { backgroundColor: surface, paddingBottom: Math.max(bottom, space.lg) },
+            ]}
           >
-            <View
-              style={[
-                styles.sheet,
-                { backgroundColor: surface, paddingBottom: Math.max(bottom, space.lg) },
-              ]}
-            >
-              <View style={[styles.grip, { backgroundColor: border }]} />
-              <View style={styles.head}>
-                <View style={styles.fill}>
-                  <Text variant="heading" role="heading">
-                    {title}
-                  </Text>
-                  <Text variant="caption" muted numberOfLines={2}>
-                    {subtitle}
-                  </Text>
-                </View>
-                <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            <View style={[styles.grip, { backgroundColor: border }]} />
+            <View style={styles.head}>
+              <View style={styles.fill}>
+                <Text variant="heading" role="heading">
+                  {title}
+                </Text>
+                <Text variant="caption" muted numberOfLines={2}>
+                  {subtitle}
+                </Text>
               </View>
-              {children}
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </View>
-          </BottomSheet>
-        </GestureHandlerRootView>
-      </KeyboardAvoidingView>
-    </Modal>
+            {children}
+          </View>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </SheetFrame>
   );
 }
 
