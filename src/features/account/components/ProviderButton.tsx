@@ -7,16 +7,9 @@ import { Spinner } from '@/components/Loading';
 import { Press } from '@/components/Press';
 import { Text } from '@/components/Text';
 import { useWords } from '@/stores/hooks';
+import { BRANDS } from '@/theme/brands';
 import { usePalette } from '@/theme/ThemeProvider';
 import { radius, space } from '@/theme/tokens';
-
-/** Each provider sets its button's colours. Naver's white style is the one with enough contrast. */
-const BRANDS = {
-  kakao: { ground: '#FEE500', ink: '#191919', mark: '#000000' },
-  naver: { ground: '#FFFFFF', ink: '#191919', mark: '#03C75A' },
-  apple: { ground: '#000000', ink: '#FFFFFF', mark: '#FFFFFF' },
-  appleOnDark: { ground: '#FFFFFF', ink: '#000000', mark: '#000000' },
-};
 
 function Mark({ provider, color }: { provider: Provider; color: string }): ReactNode {
   return provider === 'naver' ? (
