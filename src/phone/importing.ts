@@ -18,7 +18,7 @@ export const importPlatform: ImportPlatform = {
       const { assets } = await getDocumentAsync();
       if (!assets) return undefined;
       const file = new File(assets[0].uri);
-      return { name: assets[0].name, size: file.size, text: () => file.text() };
+      return { name: assets[0].name, size: file.size, arrayBuffer: () => file.arrayBuffer() };
     },
     async share({ name, mimeType, text }) {
       const file = new File(Paths.cache, name);

@@ -10,7 +10,7 @@ import { dayOf, SEOUL, seoulIso } from '@/domain/time';
 import { listIcs } from '../../tools/query/ics';
 import { referenceFile } from './data';
 
-const read = (name) => readFileSync(referenceFile(`ics/${name}`), 'utf8');
+const read = (name) => readFileSync(referenceFile(`ics/${name}`));
 const hasFiles = existsSync(referenceFile('ics/expected.json'));
 const files = Object.entries(hasFiles ? JSON.parse(read('expected.json')) : {});
 

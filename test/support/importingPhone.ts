@@ -13,11 +13,7 @@ const STATIONS = ['강남', '신촌', '잠실'].map((name) => ({
   kind: 'station',
 }));
 
-export const fileOf = (text: string) => ({
-  name: 'calendar.ics',
-  size: text.length,
-  text: async () => text,
-});
+export const fileOf = (content: BlobPart) => new File([content], 'calendar.ics');
 
 /** The app on a simulated phone, with a place search that always answers with three stations. */
 export async function importingPhone() {
@@ -65,8 +61,8 @@ export async function importingPhone() {
         (key) => core().importing.places.get(key),
         phone.clock.now(),
       ),
-    importFile: async (text: string, restore?: boolean) =>
-      apply(await core().importing.previewFile(fileOf(text)), restore),
+    importFile: async (content: BlobPart, restore?: boolean) =>
+      apply(await core().importing.previewFile(fileOf(content)), restore),
     exportFile: () =>
       core()
         .importing.exportFile()

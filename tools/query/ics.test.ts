@@ -4,7 +4,7 @@ import { ImportRefusal } from '@/domain/importing/limits';
 import { calendar, meeting, vevent } from '../../test/support/icsText';
 import { listIcs } from './ics';
 
-const list = (...parts) => listIcs(calendar(...parts), '2027-01-01', '2028-01-01');
+const list = (...parts) => listIcs(Buffer.from(calendar(...parts)), '2027-01-01', '2028-01-01');
 const starts = (...parts) => list(...parts).rows.map(({ start }) => start.slice(5, 16));
 
 const CUSTOM_ZONE = `BEGIN:VTIMEZONE
@@ -137,7 +137,7 @@ describe('a file as it was really saved', () => {
     meeting('수업 시간', '20270301T0830', '신촌', 'DURATION:PT1H', 'RRULE:FREQ=WEEKLY;COUNT=4'),
     vevent('DTSTART;TZID=Office:20270701T090000'),
   );
-  const read = (text) => listIcs(text, '2027-01-01', '2028-01-01');
+  const read = (text) => listIcs(Buffer.from(text), '2027-01-01', '2028-01-01');
 
   it.each([
     ['a byte-order mark', `\uFEFF${clean}`],

@@ -35,8 +35,12 @@ function toRow({ event, start, end }: Instance): Row {
 }
 
 /** What starts on the Seoul dates from `from` up to `to`. An all-day event ends on the day after its last. */
-export function listIcs(text: string, from: Day, to: Day): { rows: Row[]; broken: BrokenEvent[] } {
-  const { series, broken } = finish(readIcs(text, SEOUL));
+export function listIcs(
+  bytes: Uint8Array,
+  from: Day,
+  to: Day,
+): { rows: Row[]; broken: BrokenEvent[] } {
+  const { series, broken } = finish(readIcs(bytes, SEOUL));
   const [first, last] = [instantAt(from, 0, SEOUL), instantAt(to, 0, SEOUL) + DAY];
   const rows = series
     .flatMap(
@@ -67,7 +71,7 @@ export async function printIcs(args: string[]): Promise<void> {
     if (!data) throw new Error(USAGE);
     const [file, from, to] = data;
     checkFileSize((await stat(file)).size);
-    const { rows, broken } = listIcs(await readFile(file, 'utf8'), from, to);
+    const { rows, broken } = listIcs(await readFile(file), from, to);
     process.stdout.write(rows.map((row) => `${JSON.stringify(row)}\n`).join(''));
     for (const { title, fault } of broken)
       console.error(`Left out ${JSON.stringify(title)}: ${FAULTS[fault]}.`);

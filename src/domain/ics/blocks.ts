@@ -23,10 +23,9 @@ const NAMES =
   `begin end method uid sequence dtstamp summary location geo status dtstart dtend duration rrule rdate
   exdate recurrence-id tzid tzoffsetfrom tzoffsetto x-apple-structured-location
   x-microsoft-cdo-alldayevent ${RECORD_PROPERTY}`.split(/\s+/);
-const WANTED_LINE = String.raw`(?:^\s*|[\r\n]\uFEFF?)(${NAMES.join('|')})([;:][^\r\n]*)((?:[\r\n]+[ \t][^\r\n]*)*)`;
+const WANTED_LINE = String.raw`(?:^\s*|[\r\n]\uFEFF?)(${NAMES.join('|')})([;:][^\r\n]*)`;
 /** Lets every event share one copy of each name. */
 const LOWER_CASE = new Map(NAMES.map((name) => [name.toUpperCase(), name]));
-const FOLD = /[\r\n]+[ \t]/g;
 const NESTED = ['valarm', 'standard', 'daylight', 'vlocation', 'vresource', 'participant'];
 
 /**
@@ -39,7 +38,7 @@ export function* splitBlocks(text: string): Job<Block[]> {
   let open: Block[] = [];
   for (let match; (match = search.exec(text));) {
     const property = LOWER_CASE.get(match[1]) ?? match[1].toLowerCase();
-    const rest = (match[3] ? match[2] + match[3].replace(FOLD, '') : match[2]).trimEnd();
+    const rest = match[2].trimEnd();
     const current = open.at(-1);
     if (property !== 'begin' && property !== 'end') {
       const others = current?.lines.get(property);

@@ -21,6 +21,7 @@ import {
   type Stamp,
   type Zone,
 } from './event';
+import { unfoldedText } from './unfold';
 import { readDuration, readRule, readStamp } from './values';
 import { namedZone, zoneFinder } from './zones';
 
@@ -151,8 +152,9 @@ function addEvent(
 }
 
 /** Reads an iCalendar file. Dates and floating times are taken in `localZone`. */
-export function* readIcs(text: string, localZone: string): Job<IcsFile> {
-  const blocks = yield* partOf(splitBlocks(text), 0, 0.5);
+export function* readIcs(bytes: Uint8Array, localZone: string): Job<IcsFile> {
+  const text = yield* partOf(unfoldedText(bytes), 0, 0.2);
+  const blocks = yield* partOf(splitBlocks(text), 0.2, 0.5);
   if (!blocks.some(({ name }) => name === 'vcalendar' || name === 'vevent')) {
     throw new ImportRefusal('notCalendar');
   }

@@ -154,7 +154,7 @@ it('reads back any appointment whole', () => {
           exceptions,
           skipped,
         };
-        const file = finish(readIcs(finish(writeIcs([appointment], now)), SEOUL));
+        const file = finish(readIcs(Buffer.from(finish(writeIcs([appointment], now))), SEOUL));
         const { items } = finish(
           batchFromIcs(file, { ...windowAt(now, SEOUL), untitled: '', lastSeen: () => undefined }),
         );

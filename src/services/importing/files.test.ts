@@ -24,6 +24,13 @@ it('moves an imported event to its new time, with its level and three alerts', a
   expect(app.searches).toEqual(['강남역']);
 });
 
+it('restores a character that a fold has cut in two', async () => {
+  const bytes = Buffer.from(calendar(meeting('회의', '20270309T1500', '강남역')));
+  const cut = bytes.lastIndexOf('회의') + 1;
+  await app.importFile(new Blob([bytes.subarray(0, cut), '\r\n ', bytes.subarray(cut)]));
+  expect(app.agenda()).toEqual(['03-09 15:00 회의']);
+});
+
 it('reads a Windows zone name, and reports a broken event while the rest arrive', async () => {
   const outlook = vevent(
     'UID:1',

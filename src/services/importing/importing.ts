@@ -95,7 +95,8 @@ export function createImporting(
     picked: createStore(() => ({})),
     async previewFile(file, watch = {}) {
       checkFileSize(file.size);
-      const read = await runJob(readIcs(await file.text(), clock.zone()), stretch(watch, 0, 0.4));
+      const bytes = new Uint8Array(await file.arrayBuffer());
+      const read = await runJob(readIcs(bytes, clock.zone()), stretch(watch, 0, 0.4));
       return preview(
         await runJob(batchFromIcs(read, await ledger.context()), stretch(watch, 0.4, 0.6)),
         watch,

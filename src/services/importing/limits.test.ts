@@ -7,11 +7,11 @@ let app: Awaited<ReturnType<typeof importingPhone>>;
 beforeEach(async () => void (app = await importingPhone()));
 
 it('refuses a file over 20 MB without reading it', async () => {
-  const text = vi.fn();
+  const arrayBuffer = vi.fn();
   await expect(
-    app.core().importing.previewFile({ name: 'big.ics', size: 21 * 2 ** 20, text }),
+    app.core().importing.previewFile({ name: 'big.ics', size: 21 * 2 ** 20, arrayBuffer }),
   ).rejects.toThrow('tooLarge');
-  expect(text).not.toHaveBeenCalled();
+  expect(arrayBuffer).not.toHaveBeenCalled();
 });
 
 it('refuses a small file that repeats into too many events', async () => {

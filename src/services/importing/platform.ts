@@ -25,7 +25,7 @@ export interface PickedFile {
   name: string;
   /** In bytes, known before anything is read. */
   size: number;
-  text(): Promise<string>;
+  arrayBuffer(): Promise<ArrayBuffer>;
 }
 
 export interface ImportPlatform {
