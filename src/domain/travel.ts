@@ -70,6 +70,8 @@ export const routeSchema = z.object({
    * `nightBus`: no train runs then, but a bus does.
    */
   caveat: z.enum(['noService', 'nightBus', 'farFromStop', 'uncovered', 'noRoad']).optional(),
+  /** The data has few or no buses around an end of the trip, so a quicker way may exist. */
+  busesUncovered: z.boolean().optional(),
   /** What this answer rests on. */
   datasets: z.array(datasetSchema).default([]),
 });

@@ -16,6 +16,9 @@ const UNMAPPED_METERS = { always: 0, beyondNearest: 2000, farthest: 20_000 };
 /** A walk that takes longer than this for each straight-line metre is round a river or a hill. */
 const SLOWEST_SECONDS_PER_METER = 1.3;
 
+/** Seoul's buses also reach a few streets of towns whose own buses the data lacks. */
+const BUS_COVERAGE = { stops: 25, meters: 1200 };
+
 /** How one end of a trip joins a stop. */
 export interface Access extends StopTime {
   gate: Gate;
@@ -23,11 +26,16 @@ export interface Access extends StopTime {
   unmapped: boolean;
 }
 
-interface AccessFinder {
+interface Surroundings {
   /** The stops within a walk or, where there are none, the nearest stations however far. */
   nearest: Access[];
   /** The same, with far stations added where only bus stops are within a walk. */
   wider(): Access[];
+}
+
+export interface AccessFinder {
+  around(point: Point, time: Instant): Surroundings;
+  lacksBuses(point: Point): boolean;
 }
 
 /** By buses or trains that the data lacks: twice the drive, but at most an hour more. */
@@ -47,10 +55,7 @@ function quickestByStop(gates: Gate[], streetSeconds: number[], unmapped: boolea
   return [...quickest.values()];
 }
 
-export function createAccess(
-  pack: TransitPack,
-  walker: Walker,
-): (point: Point, time: Instant) => AccessFinder {
+export function createAccess(pack: TransitPack, walker: Walker): AccessFinder {
   const railGatesNear = nearbyFinder(pack.meta.railGates);
   const busGatesNear = nearbyFinder(pack.meta.busGates);
 
@@ -61,7 +66,7 @@ export function createAccess(
     return gates.filter((gate) => metersBetween(point, gate) <= meters);
   }
 
-  return (point, time) => {
+  function around(point: Point, time: Instant): Surroundings {
     const stations = stationsAround(point, STATION_METERS);
     const nearStation = stations.some(
       (gate) => metersBetween(point, gate) <= STATION_METERS.always,
@@ -90,5 +95,10 @@ export function createAccess(
     if (onFoot.length > 0) return { nearest: onFoot, wider: withFarStations };
     const nearest = withFarStations();
     return { nearest, wider: () => nearest };
+  }
+
+  return {
+    around,
+    lacksBuses: (point) => busGatesNear(point, BUS_COVERAGE.meters).length < BUS_COVERAGE.stops,
   };
 }

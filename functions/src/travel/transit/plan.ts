@@ -4,7 +4,7 @@ import type { Route } from '@/domain/travel';
 import type { Trip, Walker } from '../types';
 import { planWalk } from '../walk/plan';
 import { BEST_PACE } from '../walk/walker';
-import { createAccess, unmappedSeconds } from './access';
+import { createAccess, unmappedSeconds, type AccessFinder } from './access';
 import { reachesIntoNight, SECOND } from './calendar';
 import { bestJourney, lastJourney, lastTrainJourney, queryFor } from './choice';
 import { describeJourney, type Ends } from './itinerary';
@@ -56,10 +56,10 @@ function isLongNightWalk({ leaveAt, arriveAt }: Route): boolean {
 
 function createRider(
   pack: TransitPack,
+  access: AccessFinder,
   { walker, planCar, liveDays }: Dependencies,
 ): TransitPlanner {
   const router = createRouter(pack);
-  const accessAt = createAccess(pack, walker);
 
   function ride(
     trip: Trip,
@@ -81,7 +81,7 @@ function createRider(
   return async (trip, lastTrain) => {
     const choose = lastTrain ? lastTrainJourney : bestJourney;
     const live = await liveDays?.();
-    const [from, to] = [trip.origin, trip.destination].map((end) => accessAt(end, trip.time));
+    const [from, to] = [trip.origin, trip.destination].map((end) => access.around(end, trip.time));
     let ends = { origins: from.nearest, destinations: to.nearest };
     let route = ride(trip, ends, choose, live);
     if (!route) {
@@ -100,7 +100,8 @@ export function createTransitPlanner(
   pack: TransitPack | undefined,
   dependencies: Dependencies,
 ): TransitPlanner {
-  const ride = pack ? createRider(pack, dependencies) : planUncovered;
+  const access = pack && createAccess(pack, dependencies.walker);
+  const ride = access ? createRider(pack, access, dependencies) : planUncovered;
 
   function walkWithin(trip: Trip, limit: number): Route | undefined {
     if (metersBetween(trip.origin, trip.destination) * BEST_PACE * SECOND > limit) return undefined;
@@ -117,6 +118,9 @@ export function createTransitPlanner(
     const [from, until] = spanOf(trip, route);
     const limit = Math.max(route.caveat ? RATHER_WALK : 0, lastTrain ? 0 : until - from);
     const walk = walkWithin(trip, limit);
-    return walk && !isLongNightWalk(walk) ? walk : route;
+    const best = walk && !isLongNightWalk(walk) ? walk : route;
+    if (lastTrain || best.caveat === 'uncovered') return best;
+    const lacksBuses = !access || [trip.origin, trip.destination].some(access.lacksBuses);
+    return lacksBuses ? { ...best, busesUncovered: true } : best;
   };
 }

@@ -26,7 +26,11 @@ describe('when no train will do', () => {
     async (time) => {
       const plan = plannerFor(timetableOf(allDay()));
       const byCar = await plan('A', 'C', { ...time, mode: 'car' });
-      expect(await plan('A', 'C', time)).toEqual({ ...byCar, caveat: 'noService' });
+      expect(await plan('A', 'C', time)).toEqual({
+        ...byCar,
+        caveat: 'noService',
+        busesUncovered: true,
+      });
     },
   );
 
@@ -94,5 +98,34 @@ describe('when no train will do', () => {
     expect((await plan('A', 'C', { arriveBy: at('15:00', '2027-03-16') })).caveat).toBe(
       'uncovered',
     );
+  });
+});
+
+describe('where the data lacks the local buses', () => {
+  /** Towns A and B have a stop every 30 m, and C only the last stop of their bus. */
+  function planWithBuses() {
+    const town = (name, length) =>
+      Array.from({ length }, (_, i) => ({ id: `${name}-${i}`, name, ...northOf(name, 30 * i) }));
+    const stops = [...town('A', 25), ...town('B', 25), ...town('C', 1)];
+    const headwayRoutes = [
+      bus(
+        stops.map(({ id }) => id),
+        '06:00',
+        '22:00',
+        2,
+      ),
+    ];
+    const timetable = timetableOf(allDay(), { headwayRoutes });
+    return plannerFor({ ...timetable, stops: [...timetable.stops, ...stops] });
+  }
+
+  test.each([
+    ['a train between towns with buses', 'A', 'B', undefined],
+    ['a train to a town with one stop', 'A', 'C', true],
+    ['a trip from beyond the last stop', northOf('A', -1000), 'B', true],
+    ['a walk too short for any bus', 'C', northOf('C', 400), undefined],
+  ])('%s', async (_, from, to, isSaid) => {
+    const route = await planWithBuses()(from, to, { arriveBy: at('15:00') });
+    expect(route.busesUncovered).toBe(isSaid);
   });
 });
