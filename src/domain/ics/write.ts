@@ -9,7 +9,7 @@ import {
 import { holidayOn } from '../holidays';
 import type { Job } from '../importing/job';
 import { uidOfAppointment } from '../importing/keys';
-import { backupSchema, type Backup } from '../importing/source';
+import { backupSchema } from '../importing/source';
 import { firstRepeatDay, occurrenceOn } from '../occurrences';
 import type { Place } from '../place';
 import { DAY, instantAt, MINUTE, minuteText, shiftDay, type Day, type Instant } from '../time';
@@ -33,15 +33,6 @@ function timeOn(name: string, day: Day, { startMinute, zone }: When): Property {
 
 export function locationOf({ name, address }: Place): string {
   return address && address !== name ? `${name}, ${address}` : name;
-}
-
-/** The appointment that `writeIcs` put into an event, if it is whole. */
-export function readBackup(record: string | undefined): Backup | undefined {
-  try {
-    return record ? backupSchema.parse(JSON.parse(record)) : undefined;
-  } catch {
-    return undefined;
-  }
 }
 
 function describe({ title, place, when }: Omit<EventFields, 'repeat'>): Property[] {

@@ -11,7 +11,7 @@ import {
 } from '../ics/instances';
 import type { IcsFile } from '../ics/read';
 import { expandRule, midnightOf, weekdayAt } from '../ics/recurrence';
-import { locationOf, readBackup } from '../ics/write';
+import { locationOf } from '../ics/write';
 import { namedZone } from '../ics/zones';
 import { occurrenceOn, occurrencesBetween } from '../occurrences';
 import { DAY, dayOf, SEOUL, type Instant } from '../time';
@@ -20,6 +20,7 @@ import type { Job } from './job';
 import { keyOfUid } from './keys';
 import { placeAt, tidyLocation } from './locations';
 import {
+  backupSchema,
   emptyBatch,
   FILE_ORIGIN,
   type Backup,
@@ -85,6 +86,15 @@ function patternOf({ main, changes }: Series, backup?: Backup): Pattern | undefi
     weekdays: weekdays.map((weekday) => ((weekday - 1 + shift) % 7) + 1),
     until: Number.isFinite(last) ? dayOf(main.zone.toInstant(last), zone) : null,
   };
+}
+
+/** The appointment that `writeIcs` put into an event, if it is whole. */
+function readBackup(record: string | undefined): Backup | undefined {
+  try {
+    return record ? backupSchema.parse(JSON.parse(record)) : undefined;
+  } catch {
+    return undefined;
+  }
 }
 
 /** False once another calendar has edited the event, which leaves the exported record behind. */

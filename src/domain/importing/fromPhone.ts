@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy';
 import { overlaps } from '../ics/instances';
 import { DAY, dayOf, minuteOfDay, SEOUL, weekdayOf } from '../time';
 import { addGroup, type Happening, type Pattern } from './items';
@@ -37,13 +38,7 @@ export function* batchFromPhone(
   instances: PhoneInstance[],
   context: SourceContext,
 ): Job<Batch> {
-  const events = new Map<string, PhoneInstance[]>();
-  for (const instance of instances) {
-    const others = events.get(instance.identity);
-    if (others) others.push(instance);
-    else events.set(instance.identity, [instance]);
-  }
-
+  const events = groupBy(instances, ({ identity }) => identity);
   const batch = { ...emptyBatch(), covered: new Set(calendarIds) };
   let done = 0;
   for (const [identity, all] of events) {

@@ -5,8 +5,8 @@ import type { Place } from '../place';
 import { DAY } from '../time';
 import type { Job } from './job';
 import { importedId, isImported, keyOfAppointment } from './keys';
-import { SAME_PLACE_METERS } from './locations';
 import { createFrom, withBackup, withoutFuture, withSourceChanges } from './merge';
+import { SAME_PLACE_METERS } from './placeMatch';
 import {
   endsAfter,
   type Batch,

@@ -1,11 +1,6 @@
 import { metersBetween } from '../geo';
-import {
-  confidentMatch,
-  isGeneric,
-  isNamed,
-  plainName,
-  SAME_PLACE_METERS,
-} from '../importing/locations';
+import { plainName } from '../importing/locations';
+import { confidentMatch, isGeneric, isNamed, SAME_PLACE_METERS } from '../importing/placeMatch';
 import { placeSchema, type Place } from '../place';
 import { guessed, sure, type Reading } from './line';
 

@@ -1,7 +1,7 @@
 import { endOfMonth } from 'date-fns/endOfMonth';
 import type { Repeat } from '../appointment';
 import { dateToDay, dayToDate, type Day } from '../time';
-import { takeCalendarDate } from './dates';
+import { takeCalendarDate } from './calendarDates';
 import { Line, pattern, WORD_START, type Reading } from './line';
 import { ENGLISH_FULL_WEEKDAY, ENGLISH_WEEKDAY, KOREAN_WEEKDAY, weekdaysIn } from './weekdays';
 

@@ -1,6 +1,7 @@
 import { ApiError } from '@/api/client';
 import { searchPlaces } from '@/api/travel';
-import { confidentMatch, locationQueries } from '@/domain/importing/locations';
+import { locationQueries } from '@/domain/importing/locations';
+import { confidentMatch } from '@/domain/importing/placeMatch';
 import { emptyBatch, type Link, type PlaceMemory } from '@/domain/importing/source';
 import { listWaiting } from '@/domain/importing/waiting';
 import type { Place } from '@/domain/place';
