@@ -3,10 +3,10 @@ import { floorToMinute, HOUR, type Instant } from '@/domain/time';
 import { readPack } from '../../functions/src/packs/folder';
 import type { RoadPack } from '../../functions/src/travel/road/pack';
 import type { TransitPack } from '../../functions/src/travel/transit/pack';
-import { runsAround } from '../../functions/src/travel/transit/runsAround';
 import type { Feed } from '../../functions/src/travel/types';
 import { jamCsv } from '../sample/roadsJam';
 import type { TrainTrouble } from '../world';
+import { runsAround } from './runsAround';
 import { callersWorld, now } from './world';
 
 const TROUBLE_LASTS = 4 * HOUR;

@@ -2,12 +2,12 @@ import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { placesResponseSchema, type FoundPlace } from '@/api/schemas/places';
 import { metersBetween } from '@/domain/geo';
+import { groupBy } from '@/domain/groupBy';
 import { SAMPLE_STATIONS, sampleStation } from '../../dev/sample/stations';
 import { readPack } from '../../functions/src/packs/folder';
 import { Gazetteer } from '../../functions/src/places/gazetteer';
 import type { PlacesPack } from '../../functions/src/places/pack';
 import { createPlaceSearch } from '../../functions/src/places/search';
-import { groupBy } from '../../tools/groupBy';
 import { hasData, realPacksDir } from './data';
 
 const GANGNAM = sampleStation('강남');

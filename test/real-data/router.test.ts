@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { metersBetween } from '@/domain/geo';
+import { groupBy } from '@/domain/groupBy';
 import { dayOf, instantAt, SEOUL, shiftDay } from '@/domain/time';
 import { readPack } from '../../functions/src/packs/folder';
 import { runStep } from '../../functions/src/travel/transit/rideLeg';
 import { createRouter } from '../../functions/src/travel/transit/router';
-import { groupBy } from '../../tools/groupBy';
 import { expectBestJourney } from '../support/checkJourney';
 import { dayTypeOn, exhaustiveSearch, isRunning } from '../support/exhaustiveSearch';
 import { hasData, realPacksDir, realTimetable } from './data';

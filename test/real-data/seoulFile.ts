@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { groupBy } from '../../tools/groupBy';
+import { groupBy } from '@/domain/groupBy';
 import type { DayType } from '../../tools/transit/timetable';
 import { dataFolder } from './data';
 

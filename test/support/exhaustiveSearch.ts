@@ -1,7 +1,7 @@
+import { groupBy } from '@/domain/groupBy';
 import { holidayOn } from '@/domain/holidays';
 import { shiftDay, weekdayOf, type Day } from '@/domain/time';
 import { LATE_AT_TRANSFER, SLOW_BUS_FACTOR } from '../../functions/src/travel/transit/allowances';
-import { groupBy } from '../../tools/groupBy';
 import type { DayType, Run, Service, Timetable, Transfer } from '../../tools/transit/timetable';
 
 // The router's rules, restated as plainly as possible and sharing none of its code. It works on

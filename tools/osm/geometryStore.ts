@@ -1,5 +1,5 @@
 import type { Point } from '@/domain/geo';
-import { bisect } from '../../functions/src/places/bisect';
+import { bisect } from '../../functions/src/bisect';
 import type { OsmGeometry } from './types';
 
 /** A growing list outside the JavaScript heap, since a city has millions of nodes. */

@@ -1,8 +1,8 @@
 import Flatbush from 'flatbush';
 import type { Point } from '@/domain/geo';
 import type { BoundaryArrays } from '../../functions/src/places/pack';
+import { startsOf } from '../starts';
 import { boxAround } from './shapes';
-import { startsOf } from './starts';
 
 function indexBoxes(boundaries: Point[][][]): Uint8Array {
   if (boundaries.length === 0) return new Uint8Array();

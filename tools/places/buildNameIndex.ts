@@ -1,9 +1,9 @@
 import { keyOf, MAX_KEY_LENGTH, offsetOf, suffixAt } from '../../functions/src/places/nameIndex';
 import { KNOWN_WIDELY, type NameArrays } from '../../functions/src/places/pack';
 import { fold, wordsOf } from '../../functions/src/places/text';
+import { startsOf } from '../starts';
 import type { Entry } from './entry';
 import { shortForms } from './shortForms';
-import { startsOf } from './starts';
 
 interface Key {
   place: number;

@@ -7,10 +7,10 @@ import {
   type PlaceArrays,
   type PlacesPack,
 } from '../../functions/src/places/pack';
+import { startsOf } from '../starts';
 import { buildBoundaries } from './buildBoundaries';
 import { buildNameIndex } from './buildNameIndex';
 import type { Entry } from './entry';
-import { startsOf } from './starts';
 
 /** Leaves room for a building number and "Near". */
 const MAX_NAME = MAX_PLACE_NAME - 20;

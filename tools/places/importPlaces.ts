@@ -1,8 +1,8 @@
 import { pointKey, type Point } from '@/domain/geo';
+import { groupBy } from '@/domain/groupBy';
 import type { Dataset } from '@/domain/travel';
 import { boundaryFinder } from '../../functions/src/places/boundaries';
 import type { PlacesPack } from '../../functions/src/places/pack';
-import { groupBy } from '../groupBy';
 import type { ImportLog } from '../importLog';
 import type { Station } from '../transit/stations/readStations';
 import { buildBoundaries } from './buildBoundaries';

@@ -1,7 +1,7 @@
 import { asyncBufferFromFile, parquetReadObjects } from 'hyparquet';
 import { z } from 'zod';
 import type { Point } from '@/domain/geo';
-import { groupBy } from '../groupBy';
+import { groupBy } from '@/domain/groupBy';
 import type { ImportLog } from '../importLog';
 import { asDataError, DataError } from '../read/dataError';
 import { dateInName, findNewest } from '../read/files';

@@ -1,5 +1,5 @@
 import type { Point } from '@/domain/geo';
-import { groupBy } from '../groupBy';
+import { groupBy } from '@/domain/groupBy';
 import type { Entry, House } from './entry';
 import { romanizeAddressPart } from './romanize';
 import { middleOf } from './shapes';

@@ -26,6 +26,7 @@ export function seriesOf({ name }: DataFile): string {
     .replace(/^[-_ ]+|[-_ ]+$/g, '');
 }
 
+// Not tinyglobby, which leaves out a folder that is a symbolic link.
 function filesMatching(folder: string, pattern: string): DataFile[] {
   const directory = join(folder, dirname(pattern));
   if (!statSync(directory, { throwIfNoEntry: false })?.isDirectory()) return [];

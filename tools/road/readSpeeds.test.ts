@@ -58,7 +58,7 @@ describe('road-speed files', () => {
     [LINKS, /topis_link_profile.*header/, 'not gzip'],
     [LINKS, /topis_link_profile.*no row has link_id/, lines({ id: 1 })],
     [WAYS, /osm_way_seg.*no column link_id/, 'osm_way_id,seg_idx,dir\n7,0,fwd'],
-    [CLASSES, /topis_class_factor.*classes is wrong/, '{}'],
+    [CLASSES, /topis_class_factor.*classes: Invalid input/, '{}'],
     [CLASSES, /topis_class_factor.*JSON/, '{"classes'],
   ])('name a wrong %s and the cause, %s', async (path, message, content) => {
     await expect(read({ [path]: content })).rejects.toThrow(message);

@@ -7,6 +7,7 @@ import { SLOTS } from '../../functions/src/travel/road/week';
 import type { ImportLog } from '../importLog';
 import { readCsv } from '../read/csv';
 import { asDataError, DataError } from '../read/dataError';
+import { readDocument } from '../read/document';
 import { dateInName, findNewest, type DataFile } from '../read/files';
 import { decodeText } from '../read/text';
 import { parseNumber } from '../read/values';
@@ -42,18 +43,11 @@ const classesSchema = z.object({
   ),
 });
 
-async function parsing<T>(file: DataFile, parse: (bytes: Buffer) => T): Promise<T> {
-  try {
-    return parse(await readFile(file.path));
-  } catch (error) {
-    throw asDataError(file.name, error);
-  }
-}
-
-function parseLinks(file: string, bytes: Buffer, log: ImportLog): Speeds['links'] {
+async function readLinks({ name: file, path }: DataFile, log: ImportLog): Promise<Speeds['links']> {
+  const text = decodeText(file, gunzipSync(await readFile(path)), 'utf-8');
   const links: Speeds['links'] = new Map();
   const unknownWeek = (): number[] => new Array<number>(SLOTS).fill(0);
-  for (const line of decodeText(file, gunzipSync(bytes), 'utf-8').split(/[\r\n]+/)) {
+  for (const line of text.split(/[\r\n]+/)) {
     if (!line.trim()) continue;
     const { data: row } = profileSchema.safeParse(JSON.parse(line));
     if (!row) {
@@ -97,14 +91,8 @@ async function readWays(
   return ways;
 }
 
-function parseClasses(file: DataFile, bytes: Buffer): { classes: Speeds['classes']; date: Day } {
-  const { data, error } = classesSchema.safeParse(
-    JSON.parse(decodeText(file.name, bytes, 'utf-8')),
-  );
-  if (error) {
-    const [{ path, message }] = error.issues;
-    throw new DataError(file.name, `${path.join('.') || 'its content'} is wrong (${message})`);
-  }
+async function readClasses(file: DataFile): Promise<{ classes: Speeds['classes']; date: Day }> {
+  const data = await readDocument(file.path, 'utf-8', JSON.parse, classesSchema);
   const classes = new Map(
     Object.entries(data.classes).map(([name, { mean_kmh }]) => [
       name,
@@ -126,8 +114,10 @@ export async function readSpeeds(folder: string, log: ImportLog): Promise<Speeds
   });
 
   log.progress('Reading road speeds');
-  const { classes, date } = await parsing(classFile, (bytes) => parseClasses(classFile, bytes));
-  const links = await parsing(linkFile, (bytes) => parseLinks(linkFile.name, bytes, log));
+  const { classes, date } = await readClasses(classFile);
+  const links = await readLinks(linkFile, log).catch((error: unknown) => {
+    throw asDataError(linkFile.name, error);
+  });
   const dataset = {
     name: '서울시 도로 통행 속도',
     nameEn: 'Seoul road speeds',

@@ -1,4 +1,5 @@
-export const DAY_SECONDS = 24 * 3600;
+import { DAY_SECONDS } from '../../functions/src/travel/transit/calendar';
+
 /** No day's service begins before 03:00, so an earlier time belongs to the day before. */
 const SERVICE_DAY_START = 3 * 3600;
 

@@ -1,5 +1,5 @@
 import type { FoundPlace } from '@/api/schemas/places';
-import { bisect } from './bisect';
+import { bisect } from '../bisect';
 import { nearName, roundedPoint, type Gazetteer } from './gazetteer';
 import { HOUSE_NUMBER, houseNumberOf, mainNumber } from './houseNumber';
 import { fold, wordsOf } from './text';

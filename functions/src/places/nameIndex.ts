@@ -1,4 +1,4 @@
-import { bisect } from './bisect';
+import { bisect } from '../bisect';
 import type { NameArrays } from './pack';
 import { patternOf, type Pattern } from './pattern';
 import { matchScore } from './ranking';

@@ -1,5 +1,5 @@
 import { floorToMinute, MINUTE, seoulIso, type Instant } from '@/domain/time';
-import type { Route, Waypoint } from '@/domain/travel';
+import type { Leg, Route, Waypoint } from '@/domain/travel';
 import type { Trip } from './types';
 
 export function tripEnds({ origin, destination }: Trip): { from: Waypoint; to: Waypoint } {
@@ -14,10 +14,17 @@ export function leaveTime({ anchor, time }: Trip, duration: number): Instant {
   return anchor === 'arriveBy' ? floorToMinute(time - duration) : floorToMinute(time + MINUTE - 1);
 }
 
-interface Answer extends Pick<Route, 'basis' | 'legs' | 'caveat' | 'datasets'> {
+export interface Times {
   leaveAt: Instant;
   /** The expected arrival. */
   arriveAt: Instant;
+}
+
+export function doorToDoor(kind: Leg['kind'], trip: Trip, { leaveAt, arriveAt }: Times): Leg {
+  return { kind, ...tripEnds(trip), departAt: seoulIso(leaveAt), arriveAt: seoulIso(arriveAt) };
+}
+
+interface Answer extends Times, Pick<Route, 'basis' | 'legs' | 'caveat' | 'datasets'> {
   trainDeparture?: Instant;
 }
 

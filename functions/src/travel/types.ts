@@ -1,6 +1,6 @@
 import type { Point } from '@/domain/geo';
 import type { Instant } from '@/domain/time';
-import type { Leg } from '@/domain/travel';
+import type { Dataset, Leg } from '@/domain/travel';
 
 export interface Trip {
   origin: Point;
@@ -19,6 +19,7 @@ export interface Walk {
 
 /** Walking on the foot graph where there is one, and by distance elsewhere. */
 export interface Walker {
+  datasets: Dataset[];
   between(from: Point, to: Point): Walk;
   /** Seconds to each target, in one search. `Infinity` where it takes over `maxSeconds`. */
   secondsToEach(from: Point, targets: readonly Point[], maxSeconds: number): number[];

@@ -1,4 +1,4 @@
-import { groupBy } from '../../groupBy';
+import { groupBy } from '@/domain/groupBy';
 import type { ImportLog } from '../../importLog';
 import { dateInName, findSource, type DataFile } from '../../read/files';
 import { parseNumber, parsePoint } from '../../read/values';

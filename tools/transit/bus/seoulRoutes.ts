@@ -1,10 +1,11 @@
+import { DAY_SECONDS } from '../../../functions/src/travel/transit/calendar';
 import { DataError } from '../../read/dataError';
 import type { DataFile } from '../../read/files';
 import { toTable } from '../../read/table';
 import { clockCell, parseNumber } from '../../read/values';
 import { readSheets } from '../../read/xlsx';
 import { parseDayTypes } from '../dayTypes';
-import { DAY_SECONDS, inServiceDay } from '../serviceDay';
+import { inServiceDay } from '../serviceDay';
 import type { HeadwayRoute } from '../timetable';
 
 export interface BusRoute extends Pick<HeadwayRoute, 'periods'> {

@@ -1,4 +1,4 @@
-import { groupBy } from '../../groupBy';
+import { groupBy } from '@/domain/groupBy';
 import { parseClock, parseNumber } from '../../read/values';
 import type { HeadwayRoute, Run, Timetable } from '../timetable';
 import type { Feed } from './feed';

@@ -1,7 +1,7 @@
 import { metersBetween } from '@/domain/geo';
-import { groupBy } from '../../groupBy';
+import { groupBy } from '@/domain/groupBy';
+import { DAY_SECONDS } from '../../../functions/src/travel/transit/calendar';
 import { parseClock, parseNumber } from '../../read/values';
-import { DAY_SECONDS } from '../serviceDay';
 import type { Call, Stop } from '../timetable';
 import type { Feed } from './feed';
 

@@ -1,4 +1,4 @@
-import { groupBy } from '../../groupBy';
+import { groupBy } from '@/domain/groupBy';
 import { parseNumber, parsePoint } from '../../read/values';
 import type { Stop, Transfer } from '../timetable';
 import type { Feed } from './feed';

@@ -1,4 +1,4 @@
-import { groupBy } from '../../groupBy';
+import { groupBy } from '@/domain/groupBy';
 import type { Transfer } from '../timetable';
 import type { StopNode } from './catalog';
 

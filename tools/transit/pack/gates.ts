@@ -1,7 +1,7 @@
 import { metersBetween, type Point } from '@/domain/geo';
+import { groupBy } from '@/domain/groupBy';
 import { nearbyFinder } from '../../../functions/src/travel/transit/nearby';
 import type { Gate } from '../../../functions/src/travel/transit/pack';
-import { groupBy } from '../../groupBy';
 import type { Stop } from '../timetable';
 import type { Catalog } from './catalog';
 

@@ -1,7 +1,7 @@
+import { groupBy } from '@/domain/groupBy';
 import { nearbyFinder } from '../../../functions/src/travel/transit/nearby';
 import type { Gate, LinkArrays } from '../../../functions/src/travel/transit/pack';
 import type { Walker } from '../../../functions/src/travel/types';
-import { groupBy } from '../../groupBy';
 import type { Timetable } from '../timetable';
 import type { Catalog } from './catalog';
 import { changeFinder, type Change } from './changes';

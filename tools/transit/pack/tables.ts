@@ -1,4 +1,5 @@
 import type { Column } from '../../../functions/src/travel/transit/pack';
+import { startsOf } from '../../starts';
 
 /** Numbers things in the order in which they are first seen. */
 export class Numbering<T> {
@@ -32,12 +33,7 @@ export function column<T>(rows: T[], value: (row: T, index: number) => number = 
   return bits > 8 ? new Uint16Array(values) : new Uint8Array(values);
 }
 
-/** Where each group starts once they are laid end to end, and where the last one ends. */
-export function starts(groups: unknown[][]): Int32Array {
-  const offsets = new Int32Array(groups.length + 1);
-  groups.forEach((group, index) => (offsets[index + 1] = offsets[index] + group.length));
-  return offsets;
-}
+export const starts = (groups: unknown[][]): Int32Array => new Int32Array(startsOf(groups));
 
 /** For each key from 0 up to `count`, the indexes at which it occurs. */
 export function occurrences(keys: Iterable<number>, count: number): number[][] {

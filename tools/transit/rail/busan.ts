@@ -1,6 +1,6 @@
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
-import { groupBy } from '../../groupBy';
+import { groupBy } from '@/domain/groupBy';
 import { DataError } from '../../read/dataError';
 import { readDocument } from '../../read/document';
 import type { DataFile } from '../../read/files';

@@ -1,6 +1,6 @@
 import { metersBetween } from '@/domain/geo';
+import { groupBy } from '@/domain/groupBy';
 import { DAY_TYPES } from '../../../functions/src/travel/transit/pack';
-import { groupBy } from '../../groupBy';
 import type { ImportLog } from '../../importLog';
 import type { Network, Platform } from '../stations/network';
 import type { RailRun } from './trains';

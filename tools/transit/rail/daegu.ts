@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { groupBy } from '../../groupBy';
+import { groupBy } from '@/domain/groupBy';
 import { parseCsv } from '../../read/csv';
 import { DataError } from '../../read/dataError';
 import type { DataFile } from '../../read/files';

@@ -1,10 +1,10 @@
-import { groupBy } from '../../groupBy';
+import { groupBy } from '@/domain/groupBy';
+import { DAY_SECONDS } from '../../../functions/src/travel/transit/calendar';
 import type { ImportLog } from '../../importLog';
 import { dateInName, type DataFile } from '../../read/files';
 import type { Row } from '../../read/table';
 import { parseClock, parseDay } from '../../read/values';
 import { readXlsx } from '../../read/xlsx';
-import { DAY_SECONDS } from '../serviceDay';
 import { lineDataset, type Train, type TrainCall } from './trains';
 
 // 정가장 is the publisher's own spelling.

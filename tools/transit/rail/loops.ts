@@ -1,4 +1,4 @@
-import { groupBy } from '../../groupBy';
+import { groupBy } from '@/domain/groupBy';
 import type { RailRun } from './trains';
 
 /** Where a looping train takes a new number: the stop before, the stop itself and the one after. */

@@ -1,4 +1,4 @@
-import { groupBy } from '../../groupBy';
+import { groupBy } from '@/domain/groupBy';
 import type { ImportLog } from '../../importLog';
 import { readCsv } from '../../read/csv';
 import { DataError } from '../../read/dataError';

@@ -1,6 +1,6 @@
+import { groupBy } from '@/domain/groupBy';
 import type { Day } from '@/domain/time';
 import type { Dataset } from '@/domain/travel';
-import { groupBy } from '../../groupBy';
 import type { ImportLog } from '../../importLog';
 import { DataError } from '../../read/dataError';
 import { parseDayTypes } from '../dayTypes';

@@ -1,5 +1,5 @@
 import { metersBetween } from '@/domain/geo';
-import { groupBy } from '../../groupBy';
+import { groupBy } from '@/domain/groupBy';
 import type { ImportLog } from '../../importLog';
 import { readCsv } from '../../read/csv';
 import { findSource } from '../../read/files';

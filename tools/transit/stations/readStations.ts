@@ -1,6 +1,6 @@
 import type { Point } from '@/domain/geo';
+import { groupBy } from '@/domain/groupBy';
 import type { Named } from '@/domain/travel';
-import { groupBy } from '../../groupBy';
 import type { ImportLog } from '../../importLog';
 import type { Line, Timetable } from '../timetable';
 import { splitName } from './names';

@@ -1,12 +1,22 @@
 import type { transit_realtime as gtfs } from 'gtfs-realtime-bindings';
-import { DAY, dayOf, SEOUL, type Day, type Instant } from '@/domain/time';
-import { runsOn } from '../transit/calendar';
+import { groupBy } from '@/domain/groupBy';
+import { DAY, dayOf, instantAt, SEOUL, type Day, type Instant } from '@/domain/time';
+import { runsOn, SECOND } from '../transit/calendar';
 import type { TransitPack } from '../transit/pack';
-import { runSpan } from '../transit/runsAround';
 
 /** The pack's ids may carry a `prefix:` that keeps two publishers' ids apart. */
 export function isSameId(packId: string, feedId: string): boolean {
   return packId === feedId || packId.endsWith(`:${feedId}`);
+}
+
+/** When a run leaves its first stop and reaches its last, by the timetable. */
+export function runSpan(pack: TransitPack, run: number, day: Day): [Instant, Instant] {
+  const { runFirstCall, callDeparture, callArrival } = pack.arrays;
+  const midnight = instantAt(day, 0, SEOUL);
+  return [
+    midnight + callDeparture[runFirstCall[run]] * SECOND,
+    midnight + callArrival[runFirstCall[run + 1] - 1] * SECOND,
+  ];
 }
 
 /** Finds the run and service day that a feed means, or nothing if it could mean two lines. */
@@ -15,8 +25,7 @@ export function runMatcher(
 ): (trip: gtfs.ITripDescriptor, now: Instant) => { run: number; day: Day } | undefined {
   const { lines, services, runIds } = pack.meta;
   const { runLine, runService } = pack.arrays;
-  const runsById = new Map<string, number[]>();
-  runIds.forEach((id, run) => runsById.set(id, [...(runsById.get(id) ?? []), run]));
+  const runsById = groupBy(runIds.keys(), (run) => runIds[run]);
 
   return ({ tripId, routeId, startDate }, now) => {
     const days = [now - DAY, now, now + DAY]

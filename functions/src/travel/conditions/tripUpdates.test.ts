@@ -2,10 +2,10 @@ import fc from 'fast-check';
 import { transit_realtime as gtfs } from 'gtfs-realtime-bindings';
 import { expect, test, vi } from 'vitest';
 import { MINUTE } from '@/domain/time';
+import { runsAround } from '../../../../dev/functions/runsAround';
 import { at, plannerFor, ridesOf } from '../../../../test/support/planner';
 import { run, timetableOf } from '../../../../test/support/timetables';
 import { buildTransitPack } from '../../../../tools/transit/pack/build';
-import { runsAround } from '../transit/runsAround';
 
 const NOW = Date.parse(at('13:30'));
 const BY_THREE = { arriveBy: at('15:00') };

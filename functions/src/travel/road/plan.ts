@@ -1,7 +1,7 @@
 import { metersBetween } from '@/domain/geo';
-import { MINUTE, seoulIso, type Instant } from '@/domain/time';
-import type { Leg, Route } from '@/domain/travel';
-import { leaveTime, toRoute, tripEnds } from '../answer';
+import { MINUTE, type Instant } from '@/domain/time';
+import type { Route } from '@/domain/travel';
+import { doorToDoor, leaveTime, toRoute, type Times } from '../answer';
 import { parsedFeed } from '../conditions/feed';
 import type { Feed, Trip } from '../types';
 import { calibrate, type DriveTime } from './calibration';
@@ -16,11 +16,6 @@ import { seaLiesBetween } from './sea';
 const LIVE_SHARE = 0.25;
 const REFINEMENTS = 3;
 
-interface Times {
-  leaveAt: Instant;
-  arriveAt: Instant;
-}
-
 /** How long the drive takes depends on when it starts, so a deadline is worked back in steps. */
 function schedule(trip: Trip, driveFrom: (leaveAt: Instant) => DriveTime): Times {
   let leaveAt = leaveTime(trip, 0);
@@ -32,15 +27,6 @@ function schedule(trip: Trip, driveFrom: (leaveAt: Instant) => DriveTime): Times
   return { leaveAt, arriveAt: leaveAt + Math.floor(driveFrom(leaveAt).expected) * 1000 };
 }
 
-function driveLeg(trip: Trip, { leaveAt, arriveAt }: Times): Leg {
-  return {
-    kind: 'drive',
-    ...tripEnds(trip),
-    departAt: seoulIso(leaveAt),
-    arriveAt: seoulIso(arriveAt),
-  };
-}
-
 function scheduleByDistance(trip: Trip): Times {
   return schedule(trip, (leaveAt) => estimateDrive(trip.origin, trip.destination, leaveAt));
 }
@@ -48,7 +34,7 @@ function scheduleByDistance(trip: Trip): Times {
 function planByDistance(trip: Trip, caveat?: Route['caveat']): Route {
   const times = scheduleByDistance(trip);
   const { meters } = estimateDrive(trip.origin, trip.destination, times.leaveAt);
-  const legs = [{ ...driveLeg(trip, times), meters, approximate: true }];
+  const legs = [{ ...doorToDoor('drive', trip, times), meters, approximate: true }];
   return toRoute(trip, { ...times, basis: 'distance', caveat, legs, datasets: [] });
 }
 
@@ -69,7 +55,7 @@ function planOnRoads(trip: Trip, roads: Roads, traffic?: LiveTraffic): Route | u
       Math.abs(times.arriveAt - times.leaveAt - drive(times.leaveAt).expected * 1000) >= MINUTE);
   const road = roads.mainRoad(path);
   const leg = {
-    ...driveLeg(trip, times),
+    ...doorToDoor('drive', trip, times),
     ...outline(roads.pack.arrays, path, trip.origin, trip.destination),
     ...(road && { line: road.name }),
     ...(road?.nameEn && { lineEn: road.nameEn }),

@@ -1,8 +1,6 @@
-import { holidayOn } from '@/domain/holidays';
-import { dayOf, HOUR, minuteOfDay, SEOUL, weekdayOf, type Instant } from '@/domain/time';
-
-const SATURDAY = 6;
-const SUNDAY = 7;
+import { dayOf, HOUR, minuteOfDay, SEOUL, type Instant } from '@/domain/time';
+import { dayTypeOf } from '../transit/calendar';
+import { DAY_TYPES } from '../transit/pack';
 
 /**
  * How much delay traffic adds on a city's main roads: 0 in the small hours and 1 in a weekday's
@@ -24,9 +22,7 @@ export interface Moment {
 }
 
 export function slotAt(instant: Instant): number {
-  const day = dayOf(instant, SEOUL);
-  const weekday = weekdayOf(day);
-  const dayType = weekday === SUNDAY || holidayOn(day) ? 2 : weekday === SATURDAY ? 1 : 0;
+  const dayType = DAY_TYPES.indexOf(dayTypeOf(dayOf(instant, SEOUL)));
   return dayType * 24 + Math.floor(minuteOfDay(instant, SEOUL) / 60);
 }
 

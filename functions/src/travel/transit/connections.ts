@@ -1,4 +1,4 @@
-import { bisect } from '../../places/bisect';
+import { bisect } from '../../bisect';
 import type { TransitPack } from './pack';
 
 /** A search back from a deadline is a forward search on negated times, with every ride reversed. */

@@ -1,7 +1,7 @@
 import { subMonths } from 'date-fns/subMonths';
 import { dateToDay, DAY, dayOf, dayToDate, SEOUL, type Instant } from '@/domain/time';
 import type { Dataset, Leg, Named, Waypoint } from '@/domain/travel';
-import { bisect } from '../../places/bisect';
+import { bisect } from '../../bisect';
 import { SLOW_BUS_FACTOR } from './allowances';
 import { DAY_SECONDS } from './calendar';
 import type { TransitPack } from './pack';

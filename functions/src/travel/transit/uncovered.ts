@@ -1,7 +1,6 @@
 import { metersBetween } from '@/domain/geo';
-import { seoulIso } from '@/domain/time';
 import type { Route } from '@/domain/travel';
-import { leaveTime, toRoute, tripEnds } from '../answer';
+import { doorToDoor, leaveTime, toRoute } from '../answer';
 import { seaLiesBetween } from '../road/sea';
 import type { Trip } from '../types';
 import { unmappedSeconds } from './access';
@@ -12,22 +11,13 @@ export function planUncovered(trip: Trip): Route {
   const { origin, destination } = trip;
   const duration = unmappedSeconds(origin, destination, trip.time) * SECOND;
   const leaveAt = leaveTime(trip, duration);
-  const arriveAt = leaveAt + duration;
+  const times = { leaveAt, arriveAt: leaveAt + duration };
+  const meters = Math.round(metersBetween(origin, destination));
   return toRoute(trip, {
-    leaveAt,
-    arriveAt,
+    ...times,
     basis: 'distance',
     caveat: seaLiesBetween(origin, destination) ? 'noRoad' : 'uncovered',
-    legs: [
-      {
-        kind: 'bus',
-        ...tripEnds(trip),
-        departAt: seoulIso(leaveAt),
-        arriveAt: seoulIso(arriveAt),
-        approximate: true,
-        meters: Math.round(metersBetween(origin, destination)),
-      },
-    ],
+    legs: [{ ...doorToDoor('bus', trip, times), approximate: true, meters }],
     datasets: [],
   });
 }

@@ -1,5 +1,4 @@
 import { metersBetween, type Point } from '@/domain/geo';
-import type { Dataset } from '@/domain/travel';
 import {
   eastScaleAt,
   METERS_PER_DEGREE,
@@ -12,10 +11,6 @@ import { snap, type Reach, type Snap } from '../road/network/snap';
 import { paceOf } from '../road/speeds';
 import type { Walk, Walker } from '../types';
 import { FOOT_KMH, type WalkPack } from './pack';
-
-export interface CreditedWalker extends Walker {
-  datasets: Dataset[];
-}
 
 /** Enough slack to get off a riverside path that has few exits, and too little to hop a motorway. */
 const REACH: Reach = { maxMeters: 500, slackMeters: 40 };
@@ -52,7 +47,7 @@ function straightLine({ lat, lng }: Network, start: Point, goal: Point): Guide {
   return { remaining, isGreedy };
 }
 
-const DISTANCE_WALKER: CreditedWalker = {
+const DISTANCE_WALKER: Walker = {
   datasets: [],
   between: byDistance,
   secondsToEach: (from, targets, maxSeconds) =>
@@ -67,7 +62,7 @@ function needsPaths(from: Point, starts: Snap[], to: Point, goals: Snap[]): bool
   return nearestGap(starts) + nearestGap(goals) < metersBetween(from, to);
 }
 
-export function createWalker(pack: WalkPack | undefined): CreditedWalker {
+export function createWalker(pack: WalkPack | undefined): Walker {
   if (!pack) return DISTANCE_WALKER;
   const network = pack.arrays;
   const search = new Search(network);

@@ -1,5 +1,5 @@
 import type { Point } from '@/domain/geo';
-import { bisect } from '../../../places/bisect';
+import { bisect } from '../../../bisect';
 import {
   eastScaleAt,
   LONGEST_DOOR_ARC_METERS,

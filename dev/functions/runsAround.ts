@@ -1,16 +1,7 @@
-import { DAY, dayOf, instantAt, SEOUL, shiftDay, type Day, type Instant } from '@/domain/time';
-import { runsOn, SECOND } from './calendar';
-import type { TransitPack } from './pack';
-
-/** When a run leaves its first stop and reaches its last, by the timetable. */
-export function runSpan(pack: TransitPack, run: number, day: Day): [Instant, Instant] {
-  const { runFirstCall, callDeparture, callArrival } = pack.arrays;
-  const midnight = instantAt(day, 0, SEOUL);
-  return [
-    midnight + callDeparture[runFirstCall[run]] * SECOND,
-    midnight + callArrival[runFirstCall[run + 1] - 1] * SECOND,
-  ];
-}
+import { DAY, dayOf, SEOUL, shiftDay, type Instant } from '@/domain/time';
+import { runSpan } from '../../functions/src/travel/conditions/runMatcher';
+import { runsOn } from '../../functions/src/travel/transit/calendar';
+import type { TransitPack } from '../../functions/src/travel/transit/pack';
 
 /** The runs of a line that are under way between two times, as GTFS-Realtime names them. */
 export function runsAround(
