@@ -114,7 +114,7 @@ test('someone late sees what still fits, then the new arrival, a faster way, and
   await app.button('Naver Map').click();
   await expect
     .poll(async () => (await phone.state()).openedUrls.join())
-    .toContain('map.kakao.com/link/to/');
+    .toContain('apps.apple.com/app/id311867728');
 });
 
 test('a missed train is replaced by the next one, and help goes on offline after the start', async () => {

@@ -42,6 +42,8 @@ export const detail = bilingual({
     route: 'Route',
     routeFromTo: 'The route from {{from}} to {{to}}',
     goHomeFirst: 'Start from home',
+    busesUncovered:
+      'We don’t have the local buses for this trip, so a bus may be quicker. Check with Directions.',
     sample: 'This is sample data, not a real timetable or real traffic.',
     restsOn: {
       realtime: 'Based on live conditions when last checked.',
@@ -104,6 +106,8 @@ export const detail = bilingual({
     route: '경로',
     routeFromTo: '{{from}}에서 {{to}}까지의 경로',
     goHomeFirst: '집에서 출발',
+    busesUncovered:
+      '이 구간의 지역 버스는 반영하지 못했어요. 버스가 더 빠를 수 있으니 길찾기로 확인해 보세요.',
     sample: '실제 시간표나 교통 정보가 아닌 샘플 데이터예요.',
     restsOn: {
       realtime: '마지막으로 확인한 실시간 상황을 반영했어요.',

@@ -12,10 +12,10 @@ export function DirectionsButton({ occurrence }: { occurrence: Occurrence }): Re
   const [isChoosing, setChoosing] = useState(false);
 
   function open(app: MapApp): void {
-    const links = directionLinks(app, occurrence.place, occurrence.choices.mode);
+    const links = directionLinks(app, occurrence.place, occurrence.choices.mode, platform.os);
     setChoosing(false);
     void track(
-      platform.linking.openURL(links.app).catch(() => platform.linking.openURL(links.web)),
+      platform.linking.openURL(links.app).catch(() => platform.linking.openURL(links.withoutApp)),
     );
   }
 

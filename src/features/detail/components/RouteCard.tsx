@@ -56,6 +56,7 @@ export function RouteCard({ plan }: { plan: Plan }): ReactNode {
     );
   }
 
+  const isSample = route?.datasets.some(({ sample }) => sample);
   const RouteMap = platform.RouteMap ?? RouteDiagram;
   return (
     <Card
@@ -78,8 +79,9 @@ export function RouteCard({ plan }: { plan: Plan }): ReactNode {
         {address}
         {fromHome}
       </RowGroup>
-      {route?.datasets.some(({ sample }) => sample) && (
-        <Notice tone="warning" icon="flask-outline" text={t('detail.sample')} />
+      {isSample && <Notice tone="warning" icon="flask-outline" text={t('detail.sample')} />}
+      {route?.busesUncovered && !isSample && (
+        <Notice icon="bus-alert" text={t('detail.busesUncovered')} />
       )}
       <Text variant="caption" muted>
         {restsOnText(plan, words)}
