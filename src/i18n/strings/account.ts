@@ -70,6 +70,8 @@ export const account = bilingual({
     refused_one: 'The server didn’t accept 1 change. It is kept on this phone.',
     refused_other: 'The server didn’t accept {{count}} changes. They are kept on this phone.',
     refusedToast: 'A change couldn’t be synced. It is kept on this phone.',
+    unreadableToast:
+      'An update from the server couldn’t be read, so something here may be out of date.',
     problem: {
       unreachable: 'Couldn’t connect. Check your connection and try again.',
       cancelled: 'Sign-in was cancelled. Nothing has changed.',
@@ -143,6 +145,7 @@ export const account = bilingual({
     refused_one: '서버가 변경 1개를 받지 않았어요. 이 휴대폰에는 남아 있어요.',
     refused_other: '서버가 변경 {{count}}개를 받지 않았어요. 이 휴대폰에는 남아 있어요.',
     refusedToast: '동기화하지 못한 변경이 있어요. 이 휴대폰에는 남아 있어요.',
+    unreadableToast: '서버에서 받은 내용 일부를 읽지 못했어요. 최신 내용이 아닐 수 있어요.',
     problem: {
       unreachable: '연결하지 못했어요. 인터넷을 확인하고 다시 시도해 주세요.',
       cancelled: '로그인을 취소했어요. 바뀐 것은 없어요.',
