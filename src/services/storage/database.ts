@@ -3,6 +3,7 @@ import { DAY } from '@/domain/time';
 import type { Platform } from '../platform';
 import { createSerial } from '../serial';
 import { Disk, StorageError } from './disk';
+import { foldersOf } from './folders';
 import { Table, type TableHost, type TableOptions } from './table';
 
 interface DatabaseState {
@@ -35,17 +36,13 @@ export function createDatabase(platform: Pick<Platform, 'storage' | 'clock'>): D
   const state = createStore<DatabaseState>(() => ({ phase: 'opening', damaged: 0 }));
   const disk = new Disk(platform);
   const serial = createSerial();
-  const tables: Pick<Table<unknown>, 'prefix' | 'open'>[] = [];
+  const tables: Pick<Table<unknown>, 'open'>[] = [];
   let opening: Promise<void> | undefined;
 
-  async function openTables(keys: string[]): Promise<void> {
+  async function openTables(keys: readonly string[]): Promise<void> {
     const now = platform.clock.now();
-    const byPrefix = new Map<string, string[]>(tables.map(({ prefix }) => [prefix, []]));
-    for (const key of keys)
-      byPrefix.get(key.slice(0, key.indexOf('/', key.indexOf('/') + 1) + 1))?.push(key);
-    for (const table of tables) {
-      await table.open(byPrefix.get(table.prefix) ?? [], now - OPENING_SPAN, now + OPENING_SPAN);
-    }
+    const folders = foldersOf(keys);
+    for (const table of tables) await table.open(folders, now - OPENING_SPAN, now + OPENING_SPAN);
   }
 
   function open(): Promise<void> {

@@ -51,18 +51,15 @@ export class Disk {
   constructor(private readonly platform: Pick<Platform, 'storage' | 'clock'>) {}
 
   /** Returns every key. */
-  async open(): Promise<string[]> {
-    const keys = new Set(await failingAs('unreadable', () => this.platform.storage.getAllKeys()));
-    if (keys.has(ERASING_KEY)) return this.erase().then(() => []);
+  async open(): Promise<readonly string[]> {
+    const keys = await failingAs('unreadable', () => this.platform.storage.getAllKeys());
+    if (keys.includes(ERASING_KEY)) return this.erase().then(() => []);
     const [format, journal] = await this.read([FORMAT_KEY, JOURNAL_KEY]);
     if (Number(format) > FORMAT_VERSION) throw new StorageError('newerFormat');
     this.isStamped = format !== null;
     this.journal = new Map(parseStored(changesSchema, journal ?? '[]'));
-    for (const [key, text] of this.journal) {
-      if (text === null) keys.delete(key);
-      else keys.add(key);
-    }
-    return [...keys];
+    if (this.journal.size === 0) return keys;
+    return [...keys, ...this.journal.keys()].filter((key) => this.journal.get(key) !== null);
   }
 
   async read(keys: string[]): Promise<(string | null)[]> {

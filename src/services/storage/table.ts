@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { Instant } from '@/domain/time';
 import { parseStored, type Changes, type Disk } from './disk';
+import type { Folders } from './folders';
 import { editedRow, rowSchema, type Row } from './row';
 
 export interface TableOptions<T> {
@@ -32,18 +33,30 @@ interface TableState<T> {
 /** Records by id. Undefined removes one. */
 type Entries<V> = [id: string, next: V | undefined][];
 
+interface Filed {
+  month: string;
+  id: string;
+}
+type MonthTest = (month: string) => boolean;
+type RowTest<T> = (row: Row<T>) => boolean;
+
 const UNDATED = 'any';
 /** Small enough that reading years of records never holds up a save or a frame. */
 const LOAD_BATCH = 200;
 const monthOf = (instant: Instant): string => new Date(instant).toISOString().slice(0, 7);
 
+function monthsBetween(from: Instant, to: Instant): MonthTest {
+  const [first, last] = [monthOf(from), monthOf(to)];
+  return (month) => month >= first && month <= last;
+}
+
 /** Records of one kind, each under its own key. Memory changes only after the disk has. */
 export class Table<T> {
   /** The rows read so far. */
   readonly store = createStore<TableState<T>>(() => ({ rows: new Map(), values: [] }));
-  /** The month of each stored record that has not been read. */
-  private readonly unread = new Map<string, string>();
-  readonly prefix: string;
+  /** The ids of the stored records that have not been read, by month. */
+  private unread = new Map<string, Set<string>>();
+  private readonly prefix: string;
   private readonly rowSchema: z.ZodType<Row<T>>;
 
   constructor(
@@ -64,17 +77,21 @@ export class Table<T> {
 
   /** Like `get`, for a record in any month. */
   async fetch(id: string): Promise<T | undefined> {
-    await this.host.inTurn(() => this.read([id]));
+    await this.host.inTurn(() => this.readIds([id]));
     return this.get(id);
   }
 
   loadBetween(from: Instant, to: Instant): Promise<void> {
-    const [first, last] = [monthOf(from), monthOf(to)];
-    return this.load((month) => month >= first && month <= last);
+    return this.load(monthsBetween(from, to));
   }
 
   loadAll(): Promise<void> {
     return this.load(() => true);
+  }
+
+  /** Looks through every month, and keeps in memory only the rows that pass. */
+  loadMatching(isKept: RowTest<T>): Promise<void> {
+    return this.load(() => true, isKept);
   }
 
   /** The user's own change to one record, marked for sync. */
@@ -98,7 +115,7 @@ export class Table<T> {
     revise: (rows: TableState<T>['rows']) => Entries<Row<T>>,
   ): Promise<void> {
     return this.host.inTurn(async () => {
-      await this.read(ids);
+      await this.readIds(ids);
       const { rows } = this.store.getState();
       const entries = revise(rows).filter(([id, row]) => !equal(rows.get(id), row));
       const writing = this.host.disk.write(
@@ -110,44 +127,49 @@ export class Table<T> {
   }
 
   /** Starts again from its keys on disk. Only the database calls this, in its turn. */
-  async open(keys: string[], from: Instant, to: Instant): Promise<void> {
-    const [first, last] = [monthOf(from), monthOf(to)];
-    this.unread.clear();
+  async open(folders: Folders, from: Instant, to: Instant): Promise<void> {
+    const own = [...folders].filter(([folder]) => folder.startsWith(this.prefix));
+    this.unread = new Map(own.map(([folder, ids]) => [folder.slice(this.prefix.length, -1), ids]));
     this.publish([...this.store.getState().rows.keys()].map((id) => [id, undefined]));
-    for (const key of keys) {
-      const monthEnd = key.indexOf('/', this.prefix.length);
-      this.unread.set(key.slice(monthEnd + 1), key.slice(this.prefix.length, monthEnd));
+    const isNear = monthsBetween(from, to);
+    await this.read(this.unreadIn((month) => month === UNDATED || isNear(month)));
+  }
+
+  private async load(isWanted: MonthTest, isKept?: RowTest<T>): Promise<void> {
+    await this.host.open();
+    const wanted = this.unreadIn(isWanted);
+    for (let index = 0; index < wanted.length; index += LOAD_BATCH) {
+      await this.host.inTurn(() => this.read(wanted.slice(index, index + LOAD_BATCH), isKept));
     }
-    await this.read(
-      this.unreadIds((month) => month === UNDATED || (month >= first && month <= last)),
+  }
+
+  private unreadIn(isWanted: MonthTest): Filed[] {
+    return [...this.unread].flatMap(([month, ids]) =>
+      isWanted(month) ? Array.from(ids, (id) => ({ month, id })) : [],
     );
   }
 
-  private async load(isWanted: (month: string) => boolean): Promise<void> {
-    await this.host.open();
-    const ids = this.unreadIds(isWanted);
-    for (let index = 0; index < ids.length; index += LOAD_BATCH) {
-      await this.host.inTurn(() => this.read(ids.slice(index, index + LOAD_BATCH)));
-    }
+  private readIds(wanted: string[]): Promise<void> {
+    return this.read(
+      [...this.unread].flatMap(([month, ids]) =>
+        wanted.filter((id) => ids.has(id)).map((id) => ({ month, id })),
+      ),
+    );
   }
 
-  private unreadIds(isWanted: (month: string) => boolean): string[] {
-    const ids: string[] = [];
-    this.unread.forEach((month, id) => isWanted(month) && ids.push(id));
-    return ids;
-  }
-
-  private async read(wanted: string[]): Promise<void> {
-    const ids = wanted.filter((id) => this.unread.has(id));
-    const keys = ids.map((id) => `${this.prefix}${this.unread.get(id)}/${id}`);
+  private async read(wanted: Filed[], isKept: RowTest<T> = () => true): Promise<void> {
+    const filed = wanted.filter(({ month, id }) => this.unread.get(month)?.has(id));
+    const keys = filed.map(({ month, id }) => `${this.prefix}${month}/${id}`);
     const entries: Entries<Row<T>> = [];
+    const passedOver = new Set<string>();
     for (const [index, text] of (await this.host.disk.read(keys)).entries()) {
       if (text === null) continue;
       const row = parseStored(this.rowSchema, text);
-      if (row) entries.push([ids[index], row]);
-      else await this.discard(keys[index], text);
+      if (!row) await this.discard(keys[index], text);
+      else if (isKept(row)) entries.push([filed[index].id, row]);
+      else passedOver.add(filed[index].id);
     }
-    for (const id of ids) this.unread.delete(id);
+    for (const { month, id } of filed) if (!passedOver.has(id)) this.unread.get(month)?.delete(id);
     this.publish(entries);
   }
 

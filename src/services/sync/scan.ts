@@ -4,6 +4,7 @@ import type { Appointment } from '@/domain/appointment';
 import type { Session, User } from '../auth/session';
 import type { Base } from '../base';
 import { CELL_ID } from '../storage/database';
+import type { Row } from '../storage/row';
 import type { Table } from '../storage/table';
 
 /**
@@ -14,6 +15,11 @@ export interface Scan {
   /** Makes sure that every record with something to send is in memory. */
   complete(user: User): Promise<void>;
   note(isAllSent: boolean): Promise<void>;
+}
+
+/** Without an account every row keeps its marks, and only what was shared is ever sent. */
+function bearsOnSync({ value, unsynced, sent }: Row<Appointment>, { provider }: User): boolean {
+  return provider ? unsynced.length > 0 : sent || !!value.invite || !!value.splitFrom;
 }
 
 export function createScan(base: Base, session: Session, table: Table<Appointment>): Scan {
@@ -30,7 +36,7 @@ export function createScan(base: Base, session: Session, table: Table<Appointmen
 
   return {
     async complete(user) {
-      if (!isCompleteFor(user)) await table.loadAll();
+      if (!isCompleteFor(user)) await table.loadMatching((row) => bearsOnSync(row, user));
       completeFor = user;
     },
     note: (isAllSent) =>
