@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, memo, type ReactNode } from 'react';
 import { Platform, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { inkedWith } from '@/theme/sharedStyle';
 import { usePalette, useTextStyle } from '@/theme/ThemeProvider';
@@ -17,7 +17,7 @@ interface Props extends TextProps {
 const keepWordsWhole = (child: ReactNode): ReactNode =>
   typeof child === 'string' ? child.replace(/[가-힣](?=[가-힣])/g, '$&\u2060') : child;
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color,
   muted,
@@ -44,6 +44,6 @@ export function Text({
       {Platform.OS === 'android' ? Children.map(children, keepWordsWhole) : children}
     </NativeText>
   );
-}
+});
 
 const styles = StyleSheet.create({ center: { textAlign: 'center' } });

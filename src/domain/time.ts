@@ -86,6 +86,11 @@ export function instantAt(day: Day, minute: number, zone: string): Instant {
   return offsetAt(wall - after, zone) === after ? wall - after : wall - before;
 }
 
+/** From its midnight to the next. */
+export function spanOfDay(day: Day, zone: string): [Instant, Instant] {
+  return [instantAt(day, 0, zone), instantAt(day, MINUTES_PER_DAY, zone)];
+}
+
 export function minuteText(minute: number): string {
   return `${pad(Math.floor(minute / 60) % 24)}:${pad(minute % 60)}`;
 }

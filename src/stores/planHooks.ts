@@ -1,10 +1,10 @@
 import { useQueries } from '@tanstack/react-query';
-import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 import { tripKey, type TripQuery } from '@/domain/answers';
 import { nextStep, type NextStep } from '@/domain/nextStep';
 import { splitOccurrenceId } from '@/domain/occurrences';
-import { planFor, plansBetween, type Plan, type PlanInputs } from '@/domain/plan';
+import { planFor, type Plan, type PlanInputs } from '@/domain/plan';
 import { currentStatus, type Progress, type Status } from '@/domain/status';
 import type { Instant } from '@/domain/time';
 import { useCore, useNow, useOnline } from './hooks';
@@ -20,16 +20,13 @@ function useAfterAlerts<T>(store: StoreApi<T>): T {
 
 export const usePlanInputs = (): PlanInputs => useAfterAlerts(useCore().plans.inputs);
 
+/** For screens with much to draw, so that a tap need not wait while answers arrive. */
+export const useDeferredInputs = (): PlanInputs => useDeferredValue(usePlanInputs());
+
 /** Reads the stored months around a span, for as long as a screen shows it. */
 export function useLoadedSpan(from: Instant, to: Instant): void {
   const { plans, track } = useCore();
   useEffect(() => void track(plans.load(from, to)), [plans, track, from, to]);
-}
-
-export function usePlansBetween(from: Instant, to: Instant): Plan[] {
-  const inputs = usePlanInputs();
-  useLoadedSpan(from, to);
-  return useMemo(() => plansBetween(inputs, from, to), [inputs, from, to]);
 }
 
 export function usePlan(occurrenceId: string): Plan | undefined {

@@ -7,6 +7,7 @@ import {
   indexAnswers,
   pathKey,
   tripKey,
+  type Answer,
   type Answers,
   type TripQuery,
 } from '@/domain/answers';
@@ -33,19 +34,29 @@ export function createRoutes({ db, api, platform }: Base): Routes {
   const table = db.table({ name: 'answers', schema: answerSchema, isCache: true });
   const inFlight = new Map<string, Promise<Route>>();
 
+  // Each store makes every plan be worked out again, so answers that come together share one.
+  const arrived = new Map<string, Answer>();
+  const storeArrived = (): Promise<void> =>
+    table.updateMany([], () => {
+      const answers = [...arrived];
+      arrived.clear();
+      return answers;
+    });
+
   async function ask(trip: TripQuery): Promise<Route> {
     const route = await requestRoute(api, trip);
     if (!answersTheQuestion(route, trip)) throw new ApiError('BAD_ANSWER');
     const { anchor, time } = trip;
     const computedAt = platform.clock.now();
-    await table.update(tripKey(trip), () => ({
+    arrived.set(tripKey(trip), {
       path: pathKey(trip),
       anchor,
       time,
       route,
       computedAt,
       outdated: false,
-    }));
+    });
+    await storeArrived();
     return route;
   }
 

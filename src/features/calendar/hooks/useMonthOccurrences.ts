@@ -1,15 +1,17 @@
 import { useMemo } from 'react';
-import { isAttending } from '@/domain/appointment';
+import { isAttending, type Appointment } from '@/domain/appointment';
 import { shiftMonth } from '@/domain/months';
 import { occurrencesBetween, type Occurrence } from '@/domain/occurrences';
 import { dayOf, instantAt, shiftDay, type Day } from '@/domain/time';
 import { useWords } from '@/stores/hooks';
-import { useLoadedSpan, usePlanInputs } from '@/stores/planHooks';
+import { useLoadedSpan } from '@/stores/planHooks';
 
 /** An appointment that runs overnight is on both of its days. */
-export function useMonthOccurrences(month: Day): Map<Day, Occurrence[]> {
+export function useMonthOccurrences(
+  appointments: readonly Appointment[],
+  month: Day,
+): Map<Day, Occurrence[]> {
   const { zone } = useWords();
-  const { appointments } = usePlanInputs();
   const [from, to] = [month, shiftMonth(month, 1)].map((day) => instantAt(day, 0, zone));
   useLoadedSpan(from, to);
   return useMemo(() => {

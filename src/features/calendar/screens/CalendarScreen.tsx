@@ -1,26 +1,34 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { MonthArrows } from '@/components/calendar/MonthArrows';
-import { MonthGrid } from '@/components/calendar/MonthGrid';
+import { Pages } from '@/components/calendar/Pages';
 import { Swipe } from '@/components/calendar/Swipe';
 import { Card } from '@/components/Card';
 import { LargeTitle } from '@/components/Headers';
 import { Screen } from '@/components/Screen';
 import { monthOf, shiftMonth } from '@/domain/months';
-import type { TabProps } from '@/navigation/routes';
+import type { Day } from '@/domain/time';
 import { useToday, useWords } from '@/stores/hooks';
+import { useDeferredInputs } from '@/stores/planHooks';
 import { space } from '@/theme/tokens';
-import { DayMarks } from '../components/DayMarks';
 import { HolidayList } from '../components/HolidayList';
+import { MonthPage } from '../components/MonthPage';
 import { UpNextCard } from '../components/UpNextCard';
-import { useMonthOccurrences } from '../hooks/useMonthOccurrences';
 
-export function CalendarScreen({ navigation }: TabProps<'Calendar'>): ReactNode {
+export function CalendarScreen(): ReactNode {
   const { t, date } = useWords();
   const today = useToday();
   const [month, setMonth] = useState(monthOf(today));
-  const byDay = useMonthOccurrences(month);
+  const near = useMemo(
+    () => [shiftMonth(month, 1), shiftMonth(month, -1), monthOf(today)],
+    [month, today],
+  );
+  const { appointments } = useDeferredInputs();
+  const draw = useCallback(
+    (page: Day) => <MonthPage month={page} appointments={appointments} />,
+    [appointments],
+  );
 
   return (
     <Screen
@@ -40,24 +48,7 @@ export function CalendarScreen({ navigation }: TabProps<'Calendar'>): ReactNode 
     >
       <Swipe onTurn={(step) => setMonth(shiftMonth(month, step))}>
         <Card style={styles.grid}>
-          <MonthGrid
-            month={month}
-            highlighted={today}
-            cellHeight={72}
-            onPress={(day) =>
-              navigation.navigate('Today', { day: day === today ? undefined : day })
-            }
-            detailOf={(day) => {
-              const occurrences = byDay.get(day) ?? [];
-              return {
-                view: <DayMarks day={day} occurrences={occurrences} />,
-                spoken:
-                  occurrences.length > 0
-                    ? t('today.count', { count: occurrences.length })
-                    : undefined,
-              };
-            }}
-          />
+          <Pages shown={month} near={near} draw={draw} />
         </Card>
       </Swipe>
       <UpNextCard />

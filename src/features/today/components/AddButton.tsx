@@ -1,12 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Icon } from '@/components/Icon';
 import { Press } from '@/components/Press';
 import { useWords } from '@/stores/hooks';
 import { usePalette } from '@/theme/ThemeProvider';
 import { space } from '@/theme/tokens';
+import { useShownDay } from '../hooks/useShownDay';
 
-export const AddButton = memo(function AddButton({ onPress }: { onPress(): void }): ReactNode {
+const PlusButton = memo(function PlusButton({ onPress }: { onPress(): void }): ReactNode {
   const { t } = useWords();
   const { accent } = usePalette();
   return (
@@ -22,6 +25,12 @@ export const AddButton = memo(function AddButton({ onPress }: { onPress(): void 
     </Press>
   );
 });
+
+export function AddButton(): ReactNode {
+  const { navigate } = useNavigation();
+  const { day } = useShownDay();
+  return <PlusButton onPress={useLatestCallback(() => navigate('Editor', { day }))} />;
+}
 
 const styles = StyleSheet.create({
   button: {

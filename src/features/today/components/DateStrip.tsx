@@ -10,17 +10,16 @@ import { useToday, useWords } from '@/stores/hooks';
 import { filledWith } from '@/theme/sharedStyle';
 import { usePalette } from '@/theme/ThemeProvider';
 import { radius } from '@/theme/tokens';
-
-interface Props {
-  day: Day;
-  onDay(day: Day): void;
-}
+import { useShowDay, useShownDay } from '../hooks/useShownDay';
 
 const StripDay = memo(function StripDay({
   day,
   checked,
-  onDay,
-}: Props & { checked: boolean }): ReactNode {
+}: {
+  day: Day;
+  checked: boolean;
+}): ReactNode {
+  const showDay = useShowDay();
   const words = useWords();
   const today = useToday();
   const { header } = usePalette();
@@ -33,7 +32,7 @@ const StripDay = memo(function StripDay({
       role="radio"
       aria-checked={checked}
       aria-label={dayTitle(day, words)}
-      onPress={() => onDay(day)}
+      onPress={() => showDay(() => day)}
       style={[
         styles.day,
         day === today && filledWith(header.glass),
@@ -50,14 +49,20 @@ const StripDay = memo(function StripDay({
   );
 });
 
-export function DateStrip({ day: chosen, onDay }: Props): ReactNode {
+function Week(): ReactNode {
+  const { day: shown } = useShownDay();
+  return weekOf(shown).map((day, column) => (
+    <StripDay key={column} day={day} checked={day === shown} />
+  ));
+}
+
+export function DateStrip(): ReactNode {
   const { t } = useWords();
+  const showDay = useShowDay();
   return (
-    <Swipe onTurn={(step) => onDay(shiftDay(chosen, 7 * step))}>
+    <Swipe onTurn={(step) => showDay((shown) => shiftDay(shown, 7 * step))}>
       <View role="radiogroup" aria-label={t('today.chooseDay')} style={styles.strip}>
-        {weekOf(chosen).map((day, column) => (
-          <StripDay key={column} day={day} checked={day === chosen} onDay={onDay} />
-        ))}
+        <Week />
       </View>
     </Swipe>
   );

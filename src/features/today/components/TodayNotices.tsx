@@ -3,16 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Notice } from '@/components/Notice';
 import { OriginQuestion } from '@/components/PlanNotices';
-import type { Plan } from '@/domain/plan';
 import { useWaitingThisWeek, WaitingNotice } from '@/features/importing';
 import { PaceProposal, usePace } from '@/features/pace';
 import { LateStartNotice, useLateStart } from '@/features/trip';
 import { useCore, useNow, useOnline, useWords } from '@/stores/hooks';
-import { useNextStep } from '@/stores/planHooks';
+import { useNextStep, useDeferredInputs } from '@/stores/planHooks';
 import { space } from '@/theme/tokens';
+import { useDayPlans } from '../hooks/useDayPlans';
+import { useShownDay } from '../hooks/useShownDay';
 
 /** The one most useful thing to say, so that Today stays calm. */
-function useHint(plans: Plan[]): ReactNode {
+function useHint(): ReactNode {
+  const plans = useDayPlans(useDeferredInputs(), useShownDay().day);
   const { t } = useWords();
   const { db } = useCore();
   const damaged = useStore(db.state, (state) => state.damaged);
@@ -47,14 +49,14 @@ function useHint(plans: Plan[]): ReactNode {
   return proposal && <PaceProposal proposal={proposal} />;
 }
 
-export function TodayNotices({ plans }: { plans: Plan[] }): ReactNode {
+export function TodayNotices(): ReactNode {
   const { t } = useWords();
   const { permissions, track } = useCore();
   const alertsAreOff = useStore(
     permissions.granted,
     ({ notifications }) => notifications === false,
   );
-  const hint = useHint(plans);
+  const hint = useHint();
   if (!alertsAreOff && !hint) return null;
   return (
     <View style={styles.notices}>

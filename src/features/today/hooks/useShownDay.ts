@@ -1,23 +1,28 @@
-import { useCallback, useState } from 'react';
+import { createContext, use } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import type { Day, Instant } from '@/domain/time';
 import type { TabRoutes } from '@/navigation/routes';
 import { useToday } from '@/stores/hooks';
 
-interface ShownDay {
-  day: Day;
-  focusAt?: Instant;
-  showDay(day: Day): void;
+/** Today is kept as no day at all, so that the screen turns over at midnight. */
+type Shown = NonNullable<TabRoutes['Today']>;
+
+export const createShownDay = (asked: Shown = {}): StoreApi<Shown> => createStore(() => asked);
+
+/** It holds a store, so that another day redraws only the parts that show it. */
+export const ShownDayContext = createContext(createShownDay());
+
+export function useShownDay(): { day: Day; focusAt?: Instant } {
+  const today = useToday();
+  const { day = today, focusAt } = useStore(use(ShownDayContext));
+  return { day, focusAt };
 }
 
-/** The day that another screen asked for, until the user picks one. Picking redraws no navigator. */
-export function useShownDay(asked: TabRoutes['Today']): ShownDay {
+export function useShowDay(): (choose: (shown: Day) => Day) => void {
   const today = useToday();
-  const [picked, setPicked] = useState<{ after: typeof asked; day?: Day }>();
-  // Today is kept as no day at all, so that the screen turns over at midnight.
-  const showDay = useCallback(
-    (day: Day) => setPicked({ after: asked, day: day === today ? undefined : day }),
-    [asked, today],
-  );
-  const shown: typeof asked = picked && picked.after === asked ? picked : asked;
-  return { day: shown?.day ?? today, focusAt: shown?.focusAt, showDay };
+  const store = use(ShownDayContext);
+  return (choose) => {
+    const chosen = choose(store.getState().day ?? today);
+    store.setState({ day: chosen === today ? undefined : chosen }, true);
+  };
 }

@@ -1,5 +1,7 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
 import { HOUR, MINUTE, type Instant } from '@/domain/time';
-import { useNow } from '@/stores/hooks';
+import { useCore } from '@/stores/hooks';
 import { useFontScale } from '@/theme/ThemeProvider';
 import type { Block } from '../layout';
 
@@ -23,17 +25,19 @@ function nowOrNextBlock(blocks: Block[], now: Instant): Instant {
   return next && (next.to < now || next.from - now > NEAR) ? next.from : now;
 }
 
-/** Whole hours around the day's blocks, at one even scale. */
-export function useTimeScale(
-  blocks: Block[],
-  dayStart: Instant,
-  dayEnd: Instant,
-  focusAt?: Instant,
-): TimeScale {
-  const clock = useNow();
-  const perMinute = POINTS_PER_MINUTE * Math.max(1, useFontScale());
-  const now = clock >= dayStart && clock < dayEnd ? clock : undefined;
+interface Frame {
+  dayStart: Instant;
+  dayEnd: Instant;
+  now?: Instant;
+  focusAt?: Instant;
+  perMinute: number;
+}
 
+/** Whole hours around the day's blocks, at one even scale. */
+function timeScale(
+  blocks: Block[],
+  { dayStart, dayEnd, now, focusAt, perMinute }: Frame,
+): TimeScale {
   const moments = [
     ...blocks.flatMap(({ from, to }) => [from, to]),
     now ?? blocks[0]?.from ?? dayStart,
@@ -49,4 +53,21 @@ export function useTimeScale(
   const saved = blocks.find(({ plan }) => plan.occurrence.start === focusAt);
   const focus = saved?.from ?? (now === undefined ? first : nowOrNextBlock(blocks, now));
   return { first, hours, now, yOf, focusY: Math.max(0, yOf(focus - LEAD_IN)) };
+}
+
+export function useTimeScale(
+  blocks: Block[],
+  dayStart: Instant,
+  dayEnd: Instant,
+  asked?: Instant,
+): TimeScale {
+  const ifOnDay = (instant = -Infinity): Instant | undefined =>
+    instant >= dayStart && instant < dayEnd ? instant : undefined;
+  const now = useStore(useCore().device, (device) => ifOnDay(device.now));
+  const focusAt = ifOnDay(asked);
+  const perMinute = POINTS_PER_MINUTE * Math.max(1, useFontScale());
+  return useMemo(
+    () => timeScale(blocks, { dayStart, dayEnd, now, focusAt, perMinute }),
+    [blocks, dayStart, dayEnd, now, focusAt, perMinute],
+  );
 }

@@ -1,47 +1,47 @@
-import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
-import type { Plan } from '@/domain/plan';
-import { instantAt, shiftDay } from '@/domain/time';
+import { useCallback, useMemo, useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { HeroStatusBar, useHasRoomForHero } from '@/components/Headers';
 import type { TabProps } from '@/navigation/routes';
-import { useToday, useWords } from '@/stores/hooks';
-import { useAnswersFor, usePlansBetween } from '@/stores/planHooks';
+import { filledWith } from '@/theme/sharedStyle';
+import { usePalette } from '@/theme/ThemeProvider';
 import { AddButton } from '../components/AddButton';
-import { DayView } from '../components/DayView';
+import { DayPages } from '../components/DayPages';
 import { TodayHeader } from '../components/TodayHeader';
 import { TodayNotices } from '../components/TodayNotices';
-import { useShownDay } from '../hooks/useShownDay';
+import { createShownDay, ShownDayContext } from '../hooks/useShownDay';
 
-/** Asks the server about a day beyond the alert window, once that day has been drawn. */
-function MissingAnswers({ plans }: { plans: Plan[] }): null {
-  useAnswersFor(useDeferredValue(plans, []).map(({ trip }) => trip));
-  return null;
-}
-
+/** On a short screen the header scrolls away with the day, and the day is not scrolled to now. */
 export function TodayScreen({ route }: TabProps<'Today'>): ReactNode {
-  const { navigate } = useNavigation();
-  const { zone } = useWords();
-  const today = useToday();
-  const { day, focusAt, showDay } = useShownDay(route.params);
-  const [dayStart, dayEnd] = [day, shiftDay(day, 1)].map((it) => instantAt(it, 0, zone));
-  const add = useLatestCallback(() => navigate('Editor', { day }));
-  const plans = usePlansBetween(dayStart, dayEnd);
+  const { background } = usePalette();
+  const pinsHeader = useHasRoomForHero();
+  const shownDay = useMemo(() => createShownDay(route.params), [route.params]);
+  const scroller = useRef<ScrollView>(null);
+  const scrollTo = useCallback(
+    (y: number) => pinsHeader && scroller.current?.scrollTo({ y, animated: false }),
+    [pinsHeader],
+  );
+  const top = (
+    <>
+      <TodayHeader />
+      <TodayNotices />
+    </>
+  );
 
   return (
-    <View style={styles.screen}>
-      <DayView
-        header={<TodayHeader day={day} plans={plans} onDay={showDay} />}
-        notices={<TodayNotices plans={plans} />}
-        plans={plans}
-        dayStart={dayStart}
-        dayEnd={dayEnd}
-        focusAt={focusAt}
-      />
-      <AddButton onPress={add} />
-      {day >= today && <MissingAnswers plans={plans} />}
-    </View>
+    <ShownDayContext value={shownDay}>
+      <View style={[styles.screen, filledWith(background)]}>
+        {pinsHeader ? top : <HeroStatusBar />}
+        <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={styles.content}>
+          {!pinsHeader && top}
+          <DayPages scrollTo={scrollTo} />
+        </ScrollView>
+        <AddButton />
+      </View>
+    </ShownDayContext>
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 } });
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1, paddingBottom: 72 },
+});

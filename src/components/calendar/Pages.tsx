@@ -1,0 +1,78 @@
+import { useIsFocused } from '@react-navigation/native';
+import { memo, startTransition, useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Day } from '@/domain/time';
+
+export interface PageState {
+  isShown: boolean;
+  /** Follows `isShown` a frame later, for work that must not hold up the turn. */
+  isSettled: boolean;
+}
+
+interface Props {
+  shown: Day;
+  /** The pages that are one tap away, likeliest first. */
+  near: Day[];
+  /** While this stays the same, turning to a near page draws only what reads `state`. */
+  draw(page: Day, state: PageState): ReactNode;
+}
+
+const Page = memo(function Page({
+  page,
+  draw,
+  ...state
+}: Pick<Props, 'draw'> & PageState & { page: Day }): ReactNode {
+  const outOfTabOrder = { inert: !state.isSettled };
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={!state.isShown}
+      style={state.isShown ? styles.shown : styles.hidden}
+      {...outOfTabOrder}
+    >
+      {draw(page, state)}
+    </View>
+  );
+});
+
+interface Progress {
+  settled?: Day;
+  drawn: Day[];
+}
+
+function nextProgress({ settled, drawn }: Progress, shown: Day, near: Day[]): Progress | undefined {
+  const kept = drawn.filter((page) => page === shown || near.includes(page));
+  const added = settled === shown ? near.find((page) => !drawn.includes(page)) : shown;
+  if (added) return { settled: shown, drawn: [...new Set([...kept, added])] };
+  return kept.length < drawn.length ? { settled, drawn: kept } : undefined;
+}
+
+/** Shows one day or month. While its screen is in front, it draws one neighbour a frame, out of sight. */
+export function Pages({ shown, near, draw }: Props): ReactNode {
+  const isFocused = useIsFocused();
+  const [progress, setProgress] = useState<Progress>({ drawn: [] });
+  useEffect(() => {
+    const next = nextProgress(progress, shown, isFocused ? near : []);
+    if (!next) return;
+    const frame = requestAnimationFrame(() => startTransition(() => setProgress(next)));
+    return () => cancelAnimationFrame(frame);
+  }, [progress, shown, near, isFocused]);
+
+  const { settled, drawn } = progress;
+  return [...new Set([...drawn, shown])]
+    .sort()
+    .map((page) => (
+      <Page
+        key={page}
+        page={page}
+        draw={draw}
+        isShown={page === shown}
+        isSettled={page === settled}
+      />
+    ));
+}
+
+const styles = StyleSheet.create({
+  shown: { flexGrow: 1 },
+  hidden: { position: 'absolute', top: 0, left: 0, right: 0, height: 0, overflow: 'hidden' },
+});

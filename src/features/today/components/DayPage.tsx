@@ -1,0 +1,56 @@
+import { memo, useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
+import type { PageState } from '@/components/calendar/Pages';
+import { EmptyState } from '@/components/EmptyState';
+import type { Plan, PlanInputs } from '@/domain/plan';
+import { spanOfDay, type Day, type Instant } from '@/domain/time';
+import { useToday, useWords } from '@/stores/hooks';
+import { useAnswersFor } from '@/stores/planHooks';
+import { useDayPlans } from '../hooks/useDayPlans';
+import { useTimeScale } from '../hooks/useTimeScale';
+import { layOutDay } from '../layout';
+import { Timeline } from './Timeline';
+
+interface Props extends PageState {
+  day: Day;
+  inputs: PlanInputs;
+  focusAt?: Instant;
+  scrollTo(y: number): void;
+}
+
+/** Asks the server about a day beyond the alert window. */
+const MissingAnswers = memo(function MissingAnswers({ plans }: { plans: Plan[] }): null {
+  useAnswersFor(plans.map(({ trip }) => trip));
+  return null;
+});
+
+const EmptyDay = memo(function EmptyDay(): ReactNode {
+  const { t } = useWords();
+  return (
+    <EmptyState icon="coffee-outline" title={t('today.emptyTitle')} text={t('today.emptyText')} />
+  );
+});
+
+export function DayPage({ day, inputs, isShown, isSettled, focusAt, scrollTo }: Props): ReactNode {
+  const today = useToday();
+  const plans = useDayPlans(inputs, day);
+  const [dayStart, dayEnd] = spanOfDay(day, inputs.zone);
+  const blocks = useMemo(() => layOutDay(plans, dayStart, dayEnd), [plans, dayStart, dayEnd]);
+  const scale = useTimeScale(blocks, dayStart, dayEnd, focusAt);
+
+  const hasFocus = plans.some(({ occurrence }) => occurrence.start === focusAt);
+  const showWhatMatters = useEffectEvent(() => scrollTo(scale.focusY));
+  useEffect(() => {
+    if (isShown) showWhatMatters();
+  }, [isShown, focusAt, hasFocus, plans.length, scale.first]);
+
+  return (
+    <>
+      {blocks.length > 0 ? (
+        <Timeline blocks={blocks} scale={scale} isWhole={isSettled} />
+      ) : (
+        <EmptyDay />
+      )}
+      {isSettled && day >= today && <MissingAnswers plans={plans} />}
+    </>
+  );
+}
