@@ -70,7 +70,7 @@ export function createCore(
   });
 
   const openLink = (waiting: string): void => links.setState({ waiting });
-  const respond = createResponder(base, { plans, statuses, openLink });
+  const respond = createResponder(base, { plans, statuses, tray, openLink });
   const { exchange } = social;
   const wake = connectLifecycle(base, { planner, permissions, geofences, respond, exchange });
 

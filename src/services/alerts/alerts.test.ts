@@ -56,3 +56,15 @@ test("notifications count as off while Android's channel for trips is off", asyn
     expect(phone.core.permissions.granted.getState().notifications).toBe(isOn);
   }
 });
+
+test('a button press that cannot be stored with the app closed is answered in the tray', async () => {
+  const phone = await soloPhone();
+  await phone.add();
+  phone.kill();
+  await phone.at('14:15');
+  phone.disk.failWrites = true;
+  await phone.press(phone.state.tray[0].id, 'preparing');
+  expect(phone.state.tray).toMatchObject([
+    { title: 'Meeting', body: expect.stringContaining('couldn’t be saved') },
+  ]);
+});
