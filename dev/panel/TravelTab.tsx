@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { metersBetween, type Point } from '@/domain/geo';
+import { METERS_PER_DEGREE, metersBetween, type Point } from '@/domain/geo';
 import { changeTraffic, currentWorld } from '../browser/world';
 import { centerOf, isInside } from '../phone/location';
 import type { SimulatedPhone } from '../phone/phone';
@@ -13,7 +13,6 @@ const STATIONS = ['신림', '강남', '홍대입구', '시청', '여의도', '�
 const STATION_OPTIONS = Object.fromEntries(
   STATIONS.map(({ name, nameEn }) => [name, `${nameEn} Station`]),
 );
-const METERS_PER_DEGREE_NORTH = 111_200;
 const LATE_MINUTES = 7;
 const TROUBLES = {
   none: undefined,
@@ -22,7 +21,7 @@ const TROUBLES = {
 };
 
 const northOf = ({ lat, lng }: Point, meters: number): Point => ({
-  lat: lat + meters / METERS_PER_DEGREE_NORTH,
+  lat: lat + meters / METERS_PER_DEGREE,
   lng,
 });
 

@@ -9,6 +9,11 @@ export type Point = z.infer<typeof pointSchema>;
 const EARTH_RADIUS_METERS = 6_371_000;
 const RADIANS = Math.PI / 180;
 
+export const METERS_PER_DEGREE = 111_195;
+
+/** How much shorter a degree of longitude is than one of latitude. */
+export const eastScaleAt = (lat: number): number => Math.cos((lat * Math.PI) / 180);
+
 export function metersBetween(a: Point, b: Point): number {
   const halfChord =
     Math.sin(((b.lat - a.lat) * RADIANS) / 2) ** 2 +

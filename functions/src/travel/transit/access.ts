@@ -99,6 +99,7 @@ export function createAccess(pack: TransitPack, walker: Walker): AccessFinder {
 
   return {
     around,
-    lacksBuses: (point) => busGatesNear(point, BUS_COVERAGE.meters).length < BUS_COVERAGE.stops,
+    lacksBuses: (point) =>
+      busGatesNear(point, BUS_COVERAGE.meters, BUS_COVERAGE.stops).length < BUS_COVERAGE.stops,
   };
 }

@@ -1,10 +1,5 @@
-import { metersBetween, type Point } from '@/domain/geo';
-import {
-  eastScaleAt,
-  METERS_PER_DEGREE,
-  UNITS_PER_DEGREE,
-  type Network,
-} from '../road/network/network';
+import { eastScaleAt, METERS_PER_DEGREE, metersBetween, type Point } from '@/domain/geo';
+import { UNITS_PER_DEGREE, type Network } from '../road/network/network';
 import { outline } from '../road/network/path';
 import { Search, type Guide, type Paces } from '../road/network/search';
 import { snap, type Reach, type Snap } from '../road/network/snap';

@@ -18,15 +18,11 @@ export type Network = Graph & {
 };
 
 export const UNITS_PER_DEGREE = 1e6;
-export const METERS_PER_DEGREE = 111_195;
 /** No arc with doors is longer, so the arcs near a point all start at nodes near it. */
 export const LONGEST_DOOR_ARC_METERS = 250;
 
 /** A strip of latitude about 110 m high. */
 export const rowOf = (latUnits: number): number => latUnits >> 10;
-
-/** How much shorter a degree of longitude is than one of latitude. */
-export const eastScaleAt = (lat: number): number => Math.cos((lat * Math.PI) / 180);
 
 export function nodePoint({ lat, lng }: Network, node: number): Point {
   return { lat: lat[node] / UNITS_PER_DEGREE, lng: lng[node] / UNITS_PER_DEGREE };

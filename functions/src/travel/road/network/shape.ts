@@ -1,6 +1,5 @@
 import simplify from 'simplify-js';
-import type { Point } from '@/domain/geo';
-import { eastScaleAt, METERS_PER_DEGREE } from './network';
+import { eastScaleAt, METERS_PER_DEGREE, type Point } from '@/domain/geo';
 
 export function pointAlong(from: Point, to: Point, share: number): Point {
   return {

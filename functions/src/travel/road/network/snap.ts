@@ -1,13 +1,6 @@
-import type { Point } from '@/domain/geo';
+import { eastScaleAt, METERS_PER_DEGREE, type Point } from '@/domain/geo';
 import { bisect } from '../../../bisect';
-import {
-  eastScaleAt,
-  LONGEST_DOOR_ARC_METERS,
-  METERS_PER_DEGREE,
-  rowOf,
-  UNITS_PER_DEGREE,
-  type Network,
-} from './network';
+import { LONGEST_DOOR_ARC_METERS, rowOf, UNITS_PER_DEGREE, type Network } from './network';
 
 /** Where a point joins the network. */
 export interface Snap {
