@@ -42,8 +42,9 @@ export interface Answers {
 
 export function indexAnswers(answers: readonly Answer[]): Answers {
   const byPath = new Map<string, Answer[]>();
-  for (const answer of answers)
-    byPath.set(answer.path, [...(byPath.get(answer.path) ?? []), answer]);
+  for (const answer of answers) {
+    if (!byPath.get(answer.path)?.push(answer)) byPath.set(answer.path, [answer]);
+  }
   const along = (trip: TripQuery): Answer[] =>
     byPath.get(pathKey(trip))?.filter(({ anchor }) => anchor === trip.anchor) ?? [];
   return {

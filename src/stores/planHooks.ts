@@ -1,4 +1,4 @@
-import { useQueries } from '@tanstack/react-query';
+import { useQueries, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useCallback, useDeferredValue, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 import { tripKey, type TripQuery } from '@/domain/answers';
@@ -7,6 +7,7 @@ import { splitOccurrenceId } from '@/domain/occurrences';
 import { planFor, type Plan, type PlanInputs } from '@/domain/plan';
 import { currentStatus, type Progress, type Status } from '@/domain/status';
 import type { Instant } from '@/domain/time';
+import type { Routes } from '@/services/planner/routes';
 import { useCore, useNow, useOnline } from './hooks';
 
 /** Redraws a turn after the store changes, so that no screen holds up the alerts of a save. */
@@ -40,26 +41,42 @@ export function usePlan(occurrenceId: string): Plan | undefined {
   }, [inputs, occurrenceId]);
 }
 
-/** Asks the server about each trip that has no answer yet, and says which are still waiting. */
-export function useAnswersFor(
-  trips: (TripQuery | null | undefined)[],
-): (trip: TripQuery | null) => boolean {
-  const { routes } = useCore();
-  const answers = useStore(routes.answers);
+type Trips = (TripQuery | null | undefined)[];
+
+function useUnanswered(trips: Trips): TripQuery[] {
+  const answers = useStore(useCore().routes.answers);
   const online = useOnline();
-  const unanswered = trips.filter(
+  const missing = trips.filter(
     (trip): trip is TripQuery => online && !!trip && !answers.exact(trip),
   );
-  const missing = [...new Map(unanswered.map((trip) => [tripKey(trip), trip]))];
-  const results = useQueries({
-    queries: missing.map(([key, trip]) => ({
-      queryKey: ['route', key],
-      queryFn: () => routes.fetch(trip),
-      gcTime: 0,
-    })),
-  });
+  return [...new Map(missing.map((trip) => [tripKey(trip), trip])).values()];
+}
+
+function askingAbout(trips: TripQuery[], routes: Routes): UseQueryOptions<null> {
+  return {
+    queryKey: ['routes', ...trips.map(tripKey)],
+    async queryFn() {
+      if ((await routes.fetch(trips)).length > 0) throw new Error('A trip got no answer');
+      return null;
+    },
+    enabled: trips.length > 0,
+    gcTime: 0,
+  };
+}
+
+/** Asks the server about each trip that has no answer yet, and says which are still waiting. */
+export function useAnswersFor(trips: Trips): (trip: TripQuery | null) => boolean {
+  const { routes } = useCore();
+  const missing = useUnanswered(trips);
+  const results = useQueries({ queries: missing.map((trip) => askingAbout([trip], routes)) });
   return (trip) =>
-    !!trip && missing.some(([key], index) => key === tripKey(trip) && results[index].isPending);
+    !!trip &&
+    missing.some((it, index) => tripKey(it) === tripKey(trip) && results[index].isPending);
+}
+
+/** The same for a whole day, which is drawn again once and not for each answer. */
+export function useAnswersTogether(trips: Trips): void {
+  useQuery({ ...askingAbout(useUnanswered(trips), useCore().routes), notifyOnChangeProps: [] });
 }
 
 export function useStatusOf(): (plan: Plan) => Status {

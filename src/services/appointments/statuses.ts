@@ -65,7 +65,8 @@ export function createStatuses(base: Base, plans: Plans, routes: Routes): Status
 
   async function refineArrival(plan: Plan, leftAt: Instant): Promise<void> {
     const trip = leavingAt(plan, leftAt);
-    const route = trip && (await routes.fetch(trip).catch(() => undefined));
+    if (!trip || (await routes.fetch([trip])).length > 0) return;
+    const route = routes.answers.getState().exact(trip)?.route;
     const current = route && (await plans.find(plan.occurrence.id));
     if (!current) return;
     await change(current, (progress) =>

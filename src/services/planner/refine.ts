@@ -4,9 +4,8 @@ import { hasReached } from '@/domain/status';
 import { MINUTE } from '@/domain/time';
 import type { Statuses } from '../appointments/statuses';
 import type { Base } from '../base';
-import type { Routes } from './routes';
+import { ASKED_AT_ONCE, type Routes } from './routes';
 
-const AT_ONCE = 4;
 /** The editor asked this recently, so the save need not ask again. */
 const FRESH_AT_SAVE = 2 * MINUTE;
 
@@ -55,12 +54,11 @@ export function createRefinement(
       const plans = await applied();
       if (!base.device.getState().online) return plans;
       const due = plans.flatMap((plan) => tripsOf(plan).filter((trip) => isDue(plan, trip)));
-      const batch = due.slice(0, AT_ONCE);
+      const batch = due.slice(0, ASKED_AT_ONCE);
       if (batch.length === 0) return plans;
 
-      const outcomes = await Promise.allSettled(batch.map(routes.fetch));
+      const failed = await routes.fetch(batch);
       for (const trip of batch) asked.add(tripKey(trip));
-      const failed = batch.filter((_, index) => outcomes[index].status === 'rejected');
       const isServerDown = failed.length === batch.length;
       await routes.markOutdated(isServerDown ? due : failed);
       if (isServerDown) return plans;

@@ -12,10 +12,10 @@ import {
   type TripQuery,
 } from '@/domain/answers';
 import { HOUR } from '@/domain/time';
-import type { Route } from '@/domain/travel';
 import { derived } from '@/stores/derived';
 import type { Base } from '../base';
 
+export const ASKED_AT_ONCE = 4;
 /** Answers kept besides those in use, for other days' screens and for trips made offline. */
 const SPARE_ANSWERS = 100;
 /** Each pruning makes every plan be worked out again, so it waits for this many more. */
@@ -24,50 +24,52 @@ const DEPARTURE_SHELF_LIFE = 6 * HOUR;
 
 export interface Routes {
   answers: StoreApi<Answers>;
-  /** Asks the server and keeps its answer. */
-  fetch(trip: TripQuery): Promise<Route>;
+  /** Stores the server's answers together, as each store remakes every plan. Returns the trips that got none. */
+  fetch(trips: TripQuery[]): Promise<TripQuery[]>;
   markOutdated(trips: TripQuery[]): Promise<void>;
   prune(inUse: TripQuery[]): Promise<void>;
 }
 
 export function createRoutes({ db, api, platform }: Base): Routes {
   const table = db.table({ name: 'answers', schema: answerSchema, isCache: true });
-  const inFlight = new Map<string, Promise<Route>>();
+  /** Asked about, and not yet stored. */
+  const inFlight = new Map<string, Promise<Answer>>();
 
-  // Each store makes every plan be worked out again, so answers that come together share one.
-  const arrived = new Map<string, Answer>();
-  const storeArrived = (): Promise<void> =>
-    table.updateMany([], () => {
-      const answers = [...arrived];
-      arrived.clear();
-      return answers;
-    });
-
-  async function ask(trip: TripQuery): Promise<Route> {
+  async function ask(trip: TripQuery): Promise<Answer> {
     const route = await requestRoute(api, trip);
     if (!answersTheQuestion(route, trip)) throw new ApiError('BAD_ANSWER');
     const { anchor, time } = trip;
     const computedAt = platform.clock.now();
-    arrived.set(tripKey(trip), {
-      path: pathKey(trip),
-      anchor,
-      time,
-      route,
-      computedAt,
-      outdated: false,
-    });
-    await storeArrived();
-    return route;
+    return { path: pathKey(trip), anchor, time, route, computedAt, outdated: false };
+  }
+
+  async function fetch(trips: TripQuery[]): Promise<TripQuery[]> {
+    const waiting = [...trips];
+    const arrived = new Map<string, Answer>();
+    const started: string[] = [];
+    async function askInTurn(): Promise<void> {
+      for (let trip = waiting.shift(); trip; trip = waiting.shift()) {
+        const key = tripKey(trip);
+        if (!inFlight.has(key)) {
+          inFlight.set(key, ask(trip));
+          started.push(key);
+        }
+        const answer = await inFlight.get(key)?.catch(() => undefined);
+        if (answer) arrived.set(key, answer);
+      }
+    }
+    try {
+      await Promise.all(Array.from({ length: ASKED_AT_ONCE }, askInTurn));
+      await table.updateMany([], () => [...arrived]);
+    } finally {
+      for (const key of started) inFlight.delete(key);
+    }
+    return trips.filter((trip) => !arrived.has(tripKey(trip)));
   }
 
   return {
     answers: derived([table.store], () => indexAnswers(table.values())),
-    fetch(trip) {
-      const key = tripKey(trip);
-      const asking = inFlight.get(key) ?? ask(trip).finally(() => inFlight.delete(key));
-      inFlight.set(key, asking);
-      return asking;
-    },
+    fetch,
     markOutdated: (trips) =>
       table.updateMany([], () =>
         trips.map(tripKey).map((key) => {
