@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, startTransition, useEffect, useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Day } from '@/domain/time';
+import { useSteps } from './useSteps';
 
 export interface PageState {
   isShown: boolean;
@@ -50,15 +51,9 @@ function nextProgress({ settled, drawn }: Progress, shown: Day, near: Day[]): Pr
 /** Shows one day or month. While its screen is in front, it draws one neighbour a frame, out of sight. */
 export function Pages({ shown, near, draw }: Props): ReactNode {
   const isFocused = useIsFocused();
-  const [progress, setProgress] = useState<Progress>({ drawn: [] });
-  useEffect(() => {
-    const next = nextProgress(progress, shown, isFocused ? near : []);
-    if (!next) return;
-    const frame = requestAnimationFrame(() => startTransition(() => setProgress(next)));
-    return () => cancelAnimationFrame(frame);
-  }, [progress, shown, near, isFocused]);
-
-  const { settled, drawn } = progress;
+  const { settled, drawn } = useSteps<Progress>({ drawn: [] }, (progress) =>
+    nextProgress(progress, shown, isFocused ? near : []),
+  );
   return [...new Set([...drawn, shown])]
     .sort()
     .map((page) => (

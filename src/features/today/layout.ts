@@ -58,3 +58,11 @@ export function layOutDay(plans: Plan[], dayStart: Instant, dayEnd: Instant): Bl
   }
   return blocks;
 }
+
+/** The blocks that overlap a span, and up to `margin` more on each side of it. */
+export function blocksAround(blocks: Block[], from: Instant, to: Instant, margin: number): Block[] {
+  const earlier = blocks.filter((block) => block.to < from).sort((a, b) => b.to - a.to);
+  const later = blocks.filter((block) => block.from > to);
+  const leftOut = new Set([...earlier.slice(margin), ...later.slice(margin)]);
+  return blocks.filter((block) => !leftOut.has(block));
+}

@@ -1,10 +1,9 @@
 import { memo, useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
 import type { PageState } from '@/components/calendar/Pages';
 import { EmptyState } from '@/components/EmptyState';
-import type { Plan, PlanInputs } from '@/domain/plan';
+import type { PlanInputs } from '@/domain/plan';
 import { spanOfDay, type Day, type Instant } from '@/domain/time';
 import { useToday, useWords } from '@/stores/hooks';
-import { useAnswersFor } from '@/stores/planHooks';
 import { useDayPlans } from '../hooks/useDayPlans';
 import { useTimeScale } from '../hooks/useTimeScale';
 import { layOutDay } from '../layout';
@@ -16,12 +15,6 @@ interface Props extends PageState {
   focusAt?: Instant;
   scrollTo(y: number): void;
 }
-
-/** Asks the server about a day beyond the alert window. */
-const MissingAnswers = memo(function MissingAnswers({ plans }: { plans: Plan[] }): null {
-  useAnswersFor(plans.map(({ trip }) => trip));
-  return null;
-});
 
 const EmptyDay = memo(function EmptyDay(): ReactNode {
   const { t } = useWords();
@@ -43,14 +36,9 @@ export function DayPage({ day, inputs, isShown, isSettled, focusAt, scrollTo }: 
     if (isShown) showWhatMatters();
   }, [isShown, focusAt, hasFocus, plans.length, scale.first]);
 
-  return (
-    <>
-      {blocks.length > 0 ? (
-        <Timeline blocks={blocks} scale={scale} isWhole={isSettled} />
-      ) : (
-        <EmptyDay />
-      )}
-      {isSettled && day >= today && <MissingAnswers plans={plans} />}
-    </>
+  return blocks.length > 0 ? (
+    <Timeline blocks={blocks} scale={scale} isSettled={isSettled} isPast={day < today} />
+  ) : (
+    <EmptyDay />
   );
 }

@@ -5,7 +5,7 @@ import type { TabRoutes } from '@/navigation/routes';
 import { useToday } from '@/stores/hooks';
 
 /** Today is kept as no day at all, so that the screen turns over at midnight. */
-type Shown = NonNullable<TabRoutes['Today']>;
+type Shown = NonNullable<TabRoutes['Today']> & { isScrolled?: boolean };
 
 export const createShownDay = (asked: Shown = {}): StoreApi<Shown> => createStore(() => asked);
 
@@ -14,8 +14,11 @@ export const ShownDayContext = createContext(createShownDay());
 
 export function useShownDay(): { day: Day; focusAt?: Instant } {
   const today = useToday();
-  const { day = today, focusAt } = useStore(use(ShownDayContext));
-  return { day, focusAt };
+  const store = use(ShownDayContext);
+  return {
+    day: useStore(store, ({ day }) => day ?? today),
+    focusAt: useStore(store, ({ focusAt }) => focusAt),
+  };
 }
 
 export function useShowDay(): (choose: (shown: Day) => Day) => void {
@@ -23,6 +26,7 @@ export function useShowDay(): (choose: (shown: Day) => Day) => void {
   const store = use(ShownDayContext);
   return (choose) => {
     const chosen = choose(store.getState().day ?? today);
-    store.setState({ day: chosen === today ? undefined : chosen }, true);
+    const day = chosen === today ? undefined : chosen;
+    if (day !== store.getState().day) store.setState({ day }, true);
   };
 }

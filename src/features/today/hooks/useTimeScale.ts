@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useHasRoomForHero } from '@/components/Headers';
 import { HOUR, MINUTE, type Instant } from '@/domain/time';
 import { useCore } from '@/stores/hooks';
 import { useFontScale } from '@/theme/ThemeProvider';
@@ -11,6 +12,7 @@ export interface TimeScale {
   /** Undefined on other days. */
   now?: Instant;
   yOf(instant: Instant): number;
+  timeAt(y: number): Instant;
   /** Where to scroll: to what was just saved, to now, or to the next block if that is far off. */
   focusY: number;
 }
@@ -31,12 +33,14 @@ interface Frame {
   now?: Instant;
   focusAt?: Instant;
   perMinute: number;
+  /** On a short screen the header scrolls away with the day, so the day opens at its top. */
+  pinsHeader: boolean;
 }
 
 /** Whole hours around the day's blocks, at one even scale. */
 function timeScale(
   blocks: Block[],
-  { dayStart, dayEnd, now, focusAt, perMinute }: Frame,
+  { dayStart, dayEnd, now, focusAt, perMinute, pinsHeader }: Frame,
 ): TimeScale {
   const moments = [
     ...blocks.flatMap(({ from, to }) => [from, to]),
@@ -49,10 +53,12 @@ function timeScale(
     (_, index) => first + index * HOUR,
   );
   const yOf = (instant: Instant): number => ((instant - first) / MINUTE) * perMinute;
+  const timeAt = (y: number): Instant => first + (y / perMinute) * MINUTE;
 
   const saved = blocks.find(({ plan }) => plan.occurrence.start === focusAt);
   const focus = saved?.from ?? (now === undefined ? first : nowOrNextBlock(blocks, now));
-  return { first, hours, now, yOf, focusY: Math.max(0, yOf(focus - LEAD_IN)) };
+  const focusY = pinsHeader ? Math.max(0, yOf(focus - LEAD_IN)) : 0;
+  return { first, hours, now, yOf, timeAt, focusY };
 }
 
 export function useTimeScale(
@@ -66,8 +72,9 @@ export function useTimeScale(
   const now = useStore(useCore().device, (device) => ifOnDay(device.now));
   const focusAt = ifOnDay(asked);
   const perMinute = POINTS_PER_MINUTE * Math.max(1, useFontScale());
+  const pinsHeader = useHasRoomForHero();
   return useMemo(
-    () => timeScale(blocks, { dayStart, dayEnd, now, focusAt, perMinute }),
-    [blocks, dayStart, dayEnd, now, focusAt, perMinute],
+    () => timeScale(blocks, { dayStart, dayEnd, now, focusAt, perMinute, pinsHeader }),
+    [blocks, dayStart, dayEnd, now, focusAt, perMinute, pinsHeader],
   );
 }

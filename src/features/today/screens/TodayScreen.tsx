@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { HeroStatusBar, useHasRoomForHero } from '@/components/Headers';
 import type { TabProps } from '@/navigation/routes';
 import { filledWith } from '@/theme/sharedStyle';
@@ -10,16 +10,19 @@ import { TodayHeader } from '../components/TodayHeader';
 import { TodayNotices } from '../components/TodayNotices';
 import { createShownDay, ShownDayContext } from '../hooks/useShownDay';
 
-/** On a short screen the header scrolls away with the day, and the day is not scrolled to now. */
 export function TodayScreen({ route }: TabProps<'Today'>): ReactNode {
   const { background } = usePalette();
   const pinsHeader = useHasRoomForHero();
   const shownDay = useMemo(() => createShownDay(route.params), [route.params]);
   const scroller = useRef<ScrollView>(null);
-  const scrollTo = useCallback(
-    (y: number) => pinsHeader && scroller.current?.scrollTo({ y, animated: false }),
-    [pinsHeader],
-  );
+  const openedAt = useRef(0);
+  const scrollTo = useCallback((y: number) => {
+    openedAt.current = y;
+    scroller.current?.scrollTo({ y, animated: false });
+  }, []);
+  const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent: { contentOffset } }) => {
+    if (Math.abs(contentOffset.y - openedAt.current) > 1) shownDay.setState({ isScrolled: true });
+  };
   const top = (
     <>
       <TodayHeader />
@@ -31,7 +34,13 @@ export function TodayScreen({ route }: TabProps<'Today'>): ReactNode {
     <ShownDayContext value={shownDay}>
       <View style={[styles.screen, filledWith(background)]}>
         {pinsHeader ? top : <HeroStatusBar />}
-        <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={styles.content}>
+        <ScrollView
+          ref={scroller}
+          tabIndex={0}
+          onScroll={onScroll}
+          scrollEventThrottle={100}
+          contentContainerStyle={styles.content}
+        >
           {!pinsHeader && top}
           <DayPages scrollTo={scrollTo} />
         </ScrollView>

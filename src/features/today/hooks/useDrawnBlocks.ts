@@ -1,0 +1,26 @@
+import { use, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useSteps } from '@/components/calendar/useSteps';
+import type { Instant } from '@/domain/time';
+import { blocksAround, type Block } from '../layout';
+import { ShownDayContext } from './useShownDay';
+
+const BLOCKS_A_FRAME = 6;
+/** A day with no more blocks than this is drawn whole without waiting for a scroll. */
+const LIGHT_DAY = 18;
+
+/** First the blocks in view, then a few on either side, and the rest once the day is scrolled. */
+export function useDrawnBlocks(
+  blocks: Block[],
+  [from, to]: [Instant, Instant],
+  isSettled: boolean,
+): Block[] {
+  const isScrolled = useStore(use(ShownDayContext), (shown) => isSettled && !!shown.isScrolled);
+  const margin = useSteps<number>(0, (current) => {
+    if (!isSettled) return current > 0 ? 0 : undefined;
+    const isWanted = current === 0 || isScrolled || blocks.length <= LIGHT_DAY;
+    const hasMore = blocksAround(blocks, from, to, current).length < blocks.length;
+    return isWanted && hasMore ? current + BLOCKS_A_FRAME : undefined;
+  });
+  return useMemo(() => blocksAround(blocks, from, to, margin), [blocks, from, to, margin]);
+}
