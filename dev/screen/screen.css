@@ -23,6 +23,11 @@ body:has(.system) * {
   scrollbar-width: none;
 }
 
+/* A multiline field grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 .app {
   display: flex;
   flex: 1;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { tripKey } from './answers';
+import { groupBy } from './groupBy';
 import { hasNoJourney, lastTrainLeaveAt, type Plan } from './plan';
 import type { Settings } from './settings';
 import { hasReached, type Status } from './status';
@@ -196,11 +197,8 @@ class Decider {
 
   nightSummaries(): void {
     const { plans, zone, now } = this.inputs;
-    const byDay = new Map<Day, Plan[]>();
-    for (const plan of plans.filter(({ occurrence }) => occurrence.start > now)) {
-      const day = dayOf(plan.occurrence.start, zone);
-      byDay.set(day, [...(byDay.get(day) ?? []), plan]);
-    }
+    const ahead = plans.filter(({ occurrence }) => occurrence.start > now);
+    const byDay = groupBy(ahead, ({ occurrence }) => dayOf(occurrence.start, zone));
     for (const [day, dayPlans] of byDay) {
       const fireAt = instantAt(shiftDay(day, -1), NIGHT_MINUTE, zone);
       this.want({ id: `night/${day}`, kind: 'night', fireAt, day, plans: dayPlans });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { pointKey, type Point } from './geo';
+import { groupBy } from './groupBy';
 import { DAY, HOUR, MINUTE, type Instant } from './time';
 import { routeSchema, type Mode, type Route } from './travel';
 
@@ -41,10 +42,7 @@ export interface Answers {
 }
 
 export function indexAnswers(answers: readonly Answer[]): Answers {
-  const byPath = new Map<string, Answer[]>();
-  for (const answer of answers) {
-    if (!byPath.get(answer.path)?.push(answer)) byPath.set(answer.path, [answer]);
-  }
+  const byPath = groupBy(answers, ({ path }) => path);
   const along = (trip: TripQuery): Answer[] =>
     byPath.get(pathKey(trip))?.filter(({ anchor }) => anchor === trip.anchor) ?? [];
   return {

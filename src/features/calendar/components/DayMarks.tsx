@@ -13,12 +13,17 @@ const MOST_DOTS = 3;
 const DOT_PITCH = 9;
 /** As shares of the font size. */
 const LETTER_WIDTH = { hangul: 0.88, latin: 0.52 };
+/** A cell is at least this many ems wide, so that the names on a run of holidays stay apart. */
+const LEAST_EMS = 5;
 
 /** Small enough that no word of the name breaks in its cell. */
 function fontSizeFor(name: string, screenWidth: number): number {
   const longestWord = Math.max(...name.split(' ').map((word) => word.length));
   const letterWidth = LETTER_WIDTH[/[가-힣]/.test(name) ? 'hangul' : 'latin'];
-  return Math.min(typeScale.tiny.size, screenWidth / 7 / (longestWord * letterWidth));
+  return Math.min(
+    typeScale.tiny.size,
+    screenWidth / 7 / Math.max(LEAST_EMS, longestWord * letterWidth),
+  );
 }
 
 function HolidayName({ holiday }: { holiday: Holiday }): ReactNode {

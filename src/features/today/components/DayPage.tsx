@@ -1,8 +1,9 @@
-import { memo, useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
+import { memo, useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { PageState } from '@/components/calendar/Pages';
 import { EmptyState } from '@/components/EmptyState';
 import type { PlanInputs } from '@/domain/plan';
-import { spanOfDay, type Day, type Instant } from '@/domain/time';
+import { HOUR, spanOfDay, type Day, type Instant } from '@/domain/time';
 import { useToday, useWords } from '@/stores/hooks';
 import { useDayPlans } from '../hooks/useDayPlans';
 import { useTimeScale } from '../hooks/useTimeScale';
@@ -23,18 +24,28 @@ const EmptyDay = memo(function EmptyDay(): ReactNode {
   );
 });
 
+/** Answers about one day shift the estimates of all, so a page takes them up only once it is shown. */
+function useInputsToDraw(inputs: PlanInputs, isSettled: boolean): PlanInputs {
+  const [drawn, setDrawn] = useState(inputs);
+  const wanted = isSettled ? inputs : { ...inputs, answers: drawn.answers };
+  if (shallow(drawn, wanted)) return drawn;
+  setDrawn(inputs);
+  return inputs;
+}
+
 export function DayPage({ day, inputs, isShown, isSettled, focusAt, scrollTo }: Props): ReactNode {
   const today = useToday();
-  const plans = useDayPlans(inputs, day);
+  const plans = useDayPlans(useInputsToDraw(inputs, isSettled), day);
   const [dayStart, dayEnd] = spanOfDay(day, inputs.zone);
   const blocks = useMemo(() => layOutDay(plans, dayStart, dayEnd), [plans, dayStart, dayEnd]);
   const scale = useTimeScale(blocks, dayStart, dayEnd, focusAt);
 
   const hasFocus = plans.some(({ occurrence }) => occurrence.start === focusAt);
+  const hour = scale.now && Math.floor(scale.now / HOUR);
   const showWhatMatters = useEffectEvent(() => scrollTo(scale.focusY));
   useEffect(() => {
     if (isShown) showWhatMatters();
-  }, [isShown, focusAt, hasFocus, plans.length, scale.first]);
+  }, [isShown, focusAt, hasFocus, hour, plans.length, scale.first]);
 
   return blocks.length > 0 ? (
     <Timeline blocks={blocks} scale={scale} isSettled={isSettled} isPast={day < today} />

@@ -55,7 +55,7 @@ export function LeadInBlock({
     <Tap
       aria-label={`${title}, ${detail}`}
       onPress={onPress}
-      style={[styles.block, frame, filledWith(soft), width < 110 && styles.tight]}
+      style={[styles.block, filledWith(soft), width < 110 && styles.tight, frame]}
     >
       {height >= 13 && width >= 30 && (
         <>

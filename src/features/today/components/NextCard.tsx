@@ -6,6 +6,7 @@ import { Tap } from '@/components/Press';
 import { Text } from '@/components/Text';
 import type { Day } from '@/domain/time';
 import { useWords } from '@/stores/hooks';
+import { sharedStyle } from '@/theme/sharedStyle';
 import { usePalette } from '@/theme/ThemeProvider';
 import { radius, space } from '@/theme/tokens';
 import type { Headline } from '../hooks/useHeadline';
@@ -17,6 +18,10 @@ export function NextCard({ card, day }: { card: Headline['card']; day: Day }): R
   const { navigate } = useNavigation();
   const { t } = useWords();
   const { header } = usePalette();
+  const glass = sharedStyle(`glass ${header.glass} ${header.glassBorder}`, () => ({
+    backgroundColor: header.glass,
+    borderColor: header.glassBorder,
+  }));
   const times =
     card?.times ??
     (['getReady', 'leave', 'starts'] as const).map((step) => ({
@@ -31,7 +36,7 @@ export function NextCard({ card, day }: { card: Headline['card']; day: Day }): R
           ? navigate(card.opens, { occurrenceId: card.plan.occurrence.id })
           : navigate('Editor', { day })
       }
-      style={[styles.card, { backgroundColor: header.glass, borderColor: header.glassBorder }]}
+      style={[styles.card, glass]}
     >
       <View style={styles.row}>
         <Text
