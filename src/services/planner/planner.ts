@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AlertWindow } from '@/domain/alerts';
+import type { Answers } from '@/domain/answers';
 import { plansBetween, type Plan } from '@/domain/plan';
 import { DAY, HOUR } from '@/domain/time';
 import type { Alerts } from '../alerts/alerts';
@@ -42,6 +43,8 @@ export function createPlanner(base: Base, parts: Parts): Planner {
   const window = createStore<{ plans: Plan[] | null }>(() => ({ plans: null }));
 
   let width = DAY;
+  /** All that the last step worked out, which reaches beyond the window. */
+  let considered: Plan[] = [];
   const refinements = new Set<Refinement>();
   /** An answer or an overdue alert is waiting for a refinement's next step. */
   let isWaiting = false;
@@ -59,8 +62,8 @@ export function createPlanner(base: Base, parts: Parts): Planner {
       const span = [now - LOOK_BACK, horizon + SUMMARY_REACH] as const;
       await Promise.all([plans.load(...span), statuses.table.loadBetween(now - 7 * DAY, span[1])]);
       isWaiting = false;
-      const planned = plansBetween(plans.inputs.getState(), ...span);
-      const decision = alerts.decide(planned, horizon, awaitsAnswer);
+      considered = plansBetween(plans.inputs.getState(), ...span);
+      const decision = alerts.decide(considered, horizon, awaitsAnswer);
       if (!decision.isFull && width < WIDEST_WINDOW) continue;
       if (decision.isFull)
         width = 1.25 * (decision.upcoming[decision.upcoming.length - 1].fireAt - now) + HOUR;
@@ -84,6 +87,13 @@ export function createPlanner(base: Base, parts: Parts): Planner {
     await Promise.all([routes.prune(planned.flatMap(tripsOf)), appointments.purge()]);
   }
 
+  /** An answer about a far day matters only while a near trip borrows its time from others. */
+  const bearsOnAlerts = (next: Answers, before: Answers): boolean =>
+    considered
+      .flatMap(({ trip, lastTrain }) => [trip, lastTrain?.trip])
+      .some((trip) => trip && next.exact(trip) !== before.exact(trip)) ||
+    !window.getState().plans?.every(({ trip, route }) => !trip || route);
+
   // Loading at start-up changes every store, and the first run follows it anyway.
   const whenOpen = (step: () => Promise<void>) => (): void => {
     if (base.db.state.getState().phase === 'open') void base.track(step());
@@ -94,7 +104,7 @@ export function createPlanner(base: Base, parts: Parts): Planner {
   plans.inputs.subscribe((next, before) => {
     if (next.answers === before.answers) whenOpen(run)();
     else if (refinements.size > 0) isWaiting = true;
-    else whenOpen(apply)();
+    else if (bearsOnAlerts(next.answers, before.answers)) whenOpen(apply)();
   });
 
   return { window, apply, run };
