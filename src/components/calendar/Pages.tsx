@@ -28,7 +28,7 @@ const Page = memo(function Page({
     <View
       collapsable={false}
       aria-hidden={!state.isShown}
-      style={state.isShown ? styles.shown : styles.hidden}
+      style={[styles.page, !state.isShown && styles.hidden]}
       {...outOfTabOrder}
     >
       {draw(page, state)}
@@ -54,20 +54,24 @@ export function Pages({ shown, near, draw }: Props): ReactNode {
   const { settled, drawn } = useSteps<Progress>({ drawn: [] }, (progress) =>
     nextProgress(progress, shown, isFocused ? near : []),
   );
-  return [...new Set([...drawn, shown])]
-    .sort()
-    .map((page) => (
-      <Page
-        key={page}
-        page={page}
-        draw={draw}
-        isShown={page === shown}
-        isSettled={page === settled}
-      />
-    ));
+  return (
+    <View style={styles.stack}>
+      {[...new Set([...drawn, shown])].sort().map((page) => (
+        <Page
+          key={page}
+          page={page}
+          draw={draw}
+          isShown={page === shown}
+          isSettled={page === settled}
+        />
+      ))}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  shown: { flexGrow: 1 },
-  hidden: { position: 'absolute', top: 0, left: 0, right: 0, height: 0, overflow: 'hidden' },
+  stack: { flexGrow: 1, flexDirection: 'row' },
+  // All in one place, so that a turn moves none of them.
+  page: { width: '100%', marginRight: '-100%', overflow: 'hidden' },
+  hidden: { height: 0 },
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { DAY, MINUTE } from '@/domain/time';
-import { layOutDay } from './layout';
+import { blocksAround, layOutDay } from './layout';
 
 const plans = fc
   .array(
@@ -37,6 +37,26 @@ test('blocks begin within the day, never cover each other, and take the full wid
         ).toEqual([]);
         if (beside.length === 0) expect(block.columns).toBe(1);
       }
+    }),
+    { seed: 7 },
+  );
+});
+
+test('a partly drawn day has every block in view, and the nearest ones on each side', () => {
+  fc.assert(
+    fc.property(plans, fc.nat(1200), fc.nat(8), (day, minute, margin) => {
+      const blocks = layOutDay(day, 0, DAY);
+      const [from, to] = [minute * MINUTE, (minute + 240) * MINUTE];
+      const drawn = blocksAround(blocks, from, to, margin);
+      const distances = (some, side) =>
+        some
+          .map(side)
+          .filter((it) => it > 0)
+          .sort((a, b) => a - b);
+      const inView = (some) => some.filter((block) => block.to >= from && block.from <= to);
+      expect(inView(drawn)).toEqual(inView(blocks));
+      for (const side of [(block) => from - block.to, (block) => block.from - to])
+        expect(distances(drawn, side)).toEqual(distances(blocks, side).slice(0, margin));
     }),
     { seed: 7 },
   );

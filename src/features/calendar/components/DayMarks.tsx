@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Text } from '@/components/Text';
 import { holidayOn, type Holiday } from '@/domain/holidays';
-import type { Occurrence } from '@/domain/occurrences';
 import type { Day } from '@/domain/time';
 import { useWords } from '@/stores/hooks';
 import { markColor } from '@/theme/palette';
@@ -54,15 +53,13 @@ function dotsStyle([first, ...others]: string[]): ViewStyle {
   };
 }
 
-export function DayMarks({ day, occurrences }: { day: Day; occurrences: Occurrence[] }): ReactNode {
+export function DayMarks({ day, colors }: { day: Day; colors: string[] }): ReactNode {
   const { dark } = usePalette();
   const holiday = holidayOn(day);
-  const colors = occurrences
-    .slice(0, MOST_DOTS)
-    .map(({ choices: { color } }) => markColor(color, dark));
+  const dots = colors.slice(0, MOST_DOTS).map((color) => markColor(color, dark));
   return (
     <>
-      <View style={[styles.dot, dotsStyle(colors)]} />
+      <View style={[styles.dot, dotsStyle(dots)]} />
       {holiday && <HolidayName holiday={holiday} />}
     </>
   );

@@ -1,23 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
+import equal from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
 import { MonthGrid } from '@/components/calendar/MonthGrid';
 import type { Appointment } from '@/domain/appointment';
 import type { Day } from '@/domain/time';
 import type { TabProps } from '@/navigation/routes';
 import { useToday, useWords } from '@/stores/hooks';
-import { useMonthOccurrences } from '../hooks/useMonthOccurrences';
+import { useMonthColors, type ColorsByDay } from '../hooks/useMonthColors';
 import { DayMarks } from './DayMarks';
 
-interface Props {
+/** Compared in depth, because reading another month from the disk leaves this one as it was. */
+const MarkedGrid = memo(function MarkedGrid({
+  month,
+  byDay,
+}: {
   month: Day;
-  appointments: readonly Appointment[];
-}
-
-export const MonthPage = memo(function MonthPage({ month, appointments }: Props): ReactNode {
+  byDay: ColorsByDay;
+}): ReactNode {
   const { navigate } = useNavigation<TabProps<'Calendar'>['navigation']>();
   const { t } = useWords();
   const today = useToday();
-  const byDay = useMonthOccurrences(appointments, month);
   return (
     <MonthGrid
       month={month}
@@ -25,13 +27,22 @@ export const MonthPage = memo(function MonthPage({ month, appointments }: Props)
       cellHeight={72}
       onPress={(day) => navigate('Today', { day: day === today ? undefined : day })}
       detailOf={(day) => {
-        const occurrences = byDay.get(day) ?? [];
-        const { length: count } = occurrences;
+        const colors = byDay[day] ?? [];
+        const count = colors.length;
         return {
-          view: <DayMarks day={day} occurrences={occurrences} />,
+          view: <DayMarks day={day} colors={colors} />,
           spoken: count > 0 ? t('today.count', { count }) : undefined,
         };
       }}
     />
   );
-});
+}, equal);
+
+interface Props {
+  month: Day;
+  appointments: readonly Appointment[];
+}
+
+export function MonthPage({ month, appointments }: Props): ReactNode {
+  return <MarkedGrid month={month} byDay={useMonthColors(appointments, month)} />;
+}

@@ -2,7 +2,7 @@ import { memo, useEffect, useEffectEvent, useMemo, useState, type ReactNode } fr
 import { shallow } from 'zustand/vanilla/shallow';
 import type { PageState } from '@/components/calendar/Pages';
 import { EmptyState } from '@/components/EmptyState';
-import type { PlanInputs } from '@/domain/plan';
+import type { Plan, PlanInputs } from '@/domain/plan';
 import { HOUR, spanOfDay, type Day, type Instant } from '@/domain/time';
 import { useToday, useWords } from '@/stores/hooks';
 import { useDayPlans } from '../hooks/useDayPlans';
@@ -25,17 +25,18 @@ const EmptyDay = memo(function EmptyDay(): ReactNode {
 });
 
 /** Answers about one day shift the estimates of all, so a page takes them up only once it is shown. */
-function useInputsToDraw(inputs: PlanInputs, isSettled: boolean): PlanInputs {
-  const [drawn, setDrawn] = useState(inputs);
-  const wanted = isSettled ? inputs : { ...inputs, answers: drawn.answers };
-  if (shallow(drawn, wanted)) return drawn;
-  setDrawn(inputs);
-  return inputs;
+function usePlansToDraw(inputs: PlanInputs, day: Day, isSettled: boolean): Plan[] {
+  const plans = useDayPlans(inputs, day);
+  const [drawn, setDrawn] = useState({ inputs, plans });
+  const wanted = isSettled ? inputs : { ...inputs, answers: drawn.inputs.answers };
+  if (shallow(drawn.inputs, wanted)) return drawn.plans;
+  setDrawn({ inputs, plans });
+  return plans;
 }
 
 export function DayPage({ day, inputs, isShown, isSettled, focusAt, scrollTo }: Props): ReactNode {
   const today = useToday();
-  const plans = useDayPlans(useInputsToDraw(inputs, isSettled), day);
+  const plans = usePlansToDraw(inputs, day, isSettled);
   const [dayStart, dayEnd] = spanOfDay(day, inputs.zone);
   const blocks = useMemo(() => layOutDay(plans, dayStart, dayEnd), [plans, dayStart, dayEnd]);
   const scale = useTimeScale(blocks, dayStart, dayEnd, focusAt);

@@ -1,4 +1,4 @@
-import { use, useMemo } from 'react';
+import { use } from 'react';
 import { useStore } from 'zustand';
 import { useSteps } from '@/components/calendar/useSteps';
 import type { Instant } from '@/domain/time';
@@ -16,11 +16,10 @@ export function useDrawnBlocks(
   isSettled: boolean,
 ): Block[] {
   const isScrolled = useStore(use(ShownDayContext), (shown) => isSettled && !!shown.isScrolled);
-  const margin = useSteps<number>(0, (current) => {
-    if (!isSettled) return current > 0 ? 0 : undefined;
-    const isWanted = current === 0 || isScrolled || blocks.length <= LIGHT_DAY;
-    const hasMore = blocksAround(blocks, from, to, current).length < blocks.length;
-    return isWanted && hasMore ? current + BLOCKS_A_FRAME : undefined;
+  const margin = useSteps<number>(BLOCKS_A_FRAME, (current) => {
+    const isWanted = isSettled && (isScrolled || blocks.length <= LIGHT_DAY);
+    const isGrowing = isWanted && blocksAround(blocks, from, to, current).length < blocks.length;
+    return isGrowing ? current + BLOCKS_A_FRAME : undefined;
   });
-  return useMemo(() => blocksAround(blocks, from, to, margin), [blocks, from, to, margin]);
+  return blocksAround(blocks, from, to, isSettled ? margin : 0);
 }
