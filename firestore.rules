@@ -109,6 +109,16 @@ service cloud.firestore {
         && (event.repeat == null || isRepeat(event.repeat));
     }
 
+    function isNames(names) {
+      return names is list && names.size() <= 12000 && names.join(',').matches('[A-Za-z0-9_.,-]*');
+    }
+
+    function isSplit(split) {
+      return split.keys().hasOnly(['day', 'edited', 'known', 'merged'])
+        && isDay(split.day) && isNames(split.edited) && isNames(split.known)
+        && split.get('merged', false) is bool;
+    }
+
     match /profiles/{uid} {
       allow get: if isUser(uid) || isFriendOf(uid);
       allow update: if mayWriteAs(uid) && writesOnly(['displayName'])
@@ -182,7 +192,8 @@ service cloud.firestore {
 
         allow read: if isUser(uid);
         allow create, update: if mayWriteAs(uid) && isId(appointmentId)
-          && writesOnly(['choices', 'dayChoices'])
+          && writesOnly(['choices', 'dayChoices', 'edited'])
+          && isNames(request.resource.data.get('edited', []))
           && isChoices(request.resource.data.get('choices', {}))
           && isMapByDay(request.resource.data.get('dayChoices', {}));
       }
@@ -215,7 +226,9 @@ service cloud.firestore {
 
       function isOwnersWrite(before, after) {
         return mayWriteAs(after.ownerId) && before.get('ownerId', after.ownerId) == after.ownerId
-          && writesOnly(['ownerId', 'deleted', 'event', 'exceptions', 'skipped', 'splitFrom'])
+          && writesOnly(['ownerId', 'deleted', 'event', 'exceptions', 'skipped', 'splitFrom',
+            'split'])
+          && (!('split' in after) || isSplit(after.split))
           && (isContentFree(after) || isLiving(before, after));
       }
 

@@ -12,7 +12,7 @@ import type { ProviderAccess } from './account/providers';
 import { appReturnUrl } from './account/redirect';
 import { logCrashReports } from './crashReports';
 import { callable, type Callable } from './http/callable';
-import { handleAppointmentWritten } from './social/appointmentWritten';
+import { handleAppointmentWritten, handlePlanUpdated } from './social/appointmentWritten';
 import { handleFriends } from './social/friends';
 import { releaseGuest } from './social/members';
 import { createNotifier } from './social/notices';
@@ -29,7 +29,10 @@ type Functions = Record<
   'plan' | 'places' | 'sources' | 'friends' | 'sharing' | 'account' | 'reportCrash',
   Callable
 > &
-  Record<'onAppointmentWritten' | 'onParticipantUpdated' | 'onProfileUpdated', unknown> & {
+  Record<
+    'onAppointmentWritten' | 'onParticipantUpdated' | 'onPlanUpdated' | 'onProfileUpdated',
+    unknown
+  > & {
     authRedirect: HttpsFunction;
   };
 
@@ -60,15 +63,15 @@ function travelCallable(answer: (data: unknown) => object): Callable {
 /** Every function of the server. An entry point hands in what lies outside, and exports the result. */
 export function createFunctions({ signIn, push, ...travelData }: Dependencies): Functions {
   const travel = createTravelHandlers(travelData);
-  const notify = createNotifier(push);
+  const notifying = createNotifier(push);
 
   return {
     plan: travelCallable((data) => travel.plan(data)),
     places: travelCallable((data) => travel.places(data)),
     sources: travelCallable(() => travel.sources()),
 
-    friends: callable(SOCIAL, (data, caller) => handleFriends(data, caller, notify)),
-    sharing: callable(SOCIAL, (data, caller) => handleSharing(data, caller, notify)),
+    friends: callable(SOCIAL, (data, caller) => handleFriends(data, caller, notifying)),
+    sharing: callable(SOCIAL, (data, caller) => handleSharing(data, caller, notifying)),
     account: callable(
       {
         ...SOCIAL,
@@ -91,7 +94,7 @@ export function createFunctions({ signIn, push, ...travelData }: Dependencies): 
 
     onAppointmentWritten: onDocumentWritten(
       { ...TRIGGER, document: 'appointments/{id}' },
-      ({ data }) => data && handleAppointmentWritten(data, notify),
+      ({ data }) => data && handleAppointmentWritten(data, notifying),
     ),
     onParticipantUpdated: onDocumentUpdated(
       { ...TRIGGER, document: 'appointments/{id}/participants/{uid}' },
@@ -99,6 +102,10 @@ export function createFunctions({ signIn, push, ...travelData }: Dependencies): 
         const [before, after] = [data?.before.get('invite'), data?.after.get('invite')];
         if (after === 'declined' && before !== after) await releaseGuest(params.id, params.uid);
       },
+    ),
+    onPlanUpdated: onDocumentUpdated(
+      { ...TRIGGER, document: 'profiles/{uid}/plans/{id}' },
+      ({ data, params }) => data && handlePlanUpdated(data, params.uid),
     ),
     onProfileUpdated: onDocumentUpdated(
       { ...TRIGGER, document: 'profiles/{uid}' },

@@ -26,7 +26,7 @@ describe('the production bundle', () => {
 
   it('puts every function in Seoul with a cap, and gives secrets only to the one that needs them', () => {
     const functions = Object.entries(createRequire(import.meta.url)(outfile));
-    expect(functions).toHaveLength(11);
+    expect(functions).toHaveLength(12);
     for (const [name, { __endpoint: endpoint }] of functions) {
       expect(endpoint).toMatchObject({
         region: ['asia-northeast3'],

@@ -29,6 +29,7 @@ export const {
   reportCrash,
   onAppointmentWritten,
   onParticipantUpdated,
+  onPlanUpdated,
   onProfileUpdated,
 } = createFunctions({
   packsDir: join(__dirname, '../packs'),

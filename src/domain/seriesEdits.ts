@@ -170,7 +170,7 @@ function endedBefore(appointment: Appointment, day: Day): Appointment {
   return { ...appointment, event: { ...event, repeat } };
 }
 
-function continuedFrom(appointment: Appointment, day: Day, id: string): Appointment {
+export function continuedFrom(appointment: Appointment, day: Day, id: string): Appointment {
   const { event, exceptions, skipped, dayChoices } = appointment;
   const isLater = (date: Day): boolean => date >= day;
   return {

@@ -11,12 +11,12 @@ import {
 import {
   appointmentsOwnedBy,
   readParticipant,
-  separate,
   sharedAppointmentIds,
   writeParticipant,
 } from '../social/members';
 import { noticesFrom } from '../social/notices';
 import { readProfile } from '../social/profiles';
+import { separate } from '../social/removals';
 import { db, forEachOf, FRIEND_CODES, stamped } from '../store';
 
 interface Move {

@@ -1,9 +1,16 @@
 import type { DocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
-import { appointmentDocSchema, paths, type AppointmentDoc } from '@/api/schemas/documents';
+import {
+  appointmentDocSchema,
+  paths,
+  planDocSchema,
+  type AppointmentDoc,
+} from '@/api/schemas/documents';
+import { changedFields } from '@/domain/seriesParts';
 import { db } from '../store';
 import { aboutWhole, lastDayOf, newsOfEdit, type News } from './changes';
 import { NO_STATUS, readParticipants, writeParticipant } from './members';
-import type { Notify } from './notices';
+import type { Notifying } from './notices';
+import { settleLateWrite, settleNewPart } from './settleParts';
 import { carryMembersOver, continuationsOf } from './splits';
 
 /** Leaves of a deleted appointment only who may learn that it is gone. */
@@ -31,23 +38,41 @@ async function newsOfWrite(
 
   // A series that another takes over from has not ended, as its guests see it.
   const oldEnd = lastDayOf(before.event);
-  const goesOn = (await continuationsOf(id, after.ownerId)).some(
+  const goesOn = (await continuationsOf(id, after.ownerId).get()).docs.some(
     (later) => !later.get('deleted') && later.get('event.when.day') <= oldEnd,
   );
   return goesOn ? news.filter(({ kind }) => kind !== 'ended') : news;
 }
 
+async function welcomePart(
+  id: string,
+  ownerId: string,
+  notifying: Notifying,
+  seen = [id],
+): Promise<void> {
+  await settleNewPart(id, ownerId);
+  await notifying((transaction, tell) => carryMembersOver(transaction, tell, id));
+  // Writes and triggers come in any order, so a later part may have found this one missing or bare.
+  for (const later of (await continuationsOf(id, ownerId).select().get()).docs) {
+    if (!seen.includes(later.id))
+      await welcomePart(later.id, ownerId, notifying, [...seen, later.id]);
+  }
+}
+
 export async function handleAppointmentWritten(
   change: { before: DocumentSnapshot; after: DocumentSnapshot },
-  notify: Notify,
+  notifying: Notifying,
 ): Promise<void> {
   const { id } = change.after;
   const before = appointmentDocSchema.safeParse(change.before.data()).data;
   const after = appointmentDocSchema.safeParse(change.after.data()).data;
   if (!after) return;
 
-  if (!after.deleted && after.splitFrom && after.splitFrom !== change.before.get('splitFrom')) {
-    await carryMembersOver(after.splitFrom, id, notify);
+  if (!after.deleted && after.splitFrom && !change.before.get('splitFrom')) {
+    await welcomePart(id, after.ownerId, notifying);
+  }
+  if (before?.deleted === false && !after.deleted && after.event.repeat) {
+    await settleLateWrite(id, after.ownerId, changedFields(before, after));
   }
   if (after.deleted && change.before.get('deleted') === false) {
     await clearTraces(id, change.before.get('ownerId'));
@@ -57,10 +82,16 @@ export async function handleAppointmentWritten(
   const revision = (change.after.get('updatedAt') as Timestamp).valueOf();
   const sender = { fromId: before.ownerId, fromName: before.names[before.ownerId] ?? '' };
   for (const [index, news] of (await newsOfWrite(id, before, after)).entries()) {
-    await notify(after.guestIds, `${id}-${revision}-${index}`, {
-      ...news,
-      ...sender,
-      appointmentId: id,
-    });
+    const notice = { ...news, ...sender, appointmentId: id };
+    await notifying((_, tell) => tell(after.guestIds, `${id}-${revision}-${index}`, notice));
   }
+}
+
+export async function handlePlanUpdated(
+  change: { before: DocumentSnapshot; after: DocumentSnapshot },
+  uid: string,
+): Promise<void> {
+  const before = planDocSchema.safeParse(change.before.data()).data;
+  const after = planDocSchema.safeParse(change.after.data()).data;
+  if (before && after) await settleLateWrite(change.after.id, uid, changedFields(before, after));
 }

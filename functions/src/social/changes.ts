@@ -26,8 +26,14 @@ export function aboutWhole(
   return { kind, day: null, changes, title, place, when };
 }
 
+export const NO_LAST_DAY = '9999-12-31';
+
 export function lastDayOf({ repeat }: EventFields): Day {
-  return repeat?.until ?? '9999-12-31';
+  return repeat?.until ?? NO_LAST_DAY;
+}
+
+export function newsOfRemoval(event: EventFields): News {
+  return { ...aboutWhole('removed', event), day: event.repeat && lastDayOf(event) };
 }
 
 /** Everything that places it in time, apart from a series' last day. */

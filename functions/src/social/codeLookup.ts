@@ -1,17 +1,12 @@
 import type { Timestamp } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
-import {
-  FRIEND_CODE_ALPHABET,
-  FRIEND_CODE_LENGTH,
-  normalizeFriendCode,
-} from '@/api/schemas/social';
+import { FRIEND_CODE, normalizeFriendCode } from '@/api/schemas/social';
 import { HOUR } from '@/domain/time';
 import { db, expiresIn, FRIEND_CODES, hasExpired, hashedId, WRONG_GUESSES } from '../store';
 
 const WRONG_PER_USER = 10;
 /** Anonymous users cost nothing to make, so the address has a limit too. */
 const WRONG_PER_ADDRESS = 300;
-const CODE_SHAPE = new RegExp(`^[${FRIEND_CODE_ALPHABET}]{${FRIEND_CODE_LENGTH}}$`);
 
 interface Tally {
   count: number;
@@ -41,7 +36,7 @@ export function findCodeOwner(
     if (tallies.some(({ count, limit }) => count >= limit)) {
       throw new HttpsError('resource-exhausted', 'Too many wrong codes. Try again in an hour.');
     }
-    if (CODE_SHAPE.test(code)) {
+    if (FRIEND_CODE.test(code)) {
       const entry = await transaction.get(db().collection(FRIEND_CODES).doc(code));
       if (entry.exists) return entry.get('uid') as string;
     }

@@ -14,20 +14,37 @@ import {
   writeBlock,
   writeFriendship,
 } from './friendships';
-import { separate } from './members';
-import type { Notify } from './notices';
+import type { Notifying, Tell } from './notices';
 import { createProfile, isClosed, readProfile, requireOpen } from './profiles';
-
-interface Asked extends AddFriendResponse {
-  written?: FriendshipDoc;
-}
+import { separate } from './removals';
 
 async function hasRoomForFriends(uid: string): Promise<boolean> {
   const friends = await friendshipsOf(uid).where('state', '==', 'accepted').count().get();
   return friends.data().count < MAX_FRIENDS;
 }
 
-async function ask(transaction: Transaction, uid: string, otherId: string): Promise<Asked> {
+/** At most one notice of each kind an hour, so that asking and cancelling cannot pester anyone. */
+async function writeAndAnnounce(
+  transaction: Transaction,
+  tell: Tell,
+  fromId: string,
+  friendship: FriendshipDoc,
+): Promise<void> {
+  const kind = friendship.state === 'accepted' ? 'friendAccepted' : 'friendRequest';
+  await tell(
+    friendship.memberIds.filter((id) => id !== fromId),
+    `${kind}-${fromId}-${Math.floor(Date.now() / HOUR)}`,
+    { kind, fromId, fromName: friendship.names[fromId] },
+  );
+  writeFriendship(transaction, friendship);
+}
+
+async function ask(
+  transaction: Transaction,
+  tell: Tell,
+  uid: string,
+  otherId: string,
+): Promise<AddFriendResponse> {
   const [mine, theirs, blockedByMe, blockedByThem, friendship, theyLeft] = await Promise.all([
     readProfile(transaction, uid),
     readProfile(transaction, otherId),
@@ -46,53 +63,35 @@ async function ask(transaction: Transaction, uid: string, otherId: string): Prom
   if (friendship?.requestedBy === uid) return { outcome: 'alreadyRequested', name };
 
   const theyAsked = friendship?.requestedBy === otherId;
-  const written: FriendshipDoc = {
+  await writeAndAnnounce(transaction, tell, uid, {
     memberIds: [uid, otherId],
     names: { [uid]: mine.displayName, [otherId]: name },
     state: theyAsked ? 'accepted' : 'pending',
     requestedBy: theyAsked ? otherId : uid,
-  };
-  writeFriendship(transaction, written);
-  return { outcome: theyAsked ? 'accepted' : 'requested', name, written };
-}
-
-/** At most one of each kind an hour, so that asking and cancelling cannot pester anyone. */
-function announce(notify: Notify, fromId: string, friendship: FriendshipDoc): Promise<void> {
-  const kind = friendship.state === 'accepted' ? 'friendAccepted' : 'friendRequest';
-  return notify(
-    friendship.memberIds.filter((id) => id !== fromId),
-    `${kind}-${fromId}-${Math.floor(Date.now() / HOUR)}`,
-    { kind, fromId, fromName: friendship.names[fromId] },
-  );
+  });
+  return { outcome: theyAsked ? 'accepted' : 'requested', name };
 }
 
 async function add(
   uid: string,
   otherId: string | undefined,
-  notify: Notify,
+  notifying: Notifying,
 ): Promise<AddFriendResponse> {
   if (!otherId) return { outcome: 'unknownCode' };
   if (otherId === uid) return { outcome: 'ownCode' };
   if (!(await hasRoomForFriends(uid))) return { outcome: 'tooManyFriends' };
-  const { written, ...response } = await db().runTransaction((transaction) =>
-    ask(transaction, uid, otherId),
-  );
-  if (written) await announce(notify, uid, written);
-  return response;
+  return notifying((transaction, tell) => ask(transaction, tell, uid, otherId));
 }
 
-async function accept(uid: string, otherId: string, notify: Notify): Promise<void> {
-  const written = await db().runTransaction(async (transaction) => {
+function accept(uid: string, otherId: string, notifying: Notifying): Promise<void> {
+  return notifying(async (transaction, tell) => {
     const friendship = await readFriendship(transaction, uid, otherId);
-    if (friendship?.state === 'accepted') return undefined;
+    if (friendship?.state === 'accepted') return;
     if (friendship?.requestedBy !== otherId) {
       throw new HttpsError('not-found', 'There is no request from this person.');
     }
-    const accepted: FriendshipDoc = { ...friendship, state: 'accepted' };
-    writeFriendship(transaction, accepted);
-    return accepted;
+    await writeAndAnnounce(transaction, tell, uid, { ...friendship, state: 'accepted' });
   });
-  if (written) await announce(notify, uid, written);
 }
 
 function dropRequest(fromId: string, toId: string): Promise<void> {
@@ -104,7 +103,14 @@ function dropRequest(fromId: string, toId: string): Promise<void> {
   });
 }
 
-async function part(uid: string, otherId: string, how: 'remove' | 'block'): Promise<void> {
+async function part(
+  uid: string,
+  otherId: string,
+  how: 'remove' | 'block',
+  notifying: Notifying,
+): Promise<void> {
+  // The friendship ends last, since without it the user has no button with which to try again.
+  await separate(uid, otherId, notifying);
   await db().runTransaction(async (transaction) => {
     const friendship = await readFriendship(transaction, uid, otherId);
     const theirs = await readProfile(transaction, otherId);
@@ -114,7 +120,8 @@ async function part(uid: string, otherId: string, how: 'remove' | 'block'): Prom
       writeFriendship(transaction, endedFriendship(friendship.memberIds));
     }
   });
-  await separate(uid, otherId);
+  // For an invitation that came in between.
+  await separate(uid, otherId, notifying);
 }
 
 function unblock(uid: string, otherId: string): Promise<void> {
@@ -127,7 +134,7 @@ function unblock(uid: string, otherId: string): Promise<void> {
 export async function handleFriends(
   data: unknown,
   caller: Caller,
-  notify: Notify,
+  notifying: Notifying,
 ): Promise<object | void> {
   const { uid } = requireUser(caller);
   const request = parseRequest(friendsRequestSchema, data);
@@ -135,16 +142,16 @@ export async function handleFriends(
     case 'createProfile':
       return createProfile(uid, request.displayName);
     case 'add':
-      return add(uid, await findCodeOwner(request.code, uid, caller.address), notify);
+      return add(uid, await findCodeOwner(request.code, uid, caller.address), notifying);
     case 'accept':
-      return accept(uid, request.friendId, notify);
+      return accept(uid, request.friendId, notifying);
     case 'decline':
       return dropRequest(request.friendId, uid);
     case 'cancel':
       return dropRequest(uid, request.friendId);
     case 'remove':
     case 'block':
-      return part(uid, request.friendId, request.action);
+      return part(uid, request.friendId, request.action, notifying);
     case 'unblock':
       return unblock(uid, request.friendId);
   }

@@ -1,6 +1,12 @@
 import { FieldValue, type Query, type Transaction } from 'firebase-admin/firestore';
-import { participantDocSchema, paths, type ParticipantDoc } from '@/api/schemas/documents';
-import { db, forEachOf, stamped } from '../store';
+import {
+  appointmentDocSchema,
+  participantDocSchema,
+  paths,
+  type AppointmentDoc,
+  type ParticipantDoc,
+} from '@/api/schemas/documents';
+import { db, stamped } from '../store';
 
 export const NO_STATUS = {
   status: 'idle',
@@ -9,9 +15,6 @@ export const NO_STATUS = {
   start: null,
   eta: null,
 } as const;
-
-/** The participant document stays, so that the guest's phones learn that they are out. */
-const REMOVED_GUEST = { ...NO_STATUS, name: '', role: 'guest', invite: 'removed' } as const;
 
 export function isMember(participant: ParticipantDoc | undefined): boolean {
   return participant?.invite === 'pending' || participant?.invite === 'accepted';
@@ -25,6 +28,14 @@ export function appointmentsOwnedBy(uid: string): Query {
 export async function sharedAppointmentIds(uid: string): Promise<string[]> {
   const places = db().collectionGroup(paths.allParticipants).where('profileId', '==', uid);
   return (await places.select().get()).docs.flatMap(({ ref }) => ref.parent.parent?.id ?? []);
+}
+
+export async function readAppointment(
+  transaction: Transaction,
+  id: string,
+): Promise<AppointmentDoc | undefined> {
+  const snapshot = await transaction.get(db().doc(paths.appointment(id)));
+  return appointmentDocSchema.safeParse(snapshot.data()).data;
 }
 
 export async function readParticipant(
@@ -67,28 +78,6 @@ export function writeParticipant(
       [`names.${uid}`]: member?.name || FieldValue.delete(),
     }),
   );
-}
-
-export async function removeGuest(
-  transaction: Transaction,
-  appointmentId: string,
-  uid: string,
-): Promise<void> {
-  const guest = await readParticipant(transaction, appointmentId, uid);
-  if (guest?.role !== 'guest' || guest.invite === 'removed') return;
-  writeParticipant(transaction, appointmentId, uid, REMOVED_GUEST);
-}
-
-async function removeFromAppointmentsOf(ownerId: string, guestId: string): Promise<void> {
-  const shared = appointmentsOwnedBy(ownerId).where('guestIds', 'array-contains', guestId);
-  await forEachOf((await shared.select().get()).docs, ({ id }) =>
-    db().runTransaction((transaction) => removeGuest(transaction, id, guestId)),
-  );
-}
-
-/** Takes two people who are no longer friends out of each other's appointments. */
-export async function separate(a: string, b: string): Promise<void> {
-  await Promise.all([removeFromAppointmentsOf(a, b), removeFromAppointmentsOf(b, a)]);
 }
 
 /** Ends the access of a guest who declined or left, unless they were invited again meanwhile. */

@@ -3,13 +3,14 @@ import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { paths } from '@/api/schemas/documents';
 import { MAX_GUESTS, sharingRequestSchema } from '@/api/schemas/social';
-import { eventSchema, type EventFields } from '@/domain/appointment';
+import { eventSchema } from '@/domain/appointment';
 import { parseRequest, requireUser, type Caller } from '../http/callable';
 import { db } from '../store';
 import { aboutWhole } from './changes';
 import { readFriendship } from './friendships';
-import { isMember, NO_STATUS, readParticipants, removeGuest, writeParticipant } from './members';
-import type { Notify } from './notices';
+import { isMember, NO_STATUS, readParticipants, writeParticipant } from './members';
+import type { Notifying, Tell } from './notices';
+import { removeGuest } from './removals';
 
 async function readOwnAppointment(
   transaction: Transaction,
@@ -28,10 +29,11 @@ async function readOwnAppointment(
 
 async function invite(
   transaction: Transaction,
+  tell: Tell,
   id: string,
   ownerId: string,
   friendIds: string[],
-): Promise<{ invited: string[]; ownerName: string; event: EventFields }> {
+): Promise<void> {
   const appointment = await readOwnAppointment(transaction, id, ownerId);
   const event = parseRequest(eventSchema, appointment.get('event'));
   const [participants, ...friendships] = await Promise.all([
@@ -51,6 +53,12 @@ async function invite(
     throw new HttpsError('failed-precondition', `At most ${MAX_GUESTS} guests can be invited.`);
   }
   const ownerName = names[ownerId];
+  await tell(invited, randomUUID(), {
+    ...aboutWhole('invited', event),
+    appointmentId: id,
+    fromId: ownerId,
+    fromName: ownerName,
+  });
   if (!participants.has(ownerId)) {
     writeParticipant(transaction, id, ownerId, {
       ...NO_STATUS,
@@ -67,27 +75,15 @@ async function invite(
       invite: 'pending',
     });
   }
-  return { invited, ownerName, event };
 }
 
-export async function handleSharing(data: unknown, caller: Caller, notify: Notify): Promise<void> {
+export function handleSharing(data: unknown, caller: Caller, notifying: Notifying): Promise<void> {
   const { uid } = requireUser(caller);
   const request = parseRequest(sharingRequestSchema, data);
-  const { appointmentId } = request;
-
-  if (request.action === 'uninvite') {
-    return db().runTransaction(async (transaction) => {
-      await readOwnAppointment(transaction, appointmentId, uid);
-      await removeGuest(transaction, appointmentId, request.friendId);
-    });
-  }
-  const { invited, ownerName, event } = await db().runTransaction((transaction) =>
-    invite(transaction, appointmentId, uid, request.friendIds),
-  );
-  await notify(invited, randomUUID(), {
-    ...aboutWhole('invited', event),
-    appointmentId,
-    fromId: uid,
-    fromName: ownerName,
+  const { appointmentId: id } = request;
+  return notifying(async (transaction, tell) => {
+    if (request.action === 'invite') return invite(transaction, tell, id, uid, request.friendIds);
+    await readOwnAppointment(transaction, id, uid);
+    return removeGuest(transaction, id, request.friendId, tell);
   });
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-export type Provider = 'kakao' | 'naver' | 'apple';
+export const PROVIDERS = ['kakao', 'naver', 'apple'] as const;
+export type Provider = (typeof PROVIDERS)[number];
 
 /** Each is OpenID Connect's authorization endpoint. */
 export const AUTHORIZE_URLS: Record<Provider, string> = {

@@ -6,6 +6,7 @@ import {
   eventSchema,
   inviteStateSchema,
 } from '@/domain/appointment';
+import { splitSchema } from '@/domain/seriesParts';
 import { settingsSchema } from '@/domain/settings';
 import { statusSchema } from '@/domain/status';
 
@@ -46,6 +47,8 @@ export const blockedDocSchema = z.object({ names: namesSchema });
 export const planDocSchema = z.object({
   choices: choicesSchema.partial().default({}),
   dayChoices: appointmentSchema.shape.dayChoices.default({}),
+  /** The private half of the appointment's `split.edited`. */
+  edited: splitSchema.shape.edited.default([]),
 });
 
 /** `guestIds` and `names` are the server's. Those who declined, left or were removed are in neither. */
@@ -62,6 +65,7 @@ export const appointmentDocSchema = z.discriminatedUnion('deleted', [
     exceptions: appointmentSchema.shape.exceptions.default({}),
     skipped: appointmentSchema.shape.skipped.default({}),
     splitFrom: z.string().nullable().default(null),
+    split: splitSchema.optional(),
   }),
   membersSchema.extend({ deleted: z.literal(true) }),
 ]);
@@ -96,9 +100,9 @@ const senderSchema = z.object({ fromId: z.string(), fromName: z.string() });
 export const noticeDocSchema = z.discriminatedUnion('kind', [
   senderSchema.extend({ kind: z.enum(['friendRequest', 'friendAccepted']) }),
   senderSchema.extend({
-    kind: z.enum(['invited', 'changed', 'cancelled', 'ended']),
+    kind: z.enum(['invited', 'changed', 'cancelled', 'ended', 'removed']),
     appointmentId: z.string(),
-    /** The original date of the one occurrence it concerns. For `ended`, the series' new last day. */
+    /** The original date that it concerns. For `ended` and `removed`, a series' last day. */
     day: daySchema.nullable(),
     changes: z.array(z.enum(['time', 'place'])),
     /** As they now stand. */

@@ -8,6 +8,7 @@ export const MAX_GUESTS = 30;
 export const FRIEND_CODE_LENGTH = 8;
 /** Without 0, 1, I, L and O, which are misread. */
 export const FRIEND_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+export const FRIEND_CODE = new RegExp(`^[${FRIEND_CODE_ALPHABET}]{${FRIEND_CODE_LENGTH}}$`);
 
 /** Takes a code in any case or width, with spaces or dashes. */
 export function normalizeFriendCode(typed: string): string {

@@ -159,7 +159,7 @@ describe('splitting a series', () => {
   it("takes no guests from someone else's series", async () => {
     const { owner, guest, id } = await share({ event: SERIES });
     const copy = await newAppointment(await newFriendOf(guest, '남'), [], from(id, '2027-03-20'));
-    await carryMembersOver(id, copy, createNotifier());
+    await createNotifier()((transaction, tell) => carryMembersOver(transaction, tell, copy));
     expect([await inviteOf(copy, guest), await inviteOf(copy, owner)]).toEqual([
       undefined,
       undefined,
@@ -169,10 +169,14 @@ describe('splitting a series', () => {
 
 describe('notices', () => {
   const notice = { kind: 'friendRequest', fromId: 'sender', fromName: '민아' };
+  const notifierWith =
+    (gateway) =>
+    (...told) =>
+      createNotifier(gateway)((_, tell) => tell(...told));
 
   it('go through the gateway once, however often a trigger repeats', async () => {
     const [gateway, uid] = [createLocalPushGateway(), randomUUID()];
-    const notify = createNotifier(gateway);
+    const notify = notifierWith(gateway);
     await notify([uid], 'same', notice);
     await notify([uid], 'same', notice);
     expect(gateway.sent).toEqual([{ profileId: uid, payload: { id: 'same', notice } }]);
@@ -180,7 +184,7 @@ describe('notices', () => {
 
   it('are stored when the gateway fails', async () => {
     const uid = randomUUID();
-    await createNotifier({ send: () => Promise.reject(new Error('down')) })([uid], 'one', notice);
+    await notifierWith({ send: () => Promise.reject(new Error('down')) })([uid], 'one', notice);
     expect(await noticesOf({ uid }, ['friendRequest'])).toMatchObject([notice]);
   });
 });
