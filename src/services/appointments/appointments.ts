@@ -1,15 +1,18 @@
-import {
-  appointmentSchema,
-  newAppointment,
-  UNDO_WINDOW,
-  type Appointment,
-  type Choices,
-} from '@/domain/appointment';
+import { newAppointment, UNDO_WINDOW, type Appointment, type Choices } from '@/domain/appointment';
 import type { CheckedDraft } from '@/domain/draft';
 import type { Occurrence } from '@/domain/occurrences';
-import { applyDelete, applyEdit, undoDelete, type Edit, type Scope } from '@/domain/seriesEdits';
+import {
+  applyDelete,
+  applyEdit,
+  continuedFrom,
+  undoDelete,
+  type Edit,
+  type Scope,
+} from '@/domain/seriesEdits';
+import { partSchema, splitOf, withEditNoted, type Part } from '@/domain/seriesParts';
 import { MINUTES_PER_DAY, type Instant } from '@/domain/time';
 import type { Base } from '../base';
+import type { Row } from '../storage/row';
 import type { Table } from '../storage/table';
 
 export interface Appointments {
@@ -43,13 +46,31 @@ function datedAt({ event, invite, deleted }: Appointment): Instant | undefined {
 
 export function createAppointments({ db, platform }: Base): Appointments {
   const { clock, crypto } = platform;
-  const table = db.table({
+  const table = db.table<Part>({
     name: 'appointments',
-    schema: appointmentSchema,
+    schema: partSchema,
     datedAt,
     syncDepth: 2,
   });
   const stamped = (record: Appointment): Appointment => ({ ...record, savedAt: clock.now() });
+
+  function edited(
+    row: Row<Part>,
+    occurrence: Occurrence,
+    changes: Edit,
+    scope: Scope,
+    splitId: string,
+  ): Part[] {
+    const [record, ended] = applyEdit(row.value, occurrence, changes, scope, splitId);
+    if (!ended) return [withEditNoted(row.value, record)];
+    // Another phone can be splitting the same series only if the server has it.
+    if (!row.sent && !row.value.split) return [record, ended];
+    // A record that the server has yet to confirm has every mark, edited or not.
+    const unsent = row.unsynced.includes('splitFrom') ? [] : row.unsynced;
+    const split = splitOf(row.value, ended, unsent, table.values());
+    const inherited = continuedFrom(row.value, occurrence.originalDay, splitId);
+    return [withEditNoted(inherited, { ...record, split }), ended];
+  }
 
   const edit: Appointments['edit'] = async (
     occurrence,
@@ -61,11 +82,9 @@ export function createAppointments({ db, platform }: Base): Appointments {
     let records: Appointment[] = [];
     await table.updateMany([id, splitId], () => {
       const alreadySplit = table.get(splitId);
-      const current = table.get(id);
-      if (!current || current.deleted) return [];
-      records = alreadySplit
-        ? [alreadySplit]
-        : applyEdit(current, occurrence, changes, scope, splitId);
+      const row = table.store.getState().rows.get(id);
+      if (!row || row.value.deleted) return [];
+      records = alreadySplit ? [alreadySplit] : edited(row, occurrence, changes, scope, splitId);
       return records.map((record) => [record.id, stamped(record)]);
     });
     return records[0];
@@ -82,7 +101,9 @@ export function createAppointments({ db, platform }: Base): Appointments {
     choose: (occurrence, choices, scope) => edit(occurrence, { event: {}, choices }, scope),
     async remove({ appointment, originalDay }, scope) {
       const change = (how: (current: Appointment) => Appointment): Promise<void> =>
-        table.update(appointment.id, (current = appointment) => stamped(how(current)));
+        table.update(appointment.id, (current = appointment) =>
+          stamped(withEditNoted(current, how(current))),
+        );
       await change((current) => applyDelete(current, originalDay, scope));
       return () => change((current) => undoDelete(current, appointment, originalDay));
     },

@@ -97,10 +97,11 @@ export function createAccount(base: Base, parts: Parts): Account {
       const request: AccountRequest = { action: 'delete' };
       return (await cloud.call('account', request, deleteResponseSchema)).outcome === 'deleted';
     };
-    // Nobody can sign in as an anonymous user again, so there is only the phone left to empty.
-    if (!session.get().provider && !(await cloud.user())) return;
+    // Nobody can sign in as an anonymous or deleted user again, so only the phone is left to empty.
+    const { provider, deleting } = session.get();
+    if ((!provider || deleting) && !(await cloud.user())) return;
     requireNetwork();
-    await sync.identify();
+    await session.change({ deleting: true }, await sync.identify());
     try {
       if (await isDeleted()) return;
       await cloud.call('account', (await promptForApple(platform)).link);
@@ -121,8 +122,7 @@ export function createAccount(base: Base, parts: Parts): Account {
     async signIn(provider) {
       requireNetwork();
       await switchUser(provider);
-      await sync.identify().catch(ignoreOutage);
-      await sync.exchange();
+      await sync.identify().catch(ignoreOutage).finally(sync.exchange);
     },
     async signOut({ discard } = { discard: false }) {
       if (!discard) {

@@ -19,6 +19,9 @@ const STATUS_BY_CODE: Record<string, string> = {
   'auth/invalid-refresh-token': SIGNED_OUT,
 };
 
+/** Every function answers with an object, where a Wi-Fi login page's 200 has none. */
+const ACKNOWLEDGEMENT: z.ZodType = z.object({});
+
 /** Long enough for a cold start. Merging or deleting an account goes through all of its history. */
 const timeoutOf = (name: string): number => (name === 'account' ? MINUTE : MINUTE / 3);
 
@@ -60,7 +63,7 @@ export function firebaseIdentity(getAuth: () => Auth, api: Api): Identity {
         }
         await signInWithCredential(auth, credential);
       }),
-    call<T>(name: string, request: object, answer: z.ZodType<T> = z.custom<T>()) {
+    call<T>(name: string, request: object, answer = ACKNOWLEDGEMENT as z.ZodType<T>) {
       const attempt = (renewToken: boolean): Promise<T> =>
         withAuth(async ({ currentUser }) => {
           const idToken = await currentUser?.getIdToken(renewToken);

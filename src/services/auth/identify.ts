@@ -38,7 +38,7 @@ export function createIdentify({ cloud, session, rewind, disown }: Parts): Ident
       if (user.uid !== uid) {
         if (uid && !mergeTicket) await disown();
         await rewind();
-        await session.change({ ...user, joining: null, profile: null });
+        await session.change({ ...user, joining: null, profile: null, deleting: false });
       } else if (user.provider !== provider) {
         await session.change({ ...user, joining: null }, user);
       }

@@ -3,6 +3,7 @@ import { ApiError } from '@/api/client';
 import {
   APP_RETURN_URL,
   AUTHORIZE_URLS,
+  PROVIDERS,
   REDIRECT_FUNCTION,
   type AccountRequest,
   type Provider,
@@ -10,7 +11,6 @@ import {
 import type { Platform } from '../platform';
 import { REFUSED, type AppleProof } from '../sync/cloud';
 import type { SignInPrompts } from './platform';
-import { PROVIDERS } from './session';
 
 /** The user closed the provider's page, or said no there. */
 export const CANCELLED = 'CANCELLED';

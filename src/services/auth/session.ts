@@ -1,13 +1,12 @@
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 import { ApiError } from '@/api/client';
-import type { Provider } from '@/api/schemas/account';
+import { PROVIDERS, type Provider } from '@/api/schemas/account';
 import { profileDocSchema } from '@/api/schemas/documents';
 import { derived } from '@/stores/derived';
 import type { Base } from '../base';
 import { createSerial } from '../serial';
 
-export const PROVIDERS = ['kakao', 'naver', 'apple'] as const satisfies Provider[];
 const providerSchema = z.enum(PROVIDERS).nullable();
 
 const sessionSchema = z.object({
@@ -21,6 +20,8 @@ const sessionSchema = z.object({
   joining: providerSchema,
   mergeTicket: z.string().nullable(),
   erasing: z.boolean(),
+  /** The server was asked to delete the account, and may have, whatever came back. */
+  deleting: z.boolean().optional(),
 });
 export type SessionState = z.infer<typeof sessionSchema>;
 

@@ -1,6 +1,6 @@
 import type { AppointmentDoc, ParticipantDoc } from '@/api/schemas/documents';
 import type { Occurrence } from '@/domain/occurrences';
-import { currentStatus, isSameTrip, type Status } from '@/domain/status';
+import { isSameTrip, type Status } from '@/domain/status';
 import type { Instant } from '@/domain/time';
 
 /** Someone else in an appointment, as things stand for one of its dates. */
@@ -27,12 +27,9 @@ function progressOf(
   now: Instant,
 ): Pick<Companion, 'status' | 'eta'> {
   const { status = 'idle', start = null, day, eta = null } = participant ?? {};
-  if (start === null || day !== occurrence.originalDay) return { status: 'idle', eta: null };
-  const isUnderWay = now < occurrence.end && isSameTrip({ start }, occurrence);
-  return {
-    status: currentStatus({ status, start }, occurrence, now),
-    eta: isUnderWay ? eta : null,
-  };
+  const isThisTrip =
+    start !== null && day === occurrence.originalDay && isSameTrip({ start }, occurrence);
+  return isThisTrip && now < occurrence.end ? { status, eta } : { status: 'idle', eta: null };
 }
 
 /** The owner first, then guests in the order invited, then those who said no. */

@@ -1,8 +1,4 @@
-import {
-  FRIEND_CODE_ALPHABET,
-  FRIEND_CODE_LENGTH,
-  normalizeFriendCode,
-} from '@/api/schemas/social';
+import { FRIEND_CODE, FRIEND_CODE_LENGTH, normalizeFriendCode } from '@/api/schemas/social';
 import { LINK_PREFIX } from '@/domain/links';
 
 export const FRIENDS_LINK = `${LINK_PREFIX}friends`;
@@ -20,11 +16,10 @@ export function formatFriendCode(code: string): string {
   return `${code.slice(0, FRIEND_CODE_LENGTH / 2)}-${code.slice(FRIEND_CODE_LENGTH / 2)}`;
 }
 
-const CODE = new RegExp(`^[${FRIEND_CODE_ALPHABET}]{${FRIEND_CODE_LENGTH}}$`);
 const LINKED_CODE = new RegExp(friendLink('([\\w-]+)'), 'i');
 
 /** The code in what was typed or pasted: the code itself, or a message that holds its link. */
 export function friendCodeIn(text: string): string | undefined {
   const code = normalizeFriendCode(LINKED_CODE.exec(text)?.[1] ?? text);
-  return CODE.test(code) ? code : undefined;
+  return FRIEND_CODE.test(code) ? code : undefined;
 }

@@ -18,10 +18,11 @@ export function noticeText(notice: NoticeDoc, words: Words): { title: string; bo
   }
   const { kind, title, place, when, day, changes } = notice;
   const start = startText(instantAt(when.day, when.startMinute, when.zone), words);
+  const isWholeSeries = kind === 'removed' && !!day;
   const details =
     kind === 'ended'
       ? [t('friends.notice.lastDay', { date: words.date(day ?? when.day, 'short') })]
-      : [start, words.name(place)];
+      : [...(isWholeSeries ? [] : [start]), words.name(place)];
   const change = changes.length === 1 ? changes[0] : 'both';
   return {
     title: t(`friends.notice.${kind === 'changed' ? (`changed.${change}` as const) : kind}`, {

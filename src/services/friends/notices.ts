@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { noticeDocSchema, paths, type NoticeDoc } from '@/api/schemas/documents';
 import { dayLink, detailLink } from '@/domain/links';
 import { occurrenceOn } from '@/domain/occurrences';
+import { HOUR, instantAt, MINUTE } from '@/domain/time';
 import type { Message } from '../alerts/messages';
 import type { Tray } from '../alerts/tray';
 import type { Appointments } from '../appointments/appointments';
@@ -14,6 +15,11 @@ import { nextOccurrence } from './sharing';
 const REMEMBERED = 100;
 /** After weeks away, more would bury the alerts. */
 const SHOWN_AT_ONCE = 10;
+/** A notice and its appointment come on different feeds, so the notice can be first. */
+const WAIT_FOR_APPOINTMENT = HOUR;
+
+const heardSchema = z.object({ id: z.string(), notice: noticeDocSchema, at: z.number() });
+type Heard = z.infer<typeof heardSchema>;
 
 interface Parts {
   sync: Sync;
@@ -23,47 +29,62 @@ interface Parts {
 
 /** Turns the server's notices into notifications, each once. */
 export function showNotices(base: Base, { sync, appointments, tray }: Parts): void {
-  const shown = base.db.cell<string[]>({
-    name: 'shownNotices',
-    schema: z.array(z.string()),
-    initial: [],
-    isCache: true,
-  });
+  const { clock } = base.platform;
+  const listOf = <T>(name: string, item: z.ZodType<T>) =>
+    base.db.cell<T[]>({ name, schema: z.array(item), initial: [], isCache: true });
+  const seen = listOf('shownNotices', z.string());
+  const early = listOf('earlyNotices', heardSchema);
 
-  /** Nothing, for an appointment that is over or that the user is no longer in. */
-  async function messageFor(notice: NoticeDoc): Promise<Omit<Message, 'channel'> | undefined> {
-    const words = base.words.getState();
-    if (!('appointmentId' in notice)) return { ...noticeText(notice, words), link: FRIENDS_LINK };
-    if (notice.kind === 'cancelled' || notice.kind === 'ended') {
-      return { ...noticeText(notice, words), link: dayLink() };
+  /** Nothing, for an appointment that is over or that the user has declined. */
+  async function messageFor(notice: NoticeDoc): Promise<Message | 'early' | undefined> {
+    const now = clock.now();
+    const opening = (link: string, told = notice): Message => ({
+      ...noticeText(told, base.words.getState()),
+      link,
+      channel: 'updates',
+    });
+    if (!('appointmentId' in notice)) return opening(FRIENDS_LINK);
+    if (notice.kind === 'cancelled' || notice.kind === 'ended') return opening(dayLink());
+    if (notice.kind === 'removed') {
+      const { day, startMinute, durationMinutes, zone } = notice.when;
+      const end = instantAt(notice.day ?? day, startMinute, zone) + durationMinutes * MINUTE;
+      return end > now ? opening(dayLink()) : undefined;
     }
-    const now = base.platform.clock.now();
     const appointment = await appointments.table.fetch(notice.appointmentId);
-    if (!appointment || appointment.invite?.state === 'declined') return undefined;
+    if (!appointment) return 'early';
+    const answer = appointment.invite?.state;
     const occurrence = notice.day
       ? occurrenceOn(appointment, notice.day)
       : nextOccurrence(appointment, now);
-    if (!occurrence || occurrence.end <= now) return undefined;
+    if (answer === 'declined' || !occurrence || occurrence.end <= now) return undefined;
     const { title, place, when } = occurrence;
-    const isOpen = appointment.invite?.state === 'pending';
-    return {
-      ...noticeText({ ...notice, title, place, when }, words),
-      link: isOpen ? invitationLink(appointment.id) : detailLink(occurrence.id),
-    };
+    const link = answer === 'pending' ? invitationLink(appointment.id) : detailLink(occurrence.id);
+    return opening(link, { ...notice, title, place, when });
   }
 
-  sync.connection.onDocs(async (docs, { uid }, isBacklog) => {
+  sync.connection.onDocs(async (docs, { uid }) => {
     const folder = `${paths.notices(uid)}/`;
     const fresh = docs
       .filter(({ path }) => path.startsWith(folder))
-      .map(({ path, data }) => ({ id: path.slice(folder.length), data }))
-      .filter(({ id }) => !shown.get().includes(id));
-    if (fresh.length === 0) return;
-    for (const { id, data } of isBacklog ? [] : fresh.slice(-SHOWN_AT_ONCE)) {
-      const notice = noticeDocSchema.safeParse(data).data;
-      const message = notice && (await messageFor(notice));
-      if (message) await base.track(tray.post(`notice/${id}`, { ...message, channel: 'updates' }));
+      .map(({ path, data }) => ({
+        id: path.slice(folder.length),
+        notice: noticeDocSchema.parse(data),
+        at: clock.now(),
+      }))
+      .filter(({ id }) => !seen.get().includes(id));
+
+    const waiting: Heard[] = [];
+    const due = new Map<string, Message>();
+    for (const heard of [...early.get(), ...fresh]) {
+      if (clock.now() - heard.at > WAIT_FOR_APPOINTMENT) continue;
+      const message = await messageFor(heard.notice);
+      if (message === 'early') waiting.push(heard);
+      else if (message) due.set(`notice/${heard.id}`, message);
     }
-    await shown.update((ids) => [...ids, ...fresh.map(({ id }) => id)].slice(-REMEMBERED));
+    for (const shown of [...due].slice(-SHOWN_AT_ONCE)) await base.track(tray.post(...shown));
+    if (waiting.length + early.get().length > 0)
+      await early.update(() => waiting.slice(-SHOWN_AT_ONCE));
+    if (fresh.length > 0)
+      await seen.update((ids) => [...ids, ...fresh.map(({ id }) => id)].slice(-REMEMBERED));
   });
 }

@@ -1,8 +1,9 @@
-import { paths, profileDocSchema } from '@/api/schemas/documents';
+import { ApiError } from '@/api/client';
+import { paths, profileDocSchema, type ProfileDoc } from '@/api/schemas/documents';
 import { displayNameSchema, type FriendsRequest } from '@/api/schemas/social';
 import type { Session, User } from '../auth/session';
 import type { Base } from '../base';
-import { ignoreOutage, type Cloud } from '../sync/cloud';
+import type { Cloud } from '../sync/cloud';
 import type { Sync } from '../sync/sync';
 
 export interface Profile {
@@ -17,18 +18,23 @@ interface Parts {
 }
 
 export function createProfile(base: Base, { cloud, session, sync }: Parts): Profile {
-  async function refresh(user: User): Promise<void> {
+  // Another phone may have set the name, or this one without hearing back. Only screens show it.
+  sync.onExchange(async (user) => {
+    if (!base.device.getState().active) return;
     const before = session.get().profile;
-    const doc = await cloud.read(paths.profile(user.uid));
-    const profile = profileDocSchema.safeParse(doc?.data).data;
+    const profile = await fetchProfile(user).catch((error: unknown) => {
+      sync.connection.close('lost');
+      throw error;
+    });
     if (profile && session.get().profile === before) await session.change({ profile }, user);
-  }
-
-  // Only an account has other phones that can set its name, and only screens show it.
-  sync.connection.state.subscribe(({ user }) => {
-    if (!user?.provider || !base.device.getState().active) return;
-    void base.track(refresh(user).catch(ignoreOutage));
   });
+
+  async function fetchProfile({ uid }: User): Promise<ProfileDoc | undefined> {
+    const doc = await cloud.read(paths.profile(uid));
+    const profile = profileDocSchema.optional().safeParse(doc?.data);
+    if (!profile.success) throw new ApiError('BAD_ANSWER');
+    return profile.data;
+  }
 
   return {
     async setName(typed) {
@@ -37,9 +43,9 @@ export function createProfile(base: Base, { cloud, session, sync }: Parts): Prof
       if (!session.get().provider && !(await cloud.user())) await cloud.signInAnonymously();
       const user = await sync.identify();
       const request: FriendsRequest = { action: 'createProfile', displayName };
-      const profile =
-        session.get().profile ?? (await cloud.call('friends', request, profileDocSchema));
-      if (profile.displayName !== displayName) {
+      const known = session.get().profile;
+      const profile = known ?? (await cloud.call('friends', request, profileDocSchema));
+      if (known || profile.displayName !== displayName) {
         await cloud.write({ path: paths.profile(user.uid), fields: { displayName } });
       }
       await session.change({ profile: { ...profile, displayName } }, user);

@@ -12,6 +12,7 @@ import { coalesce } from '../serial';
 import { sharedDocIn } from '../sync/appointmentMapping';
 import { ignoreOutage, type Cloud } from '../sync/cloud';
 import { READ_BY_ID } from '../sync/mirror';
+import { isReadable } from '../sync/readable';
 import type { Sync } from '../sync/sync';
 import { companionsOf, type Companion } from './companions';
 
@@ -89,8 +90,13 @@ export function createRosters(base: Base, parts: Parts): Rosters {
       },
       next(docs) {
         doubted.delete(id);
-        heard = docs.flatMap(({ data }) => participantDocSchema.safeParse(data).data ?? []);
-        remember(true);
+        const before = table.get(id)?.participants ?? [];
+        heard = docs.flatMap(
+          ({ path, data }) =>
+            participantDocSchema.safeParse(data).data ??
+            before.filter(({ profileId }) => path === paths.participant(id, profileId)),
+        );
+        remember(docs.every(isReadable));
       },
     });
     listeners.set(id, stop);

@@ -9,6 +9,7 @@ import {
   type Occurrence,
 } from '@/domain/occurrences';
 import type { Place } from '@/domain/place';
+import { partsOfSeries } from '@/domain/seriesParts';
 import { DAY, type Instant } from '@/domain/time';
 import type { Appointments } from '../appointments/appointments';
 import type { Statuses } from '../appointments/statuses';
@@ -59,50 +60,47 @@ export function revealsHome({ event, exceptions }: Appointment, home: Place | nu
   return [event, ...Object.values(exceptions)].some(({ place }) => isAtHome(place, home));
 }
 
-/** `splitFrom` is whatever its owner wrote, so it counts only within that owner's appointments. */
-function continues(later: Appointment, earlier: Appointment): boolean {
-  return later.splitFrom === earlier.id && later.invite?.ownerId === earlier.invite?.ownerId;
-}
-
 export function createSharing(base: Base, { cloud, sync, appointments, statuses }: Parts): Sharing {
   const { table } = appointments;
 
-  function answer(id: string, state: 'accepted' | 'declined', chosen = {}): Promise<void> {
-    return table.reviseRows([id], (rows) => {
-      const row = rows.get(id);
-      if (!row?.value.invite) return [];
-      const value: Appointment = {
-        ...row.value,
-        invite: { ...row.value.invite, state },
-        choices: { ...row.value.choices, ...chosen },
-        savedAt: base.platform.clock.now(),
-      };
-      const marks = ['invite.state', ...(state === 'accepted' ? everyChoiceMark(value) : [])];
-      return [[id, { ...row, value, unsynced: [...new Set([...row.unsynced, ...marks])] }]];
-    });
+  /** One write, so that a series is never left in part. */
+  function answer(ids: string[], state: 'accepted' | 'declined', chosen = {}): Promise<void> {
+    return table.reviseRows(ids, (rows) =>
+      ids.map((id) => {
+        const row = rows.get(id);
+        if (!row?.value.invite) return [id, row];
+        const value: Appointment = {
+          ...row.value,
+          invite: { ...row.value.invite, state },
+          choices: { ...row.value.choices, ...chosen },
+          savedAt: base.platform.clock.now(),
+        };
+        const marks = ['invite.state', ...(state === 'accepted' ? everyChoiceMark(value) : [])];
+        return [id, { ...row, value, unsynced: [...new Set([...row.unsynced, ...marks])] }];
+      }),
+    );
   }
 
   async function leave(id: string): Promise<void> {
-    const attended = table.values().filter(({ invite }) => invite?.state === 'accepted');
-    const parts = new Set(attended.filter((it) => it.id === id));
-    for (const part of parts) {
-      for (const it of attended) if (continues(it, part) || continues(part, it)) parts.add(it);
-      await answer(part.id, 'declined');
-    }
+    const left = await table.fetch(id);
+    const parts = left ? partsOfSeries(left, table.values()) : [];
+    await answer(
+      parts.map((part) => part.id),
+      'declined',
+    );
   }
 
-  // Someone who is on the way stays so when that date moves to a new series.
+  // Someone who is on the way stays so when that date moves to another part of its series.
   sync.connection.onDocs(async (docs) => {
-    for (const { path } of docs) {
-      const later = table.get(appointmentIdOf(path) ?? '');
-      const earlier = later?.splitFrom && (await table.fetch(later.splitFrom));
-      if (!earlier || !continues(later, earlier)) continue;
-      for (const { occurrenceId } of statuses.table.values()) {
-        const { appointmentId, originalDay } = splitOccurrenceId(occurrenceId);
-        const moved = appointmentId === earlier.id && occurrenceOn(later, originalDay);
-        if (!moved || moved.originalDay !== originalDay || statuses.table.get(moved.id)) continue;
-        await statuses.carryOver(occurrenceId, moved.id);
-      }
+    if (!docs.some(({ path }) => appointmentIdOf(path))) return;
+    for (const { occurrenceId } of statuses.table.values()) {
+      const { appointmentId, originalDay } = splitOccurrenceId(occurrenceId);
+      const former = table.get(appointmentId);
+      if (!former || occurrenceOn(former, originalDay)) continue;
+      const moved = partsOfSeries(former, table.values())
+        .map((part) => occurrenceOn(part, originalDay))
+        .find((occurrence) => occurrence?.originalDay === originalDay);
+      if (moved && !statuses.table.get(moved.id)) await statuses.carryOver(occurrenceId, moved.id);
     }
   });
 
@@ -123,8 +121,8 @@ export function createSharing(base: Base, { cloud, sync, appointments, statuses 
       const request: SharingRequest = { action: 'uninvite', appointmentId, friendId };
       await cloud.call('sharing', request);
     },
-    accept: (id, choices) => answer(id, 'accepted', choices),
-    decline: (id) => answer(id, 'declined'),
+    accept: (id, choices) => answer([id], 'accepted', choices),
+    decline: (id) => answer([id], 'declined'),
     leave,
   };
 }

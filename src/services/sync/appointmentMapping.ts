@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import {
   appointmentDocSchema,
   participantDocSchema,
@@ -5,13 +6,14 @@ import {
   planDocSchema,
   type AppointmentDoc,
 } from '@/api/schemas/documents';
-import type { Appointment } from '@/domain/appointment';
+import type { Appointment, EventFields } from '@/domain/appointment';
+import type { Part } from '@/domain/seriesParts';
 import { defaultChoices } from '@/domain/settings';
 import type { Base } from '../base';
 import { editedRow, type Row } from '../storage/row';
 import type { Table } from '../storage/table';
 import { changesOf, overlaid, type Copies } from './copies';
-import { valueAt } from './fields';
+import { valueAt, withValue } from './fields';
 import { writeOf, type Mapping, type OwedWrite } from './mirror';
 
 // One record is up to three documents: what guests see, the user's own choices, and their answer.
@@ -25,6 +27,7 @@ const NO_CONTENT = {
   exceptions: undefined,
   skipped: undefined,
   splitFrom: undefined,
+  split: undefined,
 };
 
 export const appointmentIdOf = (path: string): string | undefined => RECORD_ID.exec(path)?.[1];
@@ -46,12 +49,16 @@ function meaningfulMarks({ value, unsynced }: Row<Appointment>, isOwn: boolean):
   });
 }
 
-function ownersWrite(row: Row<Appointment>, ownerId: string): OwedWrite[] {
-  const { id, deleted } = row.value;
+const editedAmong = (marks: RegExp, { split }: Part): { edited: string[] } | undefined =>
+  split && { edited: split.edited.filter((field) => marks.test(field)) };
+
+function ownersWrite(row: Row<Part>, ownerId: string): OwedWrite[] {
+  const { id, deleted, split } = row.value;
   const changes = deleted
     ? [{ mark: 'deleted', field: 'deleted', value: true }]
     : changesOf({ ...row, unsynced: meaningfulMarks(row, true) }, SHARED);
-  const also = { ownerId, deleted, ...(deleted && NO_CONTENT) };
+  const note = split && { split: { ...split, ...editedAmong(SHARED, row.value) } };
+  const also = { ownerId, deleted, ...(deleted ? NO_CONTENT : note) };
   return writeOf(paths.appointment(id), changes, { also });
 }
 
@@ -60,6 +67,23 @@ function guestsWrite({ value, unsynced }: Row<Appointment>, uid: string): OwedWr
   const answer = value.deleted ? 'declined' : value.invite?.state;
   const change = { mark: ANSWER, field: 'invite', value: answer };
   return writeOf(paths.participant(value.id, uid), [change]);
+}
+
+/** A series that another phone has just ended, or split, stays ended under this one's unsent rule. */
+function withEndKept(
+  row: Row<Appointment>,
+  remote: Appointment,
+  earlier: Copies,
+): Row<Appointment> {
+  const { event } = row.value;
+  const [was, until] = [sharedDocIn(earlier, remote.id), remote.event.repeat?.until];
+  if (!until || !event.repeat || was?.deleted !== false) return row;
+  const runsOn = ({ repeat }: EventFields): boolean => !repeat?.until || repeat.until > until;
+  const isOwnDoing = earlier[paths.appointment(remote.id)].sending.some(({ value }) =>
+    equal(value, remote.event.repeat),
+  );
+  if (isOwnDoing || !runsOn(was.event) || !runsOn(event)) return row;
+  return { ...row, value: withValue(row.value, 'event.repeat.until', until) };
 }
 
 export function appointmentMapping(base: Base, table: Table<Appointment>): Mapping<Appointment> {
@@ -80,7 +104,10 @@ export function appointmentMapping(base: Base, table: Table<Appointment>): Mappi
       if (deleted ? !row.sent : !provider && !invite && !wasShared(row)) return [];
       const choices = provider && !deleted ? changesOf(row, CHOSEN) : [];
       return [
-        ...writeOf(paths.plan(uid, id), choices, { yields: !!invite }),
+        ...writeOf(paths.plan(uid, id), choices, {
+          also: editedAmong(CHOSEN, row.value),
+          yields: !!invite,
+        }),
         ...(invite ? guestsWrite(row, uid) : ownersWrite(row, uid)),
       ];
     },
@@ -88,7 +115,7 @@ export function appointmentMapping(base: Base, table: Table<Appointment>): Mappi
     // Guests would hear that a series has ended if its continuation came second.
     goesFirst: ({ value, unsynced }) => !!value.splitFrom && unsynced.includes('splitFrom'),
 
-    merge({ id, row, copies }, { uid }, find) {
+    merge({ id, row, copies, earlier }, { uid }, find) {
       const shared = sharedDocIn(copies, id);
       const me = participantDocSchema.safeParse(copies[paths.participant(id, uid)]?.data).data;
       const plan = planDocSchema.safeParse(copies[paths.plan(uid, id)]?.data).data;
@@ -119,7 +146,8 @@ export function appointmentMapping(base: Base, table: Table<Appointment>): Mappi
         savedAt: row?.value.savedAt ?? 0,
       };
       const inherited = invite?.state === 'accepted' && own && !plan ? everyChoiceMark(remote) : [];
-      return overlaid(remote, row?.value, row ? meaningfulMarks(row, !invite) : inherited);
+      const marks = row ? meaningfulMarks(row, !invite) : inherited;
+      return withEndKept(overlaid(remote, row?.value, marks), remote, earlier);
     },
   };
 }

@@ -6,13 +6,14 @@ import type { Identify } from '../auth/identify';
 import type { Session, User } from '../auth/session';
 import type { Base } from '../base';
 import { failedWith, SIGNED_OUT, UNREACHABLE, type Cloud, type Doc } from './cloud';
-import { advance, cursorSchema, feedsOf, type Cursor } from './feeds';
+import { advance, cursorPast, cursorSchema, feedsOf, type Cursor } from './feeds';
+import { isReadable } from './readable';
 import { within } from './within';
 
 export type Phase = 'closed' | 'live' | 'lost' | 'signedOut';
 
-/** `isBacklog`: these are all that the account had before this phone joined it. */
-export type Receiver = (docs: Doc[], user: User, isBacklog: boolean) => Promise<void>;
+/** It is given only documents that fit their schemas. */
+type Receiver = (docs: Doc[], user: User) => Promise<void>;
 
 /** The listeners on a user's feeds. They are open while the app is on screen or has work to do. */
 export interface Connection {
@@ -21,7 +22,7 @@ export interface Connection {
   onDocs(receiver: Receiver): void;
   /** Runs a task once the phone has all that the server knows. */
   whenCurrent<T>(task: (user: User) => Promise<T>): Promise<T>;
-  close(): void;
+  close(phase?: 'lost'): void;
   closeIfIdle(): void;
   rewind(): Promise<void>;
 }
@@ -57,19 +58,34 @@ export function createConnection(base: Base, { cloud, session, identify }: Parts
   const isJoining = (user: User): boolean =>
     !!user.provider && Object.keys(cursors.get()).length === 0;
 
-  function close(phase: Phase): void {
+  function close(phase: Phase = 'closed'): void {
     line?.hangUp();
     line = undefined;
     state.setState({ phase, user: undefined });
   }
 
   async function store(answers: Map<string, Doc[]>, user: User, isFirst: boolean): Promise<void> {
-    const isBacklog = isJoining(user);
-    const docs = [...answers.values()].flat();
-    if (docs.length > 0) for (const receive of receivers) await receive(docs, user, isBacklog);
+    // Notices from before this phone joined the account are no news.
+    const passed = isJoining(user)
+      ? { notices: cursorPast(answers.get('notices') ?? []) }
+      : undefined;
+    if (passed) answers.delete('notices');
+    const unread = new Set([...answers.values()].flat().filter((doc) => !isReadable(doc)));
+    const docs = [...answers.values()].flat().filter((doc) => !unread.has(doc));
+    if (docs.length > 0) for (const receive of receivers) await receive(docs, user);
+    if (unread.size > 0 && !Object.values(cursors.get()).some(({ isHeld }) => isHeld)) {
+      base.toasts.getState().show({ text: base.words.getState().t('account.unreadableToast') });
+    }
     await cursors.update((before) => {
-      const after = { ...before };
-      answers.forEach((found, name) => (after[name] = advance(before[name], found, isFirst)));
+      const after: Record<string, Cursor> = { ...before, ...passed };
+      for (const [name, found] of answers) {
+        after[name] = advance(
+          before[name],
+          found,
+          isFirst,
+          found.filter((doc) => unread.has(doc)),
+        );
+      }
       return after;
     });
   }
@@ -133,23 +149,23 @@ export function createConnection(base: Base, { cloud, session, identify }: Parts
       throw error;
     });
     if (!base.device.getState().online) throw new ApiError(UNREACHABLE);
-    if (line && !equal(line.user, user)) close('closed');
+    if (line && !equal(line.user, user)) close();
     line ??= open(user);
     await line.current;
     return user;
   }
 
   function closeIfIdle(): void {
-    if (line && tasks === 0 && !base.device.getState().active) close('closed');
+    if (line && tasks === 0 && !base.device.getState().active) close();
   }
 
   return {
     state,
     closeIfIdle,
-    close: () => close('closed'),
+    close,
     onDocs: (receiver) => void receivers.push(receiver),
     async rewind() {
-      close('closed');
+      close();
       // An answer that is being stored would put the last user's cursors back.
       await session.change({});
       await cursors.update(() => ({}));

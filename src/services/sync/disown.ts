@@ -1,4 +1,4 @@
-import type { Appointment } from '@/domain/appointment';
+import type { Part } from '@/domain/seriesParts';
 import type { Base } from '../base';
 import type { Table } from '../storage/table';
 
@@ -6,15 +6,16 @@ import type { Table } from '../storage/table';
  * Readies the phone's records for another user. The ids that were uploaded belong to the last one,
  * so those records start again under new ids, and the last one's invitations go.
  */
-export async function disown(base: Base, table: Table<Appointment>): Promise<void> {
+export async function disown(base: Base, table: Table<Part>): Promise<void> {
   await table.loadAll();
   await table.updateMany([], () => {
-    const changes: [string, Appointment | undefined][] = [];
+    const changes: [string, Part | undefined][] = [];
     for (const { value, sent } of table.store.getState().rows.values()) {
       if (!sent) continue;
       changes.push([value.id, undefined]);
       const id = base.platform.crypto.randomUUID();
-      if (!value.invite && !value.deleted) changes.push([id, { ...value, id, splitFrom: null }]);
+      if (!value.invite && !value.deleted)
+        changes.push([id, { ...value, id, splitFrom: null, split: undefined }]);
     }
     return changes;
   });

@@ -1,15 +1,26 @@
+import { groupBy } from '@/domain/groupBy';
 import type { Session, User } from '../auth/session';
 import type { Base } from '../base';
 import type { Row } from '../storage/row';
 import type { Table } from '../storage/table';
 import type { Cloud, Doc, Fields, Write } from './cloud';
 import { absorb, copiesSchema, NO_COPY, withoutMarks, type Change, type Copies } from './copies';
+import { isReadable } from './readable';
 import { allFinished, type Writer } from './writer';
 
 export interface OwedWrite extends Write {
   changes: Change[];
   /** If the server turns out to have this document already, its values stand. */
   yields?: boolean;
+}
+
+/** A record as documents arrive for it. */
+export interface Arrival<T> {
+  id: string;
+  row: Row<T> | undefined;
+  copies: Copies;
+  /** Without what has just arrived. */
+  earlier: Copies;
 }
 
 /** How one table's records map to documents. */
@@ -23,11 +34,7 @@ export interface Mapping<T> {
   mustWait?(row: Row<T>): boolean;
   goesFirst?(row: Row<T>): boolean;
   /** The row as it should now be. `find` sees the records that arrived with it. */
-  merge(
-    record: { id: string; row: Row<T> | undefined; copies: Copies },
-    user: User,
-    find: (id: string) => T | undefined,
-  ): Row<T> | undefined;
+  merge(record: Arrival<T>, user: User, find: (id: string) => T | undefined): Row<T> | undefined;
 }
 
 export interface Mirror {
@@ -87,14 +94,10 @@ export function createMirror<T>({ db }: Base, parts: MirrorParts, mapping: Mappi
     return writes;
   }
 
-  function absorbAll(
-    id: string,
-    docs: Doc[],
-    user: User,
-    landed: Set<string>,
-  ): { id: string; row: Row<T> | undefined; copies: Copies } {
+  function absorbAll(id: string, docs: Doc[], user: User, landed: Set<string>): Arrival<T> {
     let row = table.store.getState().rows.get(id);
-    const held = { ...copies.get(id) };
+    const earlier = copies.get(id) ?? {};
+    const held = { ...earlier };
     for (const doc of docs) {
       const owed = row && owedBy(row, user).find(({ path }) => path === doc.path);
       const before = held[doc.path] ?? { ...NO_COPY, sending: owed?.yields ? owed.changes : [] };
@@ -102,7 +105,7 @@ export function createMirror<T>({ db }: Base, parts: MirrorParts, mapping: Mappi
       held[doc.path] = copy;
       row &&= withoutMarks(row, over);
     }
-    return { id, row, copies: held };
+    return { id, row, copies: held, earlier };
   }
 
   async function store(
@@ -136,7 +139,7 @@ export function createMirror<T>({ db }: Base, parts: MirrorParts, mapping: Mappi
       ids.map(async (id): Promise<[string, Doc[]]> => {
         const unsure = Object.entries(copies.get(id) ?? {}).filter(([, it]) => it.sending.length);
         const docs = await Promise.all(unsure.map(([path]) => cloud.read(path)));
-        return [id, docs.filter((doc) => doc !== undefined)];
+        return [id, docs.filter((doc) => doc !== undefined).filter(isReadable)];
       }),
     );
     await session.storeFor(user, () => store(new Map(answers), user, landed));
@@ -196,11 +199,8 @@ export function createMirror<T>({ db }: Base, parts: MirrorParts, mapping: Mappi
     copies,
     backlog,
     receive(docs, user) {
-      const docsById = new Map<string, Doc[]>();
-      for (const doc of docs) {
-        const id = mapping.idOf(doc.path, user);
-        if (id) docsById.set(id, [...(docsById.get(id) ?? []), doc]);
-      }
+      const docsById = groupBy(docs, ({ path }) => mapping.idOf(path, user) ?? '');
+      docsById.delete('');
       return store(docsById, user);
     },
     async send(user) {

@@ -1,8 +1,9 @@
 import { paths } from '@/api/schemas/documents';
 import { isAttending } from '@/domain/appointment';
+import { groupBy } from '@/domain/groupBy';
 import { occurrenceOn, splitOccurrenceId } from '@/domain/occurrences';
 import type { Progress } from '@/domain/status';
-import { DAY, type Instant } from '@/domain/time';
+import { DAY } from '@/domain/time';
 import type { Appointments } from '../appointments/appointments';
 import type { Statuses } from '../appointments/statuses';
 import type { Identify } from '../auth/identify';
@@ -25,53 +26,63 @@ interface Parts {
   writer: Writer;
 }
 
-/** Ticking off a thing to bring also starts a record, which is no news to anyone. */
-function isNews(row: Row<Progress>, now: Instant): boolean {
-  const { status, eta, start } = row.value;
-  if (start < now - DAY) return false;
-  return (row.sent || status !== 'idle' || eta !== null) && changesOf(row, PUBLIC).length > 0;
+/** Sends the user's status in shared appointments. It waits for no feed and no other write. */
+interface StatusSender {
+  send(): Promise<void>;
+  countUnsent(): number;
 }
 
-/** Sends the user's status in shared appointments. It waits for no feed and no other write. */
-export function createStatusSender({ platform }: Base, parts: Parts): () => Promise<void> {
+export function createStatusSender({ platform: { clock } }: Base, parts: Parts): StatusSender {
   const { appointments, statuses, copies, identify, writer } = parts;
+  const appointmentOf = ({ value }: Row<Progress>): string =>
+    splitOccurrenceId(value.occurrenceId).appointmentId;
 
-  const revise = (id: string, how: (row: Row<Progress>) => Row<Progress>): Promise<void> =>
-    statuses.table.reviseRows([id], (rows) => {
-      const row = rows.get(id);
-      return row ? [[id, how(row)]] : [];
-    });
+  /** Ticking off a thing to bring also starts a record, which is no news to anyone. */
+  function isNews(row: Row<Progress>): boolean {
+    const { status, eta, start } = row.value;
+    if (start < clock.now() - DAY) return false;
+    return (row.sent || status !== 'idle' || eta !== null) && changesOf(row, PUBLIC).length > 0;
+  }
+  const news = (): Row<Progress>[] =>
+    [...statuses.table.store.getState().rows.values()].filter(isNews);
 
-  async function hasAudience(appointmentId: string, day: string): Promise<boolean> {
-    const appointment = await appointments.table.fetch(appointmentId);
-    const occurrence = appointment && isAttending(appointment) && occurrenceOn(appointment, day);
-    if (!occurrence || occurrence.originalDay !== day) return false;
-    if (occurrence.end <= platform.clock.now()) return false;
-    return !!sharedDocIn(await copies.fetch(appointmentId), appointmentId)?.guestIds.length;
+  function hasAudience({ value }: Row<Progress>): boolean {
+    const { appointmentId: id, originalDay } = splitOccurrenceId(value.occurrenceId);
+    const appointment = appointments.table.get(id);
+    const occurrence = appointment && occurrenceOn(appointment, originalDay);
+    if (occurrence?.id !== value.occurrenceId || occurrence.end <= clock.now()) return false;
+    return (
+      isAttending(occurrence.appointment) && !!sharedDocIn(copies.get(id), id)?.guestIds.length
+    );
   }
 
   async function send(row: Row<Progress>): Promise<void> {
-    const { occurrenceId, status, statusAt, start, eta } = row.value;
-    const { appointmentId, originalDay: day } = splitOccurrenceId(occurrenceId);
-    if (!(await hasAudience(appointmentId, day))) return;
+    if (!hasAudience(row)) return;
+    const { occurrenceId: id, status, statusAt, start, eta } = row.value;
+    const { appointmentId, originalDay: day } = splitOccurrenceId(id);
     const path = paths.participant(appointmentId, (await identify()).uid);
     const write = { path, fields: { status, statusAt, start, eta, day } };
     if (writer.wasRefused(write)) return;
-    await revise(occurrenceId, (current) => ({ ...current, sent: true }));
-    if (!(await writer.put(write))) return;
-    await revise(occurrenceId, (current) => withoutMarks(current, changesOf(row, PUBLIC)));
+    const revise = (how: (current: Row<Progress>) => Row<Progress>): Promise<void> =>
+      statuses.table.reviseRows([id], (rows) => {
+        const current = rows.get(id);
+        return current ? [[id, how(current)]] : [];
+      });
+    await revise((current) => ({ ...current, sent: true }));
+    if (await writer.put(write)) await revise((it) => withoutMarks(it, changesOf(row, PUBLIC)));
   }
 
-  return coalesce(async () => {
-    const news = [...statuses.table.store.getState().rows.values()].filter((row) =>
-      isNews(row, platform.clock.now()),
-    );
-    // A series has one status for all its dates, so its latest goes last.
-    const lanes = new Map<string, Promise<void>>();
-    for (const row of news.sort((a, b) => a.value.statusAt - b.value.statusAt)) {
-      const { appointmentId } = splitOccurrenceId(row.value.occurrenceId);
-      lanes.set(appointmentId, lanes.get(appointmentId)?.then(() => send(row)) ?? send(row));
-    }
-    await allFinished([...lanes.values()]);
-  });
+  return {
+    countUnsent: () => news().filter(hasAudience).length,
+    send: coalesce(() =>
+      allFinished(
+        [...groupBy(news(), appointmentOf)].map(async ([id, rows]) => {
+          await Promise.all([appointments.table.fetch(id), copies.fetch(id)]);
+          // A series has one status for all its dates, so its latest goes last.
+          for (const row of rows.sort((a, b) => a.value.statusAt - b.value.statusAt))
+            await send(row);
+        }),
+      ),
+    ),
+  };
 }

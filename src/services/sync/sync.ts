@@ -4,7 +4,7 @@ import { MINUTE } from '@/domain/time';
 import type { Appointments } from '../appointments/appointments';
 import type { Statuses } from '../appointments/statuses';
 import { createIdentify, type Identify } from '../auth/identify';
-import type { Session } from '../auth/session';
+import type { Session, User } from '../auth/session';
 import type { Base } from '../base';
 import { coalesce } from '../serial';
 import { appointmentMapping } from './appointmentMapping';
@@ -34,6 +34,8 @@ export interface Sync {
   flush(): Promise<void>;
   /** The same, as far as it gets within the time that a background run has. It never fails. */
   exchange(): Promise<void>;
+  /** Makes a task part of every exchange, which is tried again if the task fails. */
+  onExchange(task: (user: User) => Promise<void>): void;
   /** Also offers the refused writes again. */
   retry(): Promise<void>;
   /** Lets deletes go without waiting for the user to undo them. */
@@ -71,7 +73,7 @@ export function createSync(base: Base, { cloud, session, appointments, statuses 
   });
   const connection = createConnection(base, { ...parts, identify });
   mirrors.forEach((mirror) => connection.onDocs(mirror.receive));
-  const sendStatuses = createStatusSender(base, {
+  const statusSender = createStatusSender(base, {
     appointments,
     statuses,
     copies,
@@ -81,15 +83,21 @@ export function createSync(base: Base, { cloud, session, appointments, statuses 
 
   const scan = createScan(base, session, appointments.table);
   const backlog = createStore<Backlog>(() => ({ unsent: 0, refused: 0 }));
+  const extraTasks: ((user: User) => Promise<void>)[] = [];
   let retryDelay = FIRST_RETRY;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let undoTimer: ReturnType<typeof setTimeout> | undefined;
 
+  let unsentRecords = 0;
+  function showBacklog(refused = backlog.getState().refused): void {
+    backlog.setState({ unsent: unsentRecords + statusSender.countUnsent(), refused });
+  }
+
   function takeStock(): string[] {
     const { uid, provider } = session.get();
     const states = uid ? mirrors.flatMap((it) => [...it.backlog({ uid, provider }).values()]) : [];
-    const refused = states.filter((state) => state === 'refused').length;
-    backlog.setState({ unsent: states.length, refused });
+    unsentRecords = states.length;
+    showBacklog(states.filter((state) => state === 'refused').length);
     if (uid) void base.track(scan.note(states.length === 0));
     return states;
   }
@@ -127,7 +135,7 @@ export function createSync(base: Base, { cloud, session, appointments, statuses 
 
   const exchange = (): Promise<void> =>
     attempt(async () => {
-      await Promise.all([sendStatuses(), flush()]);
+      await Promise.all([statusSender.send(), flush(), ...extraTasks.map(connection.whenCurrent)]);
       retryDelay = FIRST_RETRY;
     });
 
@@ -140,7 +148,10 @@ export function createSync(base: Base, { cloud, session, appointments, statuses 
 
   for (const { store } of [appointments.table, base.settings.table]) store.subscribe(sendChanges);
   for (const { store } of [statuses.table, copies]) {
-    store.subscribe(() => void attempt(sendStatuses));
+    store.subscribe(() => {
+      showBacklog();
+      void attempt(statusSender.send);
+    });
   }
   connection.state.subscribe(({ phase }) => phase === 'lost' && retryLater());
   session.store.subscribe(({ uid }, before) => {
@@ -149,7 +160,10 @@ export function createSync(base: Base, { cloud, session, appointments, statuses 
     takeStock();
   });
   base.db.state.subscribe(({ phase }, before) => {
-    if (phase === 'open' && before.phase !== 'open' && device.getState().active) void exchange();
+    if (phase !== 'open' || before.phase === 'open' || !device.getState().active) return;
+    void exchange();
+    // A delete that a kill left waiting needs its timer again.
+    sendChanges();
   });
   device.subscribe(({ online, active }, before) => {
     if (online === before.online && active === before.active) {
@@ -160,7 +174,7 @@ export function createSync(base: Base, { cloud, session, appointments, statuses 
     if (!active && undoTimer) undo.end();
     if (!online) connection.close();
     else if (active) void exchange();
-    else void attempt(sendStatuses);
+    else void attempt(statusSender.send);
     sendChanges();
     connection.closeIfIdle();
   });
@@ -173,6 +187,7 @@ export function createSync(base: Base, { cloud, session, appointments, statuses 
     flush,
     endUndo: undo.end,
     exchange: () => base.db.open().then(exchange),
+    onExchange: (task) => void extraTasks.push(task),
     retry() {
       writer.forgetRefusals();
       takeStock();
