@@ -45,19 +45,18 @@ export function createDatabase(platform: Pick<Platform, 'storage' | 'clock'>): D
     for (const table of tables) await table.open(folders, now - OPENING_SPAN, now + OPENING_SPAN);
   }
 
-  function open(): Promise<void> {
-    opening ??= serial(async () => {
-      try {
-        await openTables(await disk.open());
-        state.setState({ phase: 'open' });
-      } catch (error) {
-        opening = undefined;
-        state.setState({ phase: error instanceof StorageError ? error.problem : 'unreadable' });
-        throw error;
-      }
-    });
-    return opening;
+  async function openFrom(readKeys: () => Promise<readonly string[]>): Promise<void> {
+    try {
+      await openTables(await readKeys());
+      state.setState({ phase: 'open' });
+    } catch (error) {
+      opening = undefined;
+      state.setState({ phase: error instanceof StorageError ? error.problem : 'unreadable' });
+      throw error;
+    }
   }
+
+  const open = (): Promise<void> => (opening ??= serial(() => openFrom(() => disk.open())));
 
   const host: TableHost = {
     disk,
@@ -84,10 +83,6 @@ export function createDatabase(platform: Pick<Platform, 'storage' | 'clock'>): D
         update: (change) => single.update(CELL_ID, (current) => change(current ?? initial)),
       };
     },
-    erase: () =>
-      host.inTurn(async () => {
-        await disk.erase();
-        await openTables([]);
-      }),
+    erase: () => host.inTurn(() => openFrom(() => disk.erase().then(() => []))),
   };
 }

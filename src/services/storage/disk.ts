@@ -47,13 +47,15 @@ export class Disk {
   /** Damaged values that are still under their own keys. */
   private readonly damaged = new Map<string, string>();
   private isStamped = false;
+  /** Until an erase has finished, it would take any new write with it. */
+  private isErasing = false;
 
   constructor(private readonly platform: Pick<Platform, 'storage' | 'clock'>) {}
 
   /** Returns every key. */
   async open(): Promise<readonly string[]> {
     const keys = await failingAs('unreadable', () => this.platform.storage.getAllKeys());
-    if (keys.includes(ERASING_KEY)) return this.erase().then(() => []);
+    if (this.isErasing || keys.includes(ERASING_KEY)) return this.erase().then(() => []);
     const [format, journal] = await this.read([FORMAT_KEY, JOURNAL_KEY]);
     if (Number(format) > FORMAT_VERSION) throw new StorageError('newerFormat');
     this.isStamped = format !== null;
@@ -72,6 +74,7 @@ export class Disk {
 
   async write(changes: Changes): Promise<void> {
     if (changes.length === 0) return;
+    if (this.isErasing) throw new StorageError('unwritable');
     await failingAs('unwritable', async () => {
       await this.settleJournal();
       await this.moveDamaged();
@@ -94,6 +97,7 @@ export class Disk {
 
   async erase(): Promise<void> {
     const { storage } = this.platform;
+    this.isErasing = true;
     await failingAs('unwritable', async () => {
       // Erasing must also work on a disk too full for the mark.
       await storage.multiSet([[ERASING_KEY, '1']]).catch(() => undefined);
@@ -103,6 +107,7 @@ export class Disk {
     });
     this.journal.clear();
     this.damaged.clear();
+    this.isErasing = false;
     this.isStamped = false;
   }
 
