@@ -64,6 +64,7 @@ interface IconButtonProps {
   onPress(): unknown;
   color?: string;
   size?: number;
+  repeats?: boolean;
   disabled?: boolean;
 }
 
@@ -90,6 +91,7 @@ export function IconButton({ onPress, ...props }: IconButtonProps): ReactNode {
 const styles = StyleSheet.create({
   button: {
     minHeight: 52,
+    minWidth: 96,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -98,7 +100,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.md,
   },
-  compact: { minHeight: TARGET, gap: 6, paddingHorizontal: 14, borderRadius: 14 },
+  compact: { minHeight: TARGET, minWidth: TARGET, gap: 6, paddingHorizontal: 14, borderRadius: 14 },
   label: { flexShrink: 1 },
   icon: { width: TARGET, height: TARGET, alignItems: 'center', justifyContent: 'center' },
 });

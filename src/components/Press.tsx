@@ -18,6 +18,8 @@ import { isStrayTap, type Touch } from './strayTap';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   onPress(): unknown;
+  /** Every tap counts, however quick, as on a stepper. Otherwise a double tap is one press. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -25,9 +27,9 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
 const SpringyPressable = Animated.createAnimatedComponent(Pressable);
 const SPRING = { damping: 30, stiffness: 600, mass: 1 };
 
-function withHaptic(onPress: () => unknown): (touch: Touch) => void {
+function withHaptic(onPress: () => unknown, repeats?: boolean): (touch: Touch) => void {
   return (touch) => {
-    if (isStrayTap(touch)) return;
+    if (isStrayTap(touch, repeats)) return;
     // On Android, an impact would ignore the user's touch feedback setting.
     const haptic =
       Platform.OS === 'android'
@@ -39,13 +41,13 @@ function withHaptic(onPress: () => unknown): (touch: Touch) => void {
 }
 
 /** A button or tile that springs to 96% under the thumb. */
-export function Press({ onPress, style, ...props }: Props): ReactNode {
+export function Press({ onPress, repeats, style, ...props }: Props): ReactNode {
   const scale = useSharedValue(1);
   const scaled = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
     <SpringyPressable
       role="button"
-      onPress={withHaptic(onPress)}
+      onPress={withHaptic(onPress, repeats)}
       onPressIn={() => scale.set(withSpring(0.96, SPRING))}
       onPressOut={() => scale.set(withSpring(1, SPRING))}
       style={[style, scaled, props.disabled && styles.dimmed]}
@@ -55,11 +57,11 @@ export function Press({ onPress, style, ...props }: Props): ReactNode {
 }
 
 /** A row or grid cell that dims under the thumb. Cheap enough to draw by the dozen. */
-export function Tap({ onPress, style, ...props }: Props): ReactNode {
+export function Tap({ onPress, repeats, style, ...props }: Props): ReactNode {
   return (
     <Pressable
       role="button"
-      onPress={withHaptic(onPress)}
+      onPress={withHaptic(onPress, repeats)}
       style={({ pressed }) => [style, (pressed || props.disabled) && styles.dimmed]}
       {...props}
     />

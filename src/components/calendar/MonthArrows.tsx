@@ -15,11 +15,13 @@ export function MonthArrows({
   return (
     <>
       <IconButton
+        repeats
         icon="chevron-left"
         label={t('common.previousMonth')}
         onPress={() => onChange(shiftMonth(month, -1))}
       />
       <IconButton
+        repeats
         icon="chevron-right"
         label={t('common.nextMonth')}
         onPress={() => onChange(shiftMonth(month, 1))}

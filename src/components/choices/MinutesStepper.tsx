@@ -17,11 +17,13 @@ interface Props {
 }
 
 const STEP = 5;
+/** The field reaches under its unit, so that it is wide enough for a thumb. */
+const UNDER_UNIT = 14;
 
 export function MinutesStepper({ label, value, max, onChange, onSettle }: Props): ReactNode {
   const { t } = useWords();
   const { sunken, danger } = usePalette();
-  const width = 32 * useFontScale();
+  const width = 31 * useFontScale() + UNDER_UNIT;
   const [typed, setTyped] = useState<string>();
 
   function step(minutes: number): void {
@@ -40,6 +42,7 @@ export function MinutesStepper({ label, value, max, onChange, onSettle }: Props)
   return (
     <View style={[styles.stepper, { backgroundColor: value > max ? danger.soft : sunken }]}>
       <IconButton
+        repeats
         icon="minus"
         size={18}
         label={t('common.less', { label })}
@@ -60,8 +63,11 @@ export function MinutesStepper({ label, value, max, onChange, onSettle }: Props)
         }}
         style={[styles.number, { width }]}
       />
-      <Text variant="label">{t('common.minutesUnit')}</Text>
+      <Text variant="label" style={styles.unit}>
+        {t('common.minutesUnit')}
+      </Text>
       <IconButton
+        repeats
         icon="plus"
         size={18}
         label={t('common.more', { label })}
@@ -74,5 +80,6 @@ export function MinutesStepper({ label, value, max, onChange, onSettle }: Props)
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: 14 },
-  number: { marginLeft: -8, marginRight: 2, textAlign: 'right' },
+  number: { paddingRight: UNDER_UNIT, marginRight: 3 - UNDER_UNIT, textAlign: 'right' },
+  unit: { pointerEvents: 'none' },
 });

@@ -29,6 +29,7 @@ export function TimeSheet({ title, value, onChange, onClose }: Props): ReactNode
     <Sheet title={title} onClose={onClose}>
       <View style={styles.readout}>
         <IconButton
+          repeats
           icon="minus-circle-outline"
           label={t('editor.minuteEarlier')}
           onPress={() => nudge(-1)}
@@ -37,6 +38,7 @@ export function TimeSheet({ title, value, onChange, onClose }: Props): ReactNode
           {minuteText(value)}
         </Text>
         <IconButton
+          repeats
           icon="plus-circle-outline"
           label={t('editor.minuteLater')}
           onPress={() => nudge(1)}

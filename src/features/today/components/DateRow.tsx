@@ -6,6 +6,7 @@ import { Tap } from '@/components/Press';
 import { Text } from '@/components/Text';
 import { shiftDay } from '@/domain/time';
 import { useToday, useWords } from '@/stores/hooks';
+import { useScaleThatFits } from '@/theme/room';
 import { usePalette } from '@/theme/ThemeProvider';
 import { radius, space, TARGET } from '@/theme/tokens';
 import { useShowDay, useShownDay } from '../hooks/useShownDay';
@@ -33,25 +34,30 @@ const BackToToday = memo(function BackToToday(): ReactNode {
   );
 });
 
+const DATE_AND_BUTTONS_WIDTH = 290;
+
 export function DateRow(): ReactNode {
   const words = useWords();
   const today = useToday();
   const { day } = useShownDay();
   const showDay = useShowDay();
   const { header } = usePalette();
+  const maxScale = useScaleThatFits(DATE_AND_BUTTONS_WIDTH);
   return (
     <View style={styles.row}>
-      <Text color={header.muted} maxScale={1.4} style={styles.date}>
+      <Text color={header.muted} maxScale={maxScale} style={styles.date}>
         {dayTitle(day, words)}
       </Text>
       {day !== today && <BackToToday />}
       <IconButton
+        repeats
         icon="chevron-left"
         color={header.muted}
         label={words.t('today.previousWeek')}
         onPress={() => showDay((shown) => shiftDay(shown, -7))}
       />
       <IconButton
+        repeats
         icon="chevron-right"
         color={header.muted}
         label={words.t('today.nextWeek')}
