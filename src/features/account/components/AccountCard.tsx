@@ -35,7 +35,7 @@ export function AccountCard(): ReactNode {
         </Text>
       )}
       <AccountNotice />
-      {provider && <SyncRow provider={provider} />}
+      {uid && <SyncRow provider={provider} />}
       {!provider && account.providers.length > 0 && (
         <Row
           icon="login"

@@ -12,11 +12,15 @@ const LOOKS = {
   offline: { icon: 'cloud-off-outline', text: 'offline' },
 } as const;
 
-export function SyncRow({ provider }: { provider: Provider }): ReactNode {
+export function SyncRow({ provider }: { provider: Provider | null }): ReactNode {
   const { t } = useWords();
   const connection = useConnection();
   const count = useStore(useCore().social.sync.backlog, ({ unsent }) => unsent);
   if (connection === 'signedOut') return null;
+  if (!provider)
+    return (
+      count > 0 && <Row icon="cloud-upload-outline" title={t('account.sync.unsent', { count })} />
+    );
   const { icon, text } = LOOKS[connection];
   return (
     <Row
