@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Status } from '@/domain/status';
 import type { ToneName } from '@/theme/palette';
 import { filledWith } from '@/theme/sharedStyle';
-import { usePalette } from '@/theme/ThemeProvider';
+import { useFontScale, usePalette } from '@/theme/ThemeProvider';
 import { radius, space } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -19,14 +19,23 @@ interface Props {
   label: string;
   icon?: IconName;
   tone?: ToneName;
+  /** Keeps it to one line of at most this width, in which its text grows less. */
+  maxWidth?: number;
 }
 
-export function Chip({ label, icon, tone = 'neutral' }: Props): ReactNode {
+export function Chip({ label, icon, tone = 'neutral', maxWidth }: Props): ReactNode {
   const { soft, text } = usePalette()[tone];
+  const scale = Math.min(useFontScale(), maxWidth ? 1.25 : Infinity);
   return (
-    <View style={[styles.chip, filledWith(soft)]}>
-      {icon && <Icon name={icon} size={14} color={text} />}
-      <Text variant="small" color={text} style={styles.label}>
+    <View style={[styles.chip, filledWith(soft), !!maxWidth && { maxWidth }]}>
+      {icon && <Icon name={icon} size={7 + 7 * scale} color={text} />}
+      <Text
+        variant="small"
+        color={text}
+        maxScale={scale}
+        numberOfLines={maxWidth ? 1 : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

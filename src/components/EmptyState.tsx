@@ -39,7 +39,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    padding: space.xl,
+    paddingVertical: space.xl,
+    paddingHorizontal: space.lg,
   },
   badge: {
     width: 64,

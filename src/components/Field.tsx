@@ -1,9 +1,11 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useScaleThatFits } from '@/theme/room';
 import { usePalette, useTextStyle } from '@/theme/ThemeProvider';
 import { radius, space, TARGET, type TextVariant } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { TextIcon } from './TextIcon';
 
 interface InputProps extends Omit<TextInputProps, 'children'> {
   label: string;
@@ -11,11 +13,16 @@ interface InputProps extends Omit<TextInputProps, 'children'> {
   ref?: Ref<TextInput>;
 }
 
+/** The screen width that the longest hint needs. */
+const HINT_WIDTH = 285;
+
 /** Text entry with no box around it. */
 export function Input({ label, variant = 'body', style, ...props }: InputProps): ReactNode {
   const { text, muted, accent } = usePalette();
+  const hintScale = useScaleThatFits(HINT_WIDTH);
+  const showsHint = !!props.placeholder && !props.value;
   // iOS sets a single line off centre when it has a line height.
-  const { lineHeight, ...type } = useTextStyle(variant);
+  const { lineHeight, ...type } = useTextStyle(variant, showsHint ? hintScale : undefined);
   return (
     <TextInput
       aria-label={label}
@@ -33,7 +40,7 @@ export function FieldError({ message }: { message?: string }): ReactNode {
   if (!message) return null;
   return (
     <View role="alert" style={styles.error}>
-      <Icon name="alert-circle" size={16} color={danger.text} />
+      <TextIcon beside="caption" name="alert-circle" size={16} color={danger.text} />
       <Text variant="caption" color={danger.text} style={styles.fill}>
         {message}
       </Text>

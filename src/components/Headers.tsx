@@ -11,6 +11,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '@/stores/hooks';
+import { useScaleThatFits } from '@/theme/room';
 import { useFontScale, usePalette } from '@/theme/ThemeProvider';
 import { radius, space, TARGET } from '@/theme/tokens';
 import { IconButton } from './Button';
@@ -62,12 +63,21 @@ interface TitleProps {
   children?: ReactNode;
 }
 
+/** The screen width that a month's name needs beside three buttons. */
+const TITLE_AND_BUTTONS_WIDTH = 330;
+
 /** The heavy title of a tab. */
 export function LargeTitle({ title, children }: TitleProps): ReactNode {
   const { top } = useSafeAreaInsets();
+  const maxScale = useScaleThatFits(TITLE_AND_BUTTONS_WIDTH);
   return (
     <View style={[styles.large, { marginTop: top + space.md }]}>
-      <Text variant="display" role="heading" style={styles.title}>
+      <Text
+        variant="display"
+        role="heading"
+        maxScale={children ? maxScale : undefined}
+        style={[styles.title, styles.largeTitle]}
+      >
         {title}
       </Text>
       {children}
@@ -109,10 +119,12 @@ const styles = StyleSheet.create({
   large: {
     minHeight: TARGET,
     flexDirection: 'row',
-    alignItems: 'center',
+    // The buttons stay under the thumb when a longer title takes two lines.
+    alignItems: 'flex-start',
     paddingLeft: 20,
     paddingRight: space.sm,
   },
+  largeTitle: { paddingVertical: space.xs },
   bar: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm },
   title: { flex: 1 },
   end: { minWidth: TARGET },

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import type { ToneName } from '@/theme/palette';
 import { useFontScale, usePalette } from '@/theme/ThemeProvider';
 import { radius, space, TARGET } from '@/theme/tokens';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
 import { Tap } from './Press';
 import { Text } from './Text';
+import { TextIcon } from './TextIcon';
 
 interface Props {
   icon: IconName;
@@ -23,7 +24,7 @@ export function Notice({ icon, title, text, tone = 'neutral', actions = [] }: Pr
   return (
     <View role="status" style={[styles.notice, { backgroundColor: soft }]}>
       <View style={[styles.message, { flexBasis }]}>
-        <Icon name={icon} size={19} color={color} />
+        <TextIcon beside={title ? 'label' : 'caption'} name={icon} size={19} color={color} />
         <View style={styles.texts}>
           {!!title && (
             <Text variant="label" color={color}>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTextRoom } from '@/theme/room';
 import { useFontScale, usePalette } from '@/theme/ThemeProvider';
 import { radius, space } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -17,11 +18,23 @@ interface Content {
   children?: ReactNode;
 }
 
+const ROOM_FOR_ICON = 240;
+
+/** With large text, a row's words need the space that its icon would take. */
+export const useHasRoomForRowIcon = (): boolean => useTextRoom() >= ROOM_FOR_ICON;
+
+/** The width that a row keeps for its words. The more there are, the sooner a control drops. */
+function widthForWords(title: string, subtitle = ''): number {
+  if (title.length > 40) return 220;
+  return Math.max(title.length, subtitle.length) > 18 ? 150 : 76;
+}
+
 function RowContent({ title, subtitle, icon, leading, color, children }: Content): ReactNode {
-  const flexBasis = 84 * useFontScale();
+  const flexBasis = widthForWords(title, subtitle) * useFontScale();
+  const showsIcon = useHasRoomForRowIcon();
   return (
     <>
-      {icon ? <Icon name={icon} color={color} /> : leading}
+      {icon && showsIcon ? <Icon name={icon} color={color} /> : leading}
       <View style={styles.body}>
         <View style={[styles.texts, { flexBasis }]}>
           <Text variant="strong" color={color}>
@@ -44,12 +57,15 @@ interface RowProps extends Content {
   onPress?(): unknown;
   /** Shown by default on a row that can be pressed. */
   chevron?: boolean;
+  /** Stays at the far end, however long the title. */
+  trailing?: ReactNode;
 }
 
 export function Row({
   value,
   onPress,
   chevron = !!onPress,
+  trailing,
   children,
   ...content
 }: RowProps): ReactNode {
@@ -63,6 +79,7 @@ export function Row({
         )}
         {children}
       </RowContent>
+      {trailing}
       {chevron && <Icon name="chevron-right" size={20} />}
     </>
   );

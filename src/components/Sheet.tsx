@@ -29,7 +29,7 @@ export function Sheet({ title, text, onClose, children }: Props): ReactNode {
       <Backdrop onClose={onClose} minHeight={top + space.lg} />
       <Animated.View entering={APPEAR} style={[styles.sheet, { backgroundColor: surface }]}>
         <View style={styles.head}>
-          <Text variant="heading" role="heading" style={styles.fill}>
+          <Text variant="heading" role="heading" maxScale={1.5} style={styles.fill}>
             {title}
           </Text>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />

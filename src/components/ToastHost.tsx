@@ -17,7 +17,7 @@ const OFFER_TIME = UNDO_WINDOW - 1500;
 export function ToastHost(): ReactNode {
   const { current, dismiss } = useStore(useCore().toasts);
   const { themeColor } = useSettings();
-  const { dark, background } = usePalette();
+  const { dark, background, muted } = usePalette();
   if (!current) return null;
   const { id, text, action } = current;
   return (
@@ -27,7 +27,7 @@ export function ToastHost(): ReactNode {
       onDismiss={dismiss}
       duration={action ? OFFER_TIME : READING_TIME}
       wrapperStyle={styles.wrapper}
-      style={styles.toast}
+      style={[styles.toast, { borderColor: muted }]}
     >
       <View style={styles.row}>
         <Text variant="label" color={background} style={styles.text}>
@@ -54,7 +54,8 @@ export function ToastHost(): ReactNode {
 const styles = StyleSheet.create({
   // Clear of the tab bar and the add button above it.
   wrapper: { bottom: 140, paddingHorizontal: space.sm },
-  toast: { borderRadius: radius.md },
+  // Outlined, so that it shows against a dark hero.
+  toast: { borderWidth: 1, borderRadius: radius.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   text: { flex: 1 },
   action: {

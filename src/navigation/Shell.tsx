@@ -2,6 +2,8 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -21,11 +23,13 @@ function Failure({
   onRetry(): unknown;
 }): ReactNode {
   const { t } = useWords();
+  const { top } = useSafeAreaInsets();
   return (
-    <Screen>
-      <EmptyState icon="alert-circle-outline" tone="danger" title={title} text={text}>
-        <Button label={t('common.retry')} onPress={onRetry} />
-      </EmptyState>
+    <Screen
+      header={<View style={{ height: top }} />}
+      footer={<Button label={t('common.retry')} onPress={onRetry} style={{ flex: 1 }} />}
+    >
+      <EmptyState icon="alert-circle-outline" tone="danger" title={title} text={text} />
     </Screen>
   );
 }

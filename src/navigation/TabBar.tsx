@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
     top: 0,
-    right: 6,
+    right: 2,
     minWidth: 16,
     paddingHorizontal: 3,
     borderRadius: 8,

@@ -97,7 +97,9 @@ const mix = (ground: string, color: string, percent: number): string =>
 
 export const toneFor = remembered((color: string, dark: boolean): Tone => {
   if (!dark) {
-    const soft = mix(WHITE, color, tinycolor(color).isLight() ? 18 : 11);
+    // The paler the colour, the more of it a tint needs in order to show on white.
+    const brightness = tinycolor(color).getBrightness();
+    const soft = mix(WHITE, color, brightness > 210 ? 50 : brightness >= 128 ? 18 : 11);
     const text = readableOn(color, [soft, SLATE[100]], false);
     return { solid: readableOn(color, [WHITE], false), onSolid: WHITE, soft, text };
   }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useScaleThatFits } from '@/theme/room';
 import { usePalette } from '@/theme/ThemeProvider';
-import { space, TARGET } from '@/theme/tokens';
+import { TARGET } from '@/theme/tokens';
 import { Tap } from '../Press';
 import { Text } from '../Text';
 
@@ -18,6 +19,8 @@ interface Props<T> {
   columns?: number;
 }
 
+const GRID_WIDTH = 265;
+
 export function Pills<T extends string | number>({
   label,
   options,
@@ -28,6 +31,7 @@ export function Pills<T extends string | number>({
   columns,
 }: Props<T>): ReactNode {
   const { accent, sunken, text } = usePalette();
+  const gridScale = useScaleThatFits(GRID_WIDTH);
   const isMultiple = Array.isArray(value);
   return (
     <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.pills}>
@@ -56,7 +60,7 @@ export function Pills<T extends string | number>({
                 variant="label"
                 color={checked ? accent.onSolid : text}
                 center
-                maxScale={columns ? 1.5 : undefined}
+                maxScale={columns ? gridScale : undefined}
               >
                 {labelOf(option)}
               </Text>
@@ -73,5 +77,5 @@ const styles = StyleSheet.create({
   cell: { padding: 3 },
   loose: { flexGrow: 1, maxWidth: '100%' },
   pill: { minHeight: TARGET - 2, justifyContent: 'center', borderRadius: 13 },
-  padded: { paddingHorizontal: space.md },
+  padded: { paddingHorizontal: 6 },
 });

@@ -55,6 +55,7 @@ export function Tiles<T extends string>({
             style={[
               styles.tile,
               { flexBasis: `${100 / (columns + 1)}%` },
+              columns === 1 && styles.wide,
               checked
                 ? { borderColor: accent.solid, backgroundColor: accent.soft }
                 : { borderColor: border, backgroundColor: surface },
@@ -65,7 +66,7 @@ export function Tiles<T extends string>({
               {tile.label}
             </Text>
             {tile.caption === null ? (
-              <Skeleton width={44} height={18} />
+              <Skeleton width={44} height={18} color={checked ? surface : undefined} />
             ) : (
               !!tile.caption && (
                 <Text variant="caption" color={color} center>
@@ -108,6 +109,12 @@ export function LevelTiles(choice: Choice<Level>): ReactNode {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  wide: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    paddingHorizontal: space.md,
+  },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,11 +1,15 @@
 import type { ComponentProps } from 'react';
 import { STATUS_TONES, type Chip } from '@/components/Chip';
 import { STATUS_ICONS } from '@/components/Icon';
+import { clipText } from '@/domain/importing/text';
 import { dayOf, type Day, type Instant } from '@/domain/time';
 import type { Words } from '@/i18n/words';
 import type { Companion } from '@/services/friends/companions';
 
 type ChipProps = ComponentProps<typeof Chip>;
+
+/** A longer name would push its news off a timeline block. */
+const NAME_BEFORE_NEWS = 11;
 
 const ANSWER_ICONS = {
   pending: 'email-outline',
@@ -41,7 +45,7 @@ export function timelineChip(
   const time = eta === null ? undefined : words.clock(eta);
   const saying = (...news: (string | undefined)[]): ChipProps => ({
     ...(stale ?? chip),
-    label: [name, ...news].filter(Boolean).join(' · '),
+    label: [clipText(name, NAME_BEFORE_NEWS), ...news].filter(Boolean).join(' · '),
   });
   if (status !== 'idle') return saying(chip.label, stale?.label ?? time);
   // Someone who is running late can give a time before they have started.

@@ -7,7 +7,7 @@ export interface Room {
 /** A chip's padding and icon, and the gap after it. */
 const AROUND_LABEL = 44;
 /** The `+2` that stands for the rest. */
-const REST_WIDTH = 40;
+export const REST_WIDTH = 48;
 
 const widthOf = (label: string): number =>
   [...label].reduce((width, letter) => width + (letter > '\u1100' ? 11 : 6.2), AROUND_LABEL);

@@ -17,7 +17,7 @@ export const friends = bilingual({
     },
     add: {
       label: 'Friend’s code',
-      hint: 'Enter a friend’s code',
+      hint: 'Friend’s code',
       button: 'Add friend',
       malformed: 'A code has 8 letters and digits, and never 0, 1, I, L or O.',
       linked: 'Send a friend request?',

@@ -22,7 +22,7 @@ export const places = bilingual({
     failed: 'Search isn’t answering. Recent places and your current location still work.',
     ownName: 'Save “{{name}}” at a nearby place',
     ownNameHint: 'Can’t find it? Keep your name and borrow a location',
-    pickNearby: 'Pick somewhere close to “{{name}}”. It is saved under your name.',
+    pickNearby: 'Pick somewhere close to “{{name}}”. It keeps the name you typed.',
   },
   ko: {
     search: '장소 검색',

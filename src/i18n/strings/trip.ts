@@ -3,6 +3,7 @@ import { bilingual } from '../bilingual';
 export const trip = bilingual({
   en: {
     untilTheDoor: 'Until you’re out the door',
+    countdownUnits: 'min : sec',
     timeToGo: 'Time to leave',
     now: 'Now',
     toCatch: 'The one to catch',
@@ -26,6 +27,7 @@ export const trip = bilingual({
   },
   ko: {
     untilTheDoor: '문을 나서기까지',
+    countdownUnits: '분 : 초',
     timeToGo: '출발할 시간',
     now: '지금',
     toCatch: '타야 할 차편',

@@ -13,7 +13,8 @@ const DOT_PITCH = 9;
 /** As shares of the font size. */
 const LETTER_WIDTH = { hangul: 0.88, latin: 0.52 };
 /** A cell is at least this many ems wide, so that the names on a run of holidays stay apart. */
-const LEAST_EMS = 5;
+const LEAST_EMS = 4.6;
+const AROUND_GRID = 26;
 
 /** Small enough that no word of the name breaks in its cell. */
 function fontSizeFor(name: string, screenWidth: number): number {
@@ -21,7 +22,7 @@ function fontSizeFor(name: string, screenWidth: number): number {
   const letterWidth = LETTER_WIDTH[/[가-힣]/.test(name) ? 'hangul' : 'latin'];
   return Math.min(
     typeScale.tiny.size,
-    screenWidth / 7 / Math.max(LEAST_EMS, longestWord * letterWidth),
+    (screenWidth - AROUND_GRID) / 7 / Math.max(LEAST_EMS, longestWord * letterWidth),
   );
 }
 
@@ -67,5 +68,5 @@ export function DayMarks({ day, colors }: { day: Day; colors: string[] }): React
 
 const styles = StyleSheet.create({
   dot: { width: 6, height: 6, marginVertical: 2, borderRadius: 3 },
-  holiday: { marginHorizontal: -3, letterSpacing: -0.3 },
+  holiday: { marginHorizontal: -1, letterSpacing: -0.3 },
 });

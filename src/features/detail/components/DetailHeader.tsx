@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Hero } from '@/components/Headers';
-import { Text } from '@/components/Text';
+import { HeroFacts } from '@/components/HeroFacts';
 import type { Occurrence } from '@/domain/occurrences';
 import { dayOf } from '@/domain/time';
 import { repeatText } from '@/i18n/repeats';
@@ -12,7 +12,8 @@ import { usePalette } from '@/theme/ThemeProvider';
 import { space } from '@/theme/tokens';
 import { DeleteButton } from './DeleteButton';
 
-const LONG_TITLE = 24;
+const dotted = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
 
 export function DetailHeader({
   occurrence,
@@ -29,11 +30,16 @@ export function DetailHeader({
   const { repeat } = appointment.event;
   const isOwn = !appointment.invite;
   const [firstDay, lastDay] = [start, end - 1].map((instant) => dayOf(instant, words.zone));
-  const notes = [
+  const when = dotted(
+    words.date(firstDay, 'short'),
+    `${clock(start)}–${clock(end)}`,
     lastDay !== firstDay && t('editor.endsOn', { date: words.date(lastDay, 'short') }),
+  );
+  const repeats = dotted(
     repeat && repeatText(repeat, words),
     repeat?.skipHolidays && t('detail.exceptHolidays'),
-  ].filter(Boolean);
+  );
+
   return (
     <Hero style={styles.hero}>
       <View style={styles.bar}>
@@ -60,27 +66,20 @@ export function DetailHeader({
         />
         {isOwn && <DeleteButton occurrence={occurrence} onDeleted={navigation.goBack} />}
       </View>
-      <Text
-        variant={title.length > LONG_TITLE ? 'title' : 'display'}
-        role="heading"
-        color={header.text}
-      >
-        {title}
-      </Text>
-      <Text
-        color={header.muted}
-      >{`${words.date(firstDay, 'short')} · ${clock(start)}–${clock(end)} · ${words.name(place)}`}</Text>
-      {notes.length > 0 && (
-        <Text variant="caption" color={header.muted}>
-          {notes.join(' · ')}
-        </Text>
-      )}
+      <HeroFacts
+        title={title}
+        facts={[
+          ['clock-outline', when],
+          ['map-marker-outline', words.name(place)],
+          ['repeat', repeats],
+        ]}
+      />
     </Hero>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: 2, paddingBottom: 20 },
+  hero: { paddingBottom: 20 },
   bar: { flexDirection: 'row', marginHorizontal: -10, marginBottom: space.xs },
   gap: { flex: 1 },
 });

@@ -59,7 +59,7 @@ export function DetailScreen({ route, navigation }: StackProps<'Detail'>): React
         hero={<DetailHeader occurrence={occurrence} onShare={() => setSharing(true)} />}
         footer={
           <>
-            <DirectionsButton occurrence={occurrence} />
+            <DirectionsButton plan={plan} />
             <StatusButton plan={plan} />
           </>
         }

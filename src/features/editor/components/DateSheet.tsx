@@ -7,6 +7,7 @@ import { Text } from '@/components/Text';
 import { monthOf } from '@/domain/months';
 import type { Day } from '@/domain/time';
 import { useWords } from '@/stores/hooks';
+import { useScaleThatFits } from '@/theme/room';
 import { space } from '@/theme/tokens';
 
 interface Props {
@@ -19,13 +20,16 @@ interface Props {
   children?: ReactNode;
 }
 
+const MONTH_AND_ARROWS_WIDTH = 285;
+
 export function DateSheet({ title, value, near, onPick, onClose, children }: Props): ReactNode {
   const { date } = useWords();
+  const maxScale = useScaleThatFits(MONTH_AND_ARROWS_WIDTH);
   const [month, setMonth] = useState(monthOf(value ?? near));
   return (
     <Sheet title={title} onClose={onClose}>
       <View style={styles.month}>
-        <Text variant="title" style={styles.name}>
+        <Text variant="title" maxScale={maxScale} style={styles.name}>
           {date(month, 'month')}
         </Text>
         <MonthArrows month={month} onChange={setMonth} />

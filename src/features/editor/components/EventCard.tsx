@@ -18,7 +18,10 @@ export function EventCard({ form }: { form: DraftForm }): ReactNode {
         label={t('editor.title')}
         placeholder={t('editor.titleHint')}
         value={form.draft.title}
-        onChangeText={(title) => form.change({ title })}
+        onChangeText={(text) => form.change({ title: text.replace(/[\r\n]+/g, ' ') })}
+        multiline
+        scrollEnabled={false}
+        submitBehavior="blurAndSubmit"
         enterKeyHint="done"
         style={styles.title}
       />
@@ -30,4 +33,4 @@ export function EventCard({ form }: { form: DraftForm }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ title: { minHeight: 50 } });
+const styles = StyleSheet.create({ title: { minHeight: 50, paddingVertical: 12 } });

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
+import { clipText } from '@/domain/importing/text';
 import { PlacePicker } from '@/features/places';
 import { useCore, useWords } from '@/stores/hooks';
 import { usePalette } from '@/theme/ThemeProvider';
@@ -11,6 +12,8 @@ import type { DraftForm } from '../hooks/useDraft';
 import { DraftError } from './DraftError';
 
 const SHORTCUTS = 6;
+/** A longer name would hide that there are other shortcuts. */
+const SHORTCUT_LENGTH = { ko: 12, en: 22 };
 
 export function PlaceField({ form }: { form: DraftForm }): ReactNode {
   const words = useWords();
@@ -42,7 +45,8 @@ export function PlaceField({ form }: { form: DraftForm }): ReactNode {
               compact
               kind="secondary"
               icon="history"
-              label={words.name(it)}
+              label={clipText(words.name(it), SHORTCUT_LENGTH[words.language])}
+              aria-label={words.name(it)}
               onPress={() => form.change({ place: it })}
             />
           ))}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Tap } from '@/components/Press';
+import { useHasRoomForRowIcon } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { durationUntil } from '@/domain/draft';
 import { MINUTES_PER_DAY, minuteText, shiftDay } from '@/domain/time';
@@ -19,6 +20,7 @@ export function WhenFields({
   form: DraftForm;
 }): ReactNode {
   const words = useWords();
+  const showsIcon = useHasRoomForRowIcon();
   const [picking, setPicking] = useState<'day' | 'start' | 'end'>();
   const { t } = words;
   const { day, startMinute, durationMinutes, zone } = draft.when;
@@ -48,7 +50,7 @@ export function WhenFields({
           onPress={() => setPicking('day')}
           style={styles.date}
         >
-          <Icon name="clock-outline" />
+          {showsIcon && <Icon name="clock-outline" />}
           <Text variant="strong">{words.date(day, 'short')}</Text>
         </Tap>
         <View style={styles.times}>

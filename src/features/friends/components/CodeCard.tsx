@@ -32,7 +32,7 @@ export function CodeCard({ friendCode }: { friendCode: string }): ReactNode {
   return (
     <View style={[styles.card, { backgroundColor: header.glass, borderColor: header.glassBorder }]}>
       <View>
-        <Text variant="caption" color={header.muted}>
+        <Text variant="caption" maxScale={1.4} color={header.muted}>
           {t('friends.code.mine')}
         </Text>
         <Text variant="heading" color={header.text} selectable>

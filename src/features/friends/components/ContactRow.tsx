@@ -40,21 +40,21 @@ export function ContactRow({ contact, onManage }: Props): ReactNode {
       style={isAsking && styles.answer}
     />
   ));
+  const menu = (isAsking || standing === 'friend') && (
+    <View style={styles.menu}>
+      <IconButton
+        icon="dots-vertical"
+        size={20}
+        label={t('friends.actionFor', { action: t('friends.options'), name })}
+        onPress={() => onManage(contact)}
+      />
+    </View>
+  );
+
   return (
     <>
-      <Row leading={<Avatar name={name} />} title={name}>
-        {isAsking || standing === 'friend' ? (
-          <View style={styles.menu}>
-            <IconButton
-              icon="dots-vertical"
-              size={20}
-              label={t('friends.actionFor', { action: t('friends.options'), name })}
-              onPress={() => onManage(contact)}
-            />
-          </View>
-        ) : (
-          buttons
-        )}
+      <Row leading={<Avatar name={name} />} title={name} trailing={menu}>
+        {!menu && buttons}
       </Row>
       {isAsking && <View style={styles.answers}>{buttons}</View>}
     </>

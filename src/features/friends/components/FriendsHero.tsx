@@ -14,7 +14,7 @@ export function FriendsHero(): ReactNode {
   const { profile } = useSession();
   return (
     <Hero>
-      <Text color={header.muted} style={styles.quietLine}>
+      <Text color={header.muted} maxScale={1.4} style={styles.quietLine}>
         {profile?.displayName ?? t('friends.tagline')}
       </Text>
       <Text variant="display" role="heading" color={header.text}>

@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     rowGap: space.xs,
   },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
 });

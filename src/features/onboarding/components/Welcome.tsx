@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
-import { Hero } from '@/components/Headers';
+import { Hero, HeroStatusBar } from '@/components/Headers';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { SignInEntry } from '@/features/account';
@@ -23,44 +23,43 @@ export function Welcome({ onStart }: { onStart(): void }): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const { header } = palette;
   return (
-    <ScrollView
-      bounces={false}
-      style={{ backgroundColor: palette.background }}
-      contentContainerStyle={styles.page}
-    >
-      <Hero style={styles.hero}>
-        <Text variant="title" color={header.muted} style={styles.name}>
-          {t('common.appName')}
-        </Text>
-        <Text variant="display" role="heading" color={header.text}>
-          {t('onboarding.headline')}
-        </Text>
-        <Text color={header.muted} style={styles.pitch}>
-          {t('onboarding.pitch')}
-        </Text>
-        {PROMISES.map(({ key, icon, tone }, index) => (
-          <Animated.View
-            key={key}
-            entering={FadeIn.delay(120 * index)}
-            style={[
-              styles.promise,
-              { backgroundColor: header.glass, borderColor: header.glassBorder },
-            ]}
-          >
-            <View style={[styles.mark, { backgroundColor: palette[tone].solid }]}>
-              <Icon name={icon} size={20} color={palette[tone].onSolid} />
-            </View>
-            <Text variant="strong" color={header.text} style={styles.label}>
-              {t(`onboarding.promise.${key}`)}
-            </Text>
-          </Animated.View>
-        ))}
-      </Hero>
-      <View style={[styles.actions, { paddingBottom: bottom + space.lg }]}>
+    <View style={[styles.fill, { backgroundColor: palette.background }]}>
+      <HeroStatusBar />
+      <ScrollView bounces={false} tabIndex={0} contentContainerStyle={styles.page}>
+        <Hero style={styles.hero}>
+          <Text variant="title" color={header.muted} style={styles.name}>
+            {t('common.appName')}
+          </Text>
+          <Text variant="display" role="heading" color={header.text}>
+            {t('onboarding.headline')}
+          </Text>
+          <Text color={header.muted} style={styles.pitch}>
+            {t('onboarding.pitch')}
+          </Text>
+          {PROMISES.map(({ key, icon, tone }, index) => (
+            <Animated.View
+              key={key}
+              entering={FadeIn.delay(120 * index)}
+              style={[
+                styles.promise,
+                { backgroundColor: header.glass, borderColor: header.glassBorder },
+              ]}
+            >
+              <View style={[styles.mark, { backgroundColor: palette[tone].solid }]}>
+                <Icon name={icon} size={20} color={palette[tone].onSolid} />
+              </View>
+              <Text variant="strong" color={header.text} style={styles.fill}>
+                {t(`onboarding.promise.${key}`)}
+              </Text>
+            </Animated.View>
+          ))}
+        </Hero>
+      </ScrollView>
+      <View style={[styles.actions, { paddingBottom: Math.max(bottom, space.lg) }]}>
         <Button label={t('onboarding.start')} onPress={onStart} />
         <SignInEntry />
       </View>
-    </ScrollView>
+    </View>
   );
 }
 
@@ -90,6 +89,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  label: { flex: 1 },
-  actions: { gap: space.xs, padding: space.xl },
+  fill: { flex: 1 },
+  actions: { gap: space.xs, paddingTop: space.lg, paddingHorizontal: space.xl },
 });

@@ -26,8 +26,9 @@ export function DragSheet({ title, subtitle, height, onClose, children }: Props)
   const { top, bottom } = useSafeAreaInsets();
   return (
     <SheetFrame title={title} onClose={onClose}>
-      <GestureHandlerRootView style={styles.fill}>
-        <Backdrop onClose={onClose} />
+      <Backdrop onClose={onClose} minHeight={top + space.lg} />
+      {/* Sized from outside, since the sheet can stay put when the space around it shrinks. */}
+      <GestureHandlerRootView style={{ height, flexShrink: 1 }}>
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
@@ -35,8 +36,7 @@ export function DragSheet({ title, subtitle, height, onClose, children }: Props)
           enablePanDownToClose
           enableDynamicSizing={false}
           enableOverDrag={false}
-          snapPoints={[height]}
-          topInset={top + space.lg}
+          snapPoints={['100%']}
           handleComponent={null}
           backgroundComponent={null}
           onClose={onClose}
@@ -50,10 +50,10 @@ export function DragSheet({ title, subtitle, height, onClose, children }: Props)
             <View style={[styles.grip, { backgroundColor: border }]} />
             <View style={styles.head}>
               <View style={styles.fill}>
-                <Text variant="heading" role="heading">
+                <Text variant="heading" role="heading" maxScale={1.5}>
                   {title}
                 </Text>
-                <Text variant="caption" muted numberOfLines={2}>
+                <Text variant="caption" muted maxScale={1.5} numberOfLines={2}>
                   {subtitle}
                 </Text>
               </View>

@@ -3,8 +3,9 @@ import { Chip } from '@/components/Chip';
 import type { Occurrence } from '@/domain/occurrences';
 import { STATUSES } from '@/domain/status';
 import { useToday, useWords } from '@/stores/hooks';
+import { useFontScale } from '@/theme/ThemeProvider';
 import { lastSeenChip, timelineChip } from '../chips';
-import { countThatFit, type Room } from '../fit';
+import { countThatFit, REST_WIDTH, type Room } from '../fit';
 import { useCompany } from '../hooks/useCompany';
 
 const HOUR_LONG_BLOCK: Room = { width: 280, rows: 1 };
@@ -17,6 +18,7 @@ interface Props {
 /** Chips for a timeline block's own row, with those furthest along first. */
 export function FriendChips({ occurrence, room = HOUR_LONG_BLOCK }: Props): ReactNode {
   const words = useWords();
+  const fontScale = useFontScale();
   const today = useToday();
   const { companions, lastSeenAt } = useCompany(occurrence);
   const stale = lastSeenAt ? lastSeenChip(lastSeenAt, today, words) : undefined;
@@ -28,10 +30,12 @@ export function FriendChips({ occurrence, room = HOUR_LONG_BLOCK }: Props): Reac
     chips.map(({ label }) => label),
     room,
   );
+  const widthAt = (index: number): number =>
+    room.width - (index === shown - 1 && chips.length > shown ? REST_WIDTH : 0);
   return (
     <>
       {chips.slice(0, shown).map((chip, index) => (
-        <Chip key={index} {...chip} />
+        <Chip key={index} maxWidth={widthAt(index) * fontScale} {...chip} />
       ))}
       {chips.length > shown && <Chip label={`+${chips.length - shown}`} />}
     </>

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Chip } from '@/components/Chip';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Tap } from '@/components/Press';
 import { Text } from '@/components/Text';
@@ -30,23 +29,20 @@ export function FriendOption({ name, isInvited, isPicked, onToggle }: Props): Re
       style={styles.option}
     >
       <Avatar name={name} />
-      <Text variant="strong" style={styles.name}>
-        {name}
-      </Text>
-      {isInvited ? (
-        <Chip label={t('friends.share.invited')} />
-      ) : (
-        <Icon
-          name={isPicked ? 'check-circle' : 'circle-outline'}
-          size={26}
-          color={isPicked ? accent.solid : muted}
-        />
-      )}
+      <View style={styles.name}>
+        <Text variant="strong">{name}</Text>
+        {isInvited && <Text variant="caption">{t('friends.share.invited')}</Text>}
+      </View>
+      <Icon
+        name={isInvited || isPicked ? 'check-circle' : 'circle-outline'}
+        size={26}
+        color={isPicked ? accent.solid : muted}
+      />
     </Tap>
   );
 }
 
 const styles = StyleSheet.create({
   option: { minHeight: OPTION_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  name: { flex: 1 },
+  name: { flex: 1, paddingVertical: space.xs },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Hero } from '@/components/Headers';
-import { Icon, type IconName } from '@/components/Icon';
+import { HeroFacts } from '@/components/HeroFacts';
 import { Text } from '@/components/Text';
 import type { Occurrence } from '@/domain/occurrences';
 import { repeatText } from '@/i18n/repeats';
@@ -10,18 +10,6 @@ import { startText } from '@/services/friends/noticeText';
 import { useWords } from '@/stores/hooks';
 import { usePalette } from '@/theme/ThemeProvider';
 import { space } from '@/theme/tokens';
-
-function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
-  const { muted } = usePalette().header;
-  return (
-    <View style={styles.fact}>
-      <Icon name={icon} size={17} color={muted} />
-      <Text color={muted} style={styles.fill}>
-        {text}
-      </Text>
-    </View>
-  );
-}
 
 interface Props {
   occurrence: Occurrence;
@@ -43,19 +31,18 @@ export function InvitationHero({ occurrence, onBack }: Props): ReactNode {
           color={header.text}
           onPress={onBack}
         />
-        <Text variant="label" color={header.muted} style={styles.fill}>
+        <Text variant="label" maxScale={1.4} color={header.muted} style={styles.fill}>
           {t('friends.invitation.from', { name: appointment.invite?.ownerName })}
         </Text>
       </View>
-      <Text variant="display" role="heading" color={header.text}>
-        {title}
-      </Text>
-      <Fact icon="clock-outline" text={`${startText(start, words)}–${clock(end)}`} />
-      <Fact
-        icon="map-marker-outline"
-        text={[name(place), address(place)].filter(Boolean).join(' · ')}
+      <HeroFacts
+        title={title}
+        facts={[
+          ['clock-outline', `${startText(start, words)}–${clock(end)}`],
+          ['map-marker-outline', [name(place), address(place)].filter(Boolean).join(' · ')],
+          ['repeat', repeat ? repeatText(repeat, words) : ''],
+        ]}
       />
-      {repeat && <Fact icon="repeat" text={repeatText(repeat, words)} />}
     </Hero>
   );
 }
@@ -63,5 +50,4 @@ export function InvitationHero({ occurrence, onBack }: Props): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   bar: { flexDirection: 'row', alignItems: 'center', marginLeft: -space.md },
-  fact: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginTop: space.xs },
 });

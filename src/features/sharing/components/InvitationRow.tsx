@@ -15,7 +15,7 @@ export function InvitationRow({ occurrence }: { occurrence: Occurrence }): React
     <Row
       leading={<Avatar name={name} />}
       title={occurrence.title}
-      subtitle={`${name} · ${startText(occurrence.start, words)}`}
+      subtitle={`${name}\n${startText(occurrence.start, words)}`}
       onPress={() => navigate('Invitation', { appointmentId: id })}
     />
   );

@@ -23,13 +23,15 @@ export function PlanPreview({ plan, isLoading }: { plan: Plan; isLoading: boolea
       <View style={styles.times}>
         {times.map(([step, time]) => (
           <View key={step}>
-            <Text variant="caption" muted>
+            <Text variant="caption" muted maxScale={1.3}>
               {t(`common.${step}`)}
             </Text>
             {isLoading && step !== 'starts' ? (
               <Skeleton width={64} height={typeScale.title.line} />
             ) : (
-              <Text variant="title">{clock(time)}</Text>
+              <Text variant="title" maxScale={1.1}>
+                {clock(time)}
+              </Text>
             )}
           </View>
         ))}

@@ -69,7 +69,7 @@ function ShareSteps({ occurrence, onClose }: Props): ReactNode {
   return (
     <DragSheet
       title={t('friends.share.title')}
-      subtitle={`${title} · ${when}`}
+      subtitle={`${when} · ${title}`}
       height={(AROUND_LIST + friends.length * OPTION_HEIGHT) * fontScale}
       onClose={onClose}
     >

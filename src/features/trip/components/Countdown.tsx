@@ -35,12 +35,17 @@ export function Countdown({ step }: { step: NextStep }): ReactNode {
   const isMoving = phase === 'moving' && arrival;
   return (
     <View style={styles.countdown}>
-      <Text center color={header.muted}>
+      <Text center maxScale={1.5} color={header.muted}>
         {t(isMoving ? 'today.arriving' : phase === 'leave' ? 'trip.timeToGo' : 'trip.untilTheDoor')}
       </Text>
       <Text variant="giant" role="timer" color={header.text}>
         {isMoving ? words.clock(arrival.arriveAt) : left > 0 ? countdownText(left) : t('trip.now')}
       </Text>
+      {!isMoving && left > 0 && (
+        <Text variant="small" maxScale={1.5} color={header.muted} style={styles.units}>
+          {t('trip.countdownUnits')}
+        </Text>
+      )}
       {!arrival && (
         <>
           <View style={[styles.track, { backgroundColor: header.glassBorder }]}>
@@ -48,7 +53,7 @@ export function Countdown({ step }: { step: NextStep }): ReactNode {
               style={[styles.bar, { width: `${share * 100}%`, backgroundColor: header.text }]}
             />
           </View>
-          <Text variant="strong" center color={header.text}>
+          <Text variant="strong" center maxScale={1.5} color={header.text}>
             {t('alerts.leaves', {
               time: words.clock(plan.leaveAt),
               origin: originText(plan, words),
@@ -62,6 +67,7 @@ export function Countdown({ step }: { step: NextStep }): ReactNode {
 
 const styles = StyleSheet.create({
   countdown: { alignItems: 'center', paddingVertical: space.lg },
+  units: { marginTop: -space.sm },
   track: {
     alignSelf: 'stretch',
     height: 6,
