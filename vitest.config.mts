@@ -11,6 +11,12 @@ const patience = {
   expect: { poll: { timeout: MINUTE / 2 } },
 };
 
+const inChromium = {
+  globalSetup: ['test/support/startStack.ts', 'test/browser/support/exportPage.ts'],
+  setupFiles: ['test/support/emulatorHosts.ts', 'test/browser/support/eachTest.ts'],
+  ...patience,
+};
+
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
   test: {
@@ -40,11 +46,18 @@ export default defineConfig({
         test: {
           name: 'browser',
           include: ['test/browser/**/*.test.ts'],
-          globalSetup: ['test/support/startStack.ts', 'test/browser/support/exportPage.ts'],
-          setupFiles: ['test/support/emulatorHosts.ts', 'test/browser/support/eachTest.ts'],
           // Last, so that the page is built while the others run.
           sequence: { groupOrder: 1 },
-          ...patience,
+          ...inChromium,
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'screens',
+          include: ['test/screens/**/*.test.ts'],
+          ...inChromium,
+          testTimeout: 10 * MINUTE,
         },
       },
       {

@@ -7,6 +7,12 @@ export function on(page: Page) {
     (name: string | RegExp) =>
       page.getByRole(role, { name, exact: true }).last();
   const [button, radio, field] = [control('button'), control('radio'), control('textbox')];
+  // Other tabs, days and months stay in the page, where Playwright would call them visible.
+  const text = (words: string | RegExp) =>
+    page
+      .getByText(words)
+      .locator('xpath=self::*[not(ancestor::*[@aria-hidden="true"])]')
+      .filter({ visible: true });
 
   async function pickPlace(query: string) {
     await field('Search for a place').fill(query);
@@ -31,8 +37,8 @@ export function on(page: Page) {
     checkbox: control('checkbox'),
     tab: control('tab'),
     heading: control('heading'),
-    sees: (text: string | RegExp) =>
-      page.getByText(text).filter({ visible: true }).first().waitFor(),
+    text,
+    sees: (words: string | RegExp) => text(words).first().waitFor(),
     step: (title: string) => page.getByRole('listitem').filter({ hasText: title }).innerText(),
     pickPlace,
     pickTime,
