@@ -123,6 +123,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     paddingLeft: 20,
     paddingRight: space.sm,
+    paddingBottom: space.xs,
   },
   largeTitle: { paddingVertical: space.xs },
   bar: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm },

@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Notice } from '@/components/Notice';
 import { useCore, useWords } from '@/stores/hooks';
+import { space } from '@/theme/tokens';
 import { useConnection, useSession } from '../hooks/useSession';
 import { NameSheet } from './NameForm';
 import { SignInSheet } from './SignInSheet';
@@ -17,26 +19,30 @@ export function AccountNotice(): ReactNode {
   const close = (): void => setFixing(false);
   return (
     <>
-      {isSignedOut && (
-        <Notice
-          tone="warning"
-          icon="account-alert"
-          text={t(provider ? 'account.expired' : 'account.orphaned')}
-          actions={[
-            {
-              label: t(provider ? 'account.signIn' : 'account.startAgain'),
-              onPress: () => setFixing(true),
-            },
-          ]}
-        />
-      )}
-      {refused > 0 && (
-        <Notice
-          tone="warning"
-          icon="cloud-alert"
-          text={t('account.refused', { count: refused })}
-          actions={[{ label: t('common.retry'), onPress: sync.retry }]}
-        />
+      {(isSignedOut || refused > 0) && (
+        <View style={styles.notices}>
+          {isSignedOut && (
+            <Notice
+              tone="warning"
+              icon="account-alert"
+              text={t(provider ? 'account.expired' : 'account.orphaned')}
+              actions={[
+                {
+                  label: t(provider ? 'account.signIn' : 'account.startAgain'),
+                  onPress: () => setFixing(true),
+                },
+              ]}
+            />
+          )}
+          {refused > 0 && (
+            <Notice
+              tone="warning"
+              icon="cloud-alert"
+              text={t('account.refused', { count: refused })}
+              actions={[{ label: t('common.retry'), onPress: sync.retry }]}
+            />
+          )}
+        </View>
       )}
       {isFixing &&
         (provider ? (
@@ -47,3 +53,5 @@ export function AccountNotice(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ notices: { gap: space.sm, marginVertical: space.xs } });

@@ -22,7 +22,7 @@ function StepRow({ step, isLast }: { step: Step; isLast: boolean }): ReactNode {
   const { mark } = step;
   const isBeside = fontScale <= SIDE_BY_SIDE_SCALE;
   const time = (
-    <View style={isBeside && [styles.time, { width: 50 * fontScale }]}>
+    <View style={isBeside ? [styles.time, { width: 50 * fontScale }] : styles.timeAbove}>
       <Text variant="heading">{clock(step.at)}</Text>
       {step.approximate && (
         <Text variant="caption" muted>
@@ -80,6 +80,7 @@ export function PlanCard({ plan }: { plan: Plan }): ReactNode {
 const styles = StyleSheet.create({
   step: { flexDirection: 'row', gap: 10 },
   time: { paddingTop: 3 },
+  timeAbove: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
   rail: { alignItems: 'center' },
   mark: {
     width: MARK,

@@ -6,7 +6,7 @@ import { Tap } from '@/components/Press';
 import { useHasRoomForRowIcon } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { durationUntil } from '@/domain/draft';
-import { MINUTES_PER_DAY, minuteText, shiftDay } from '@/domain/time';
+import { MINUTES_PER_DAY, minuteText, SEOUL, shiftDay } from '@/domain/time';
 import { useWords } from '@/stores/hooks';
 import { space, TARGET } from '@/theme/tokens';
 import type { DraftForm } from '../hooks/useDraft';
@@ -27,9 +27,10 @@ export function WhenFields({
   const endMinute = startMinute + durationMinutes;
   const daysLater = Math.floor((endMinute - 1) / MINUTES_PER_DAY);
   const close = (): void => setPicking(undefined);
+  const city = zone === SEOUL ? t('editor.seoul') : zone.split('/').at(-1)?.replace(/_/g, ' ');
   const notes = [
     daysLater > 0 && t('editor.endsOn', { date: words.date(shiftDay(day, daysLater), 'short') }),
-    zone !== words.zone && t('editor.inZone', { city: zone.split('/').at(-1)?.replace(/_/g, ' ') }),
+    zone !== words.zone && t('editor.inZone', { city }),
   ].filter(Boolean);
 
   const timeButton = (field: 'start' | 'end', minute: number): ReactNode => (

@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { Skeleton } from '@/components/Loading';
-import { SwitchRow } from '@/components/Row';
+import { SwitchRow, useHasRoomForRowIcon } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { ImportRefusal } from '@/domain/importing/limits';
 import { useCore, useToast, useWords } from '@/stores/hooks';
@@ -20,6 +20,7 @@ export function CalendarChooser(): ReactNode {
   const { importing, track } = useCore();
   const navigation = useNavigation();
   const toast = useToast();
+  const showsColors = useHasRoomForRowIcon();
   const followed = useStore(importing.calendars.followed);
   const [chosen, setChosen] = useState(followed);
   const [isConfirmed, setConfirmed] = useState(false);
@@ -87,7 +88,7 @@ export function CalendarChooser(): ReactNode {
           <SwitchRow
             key={id}
             title={name}
-            leading={<Icon name="circle" size={16} color={color} />}
+            leading={showsColors && <Icon name="circle" size={16} color={color} />}
             value={chosen.includes(id)}
             onChange={(isOn) =>
               setChosen(isOn ? [...chosen, id] : chosen.filter((it) => it !== id))

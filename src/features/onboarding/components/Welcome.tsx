@@ -25,7 +25,12 @@ export function Welcome({ onStart }: { onStart(): void }): ReactNode {
   return (
     <View style={[styles.fill, { backgroundColor: palette.background }]}>
       <HeroStatusBar />
-      <ScrollView bounces={false} tabIndex={0} contentContainerStyle={styles.page}>
+      <ScrollView
+        style={styles.scroller}
+        bounces={false}
+        tabIndex={0}
+        contentContainerStyle={styles.page}
+      >
         <Hero style={styles.hero}>
           <Text variant="title" color={header.muted} style={styles.name}>
             {t('common.appName')}
@@ -64,6 +69,8 @@ export function Welcome({ onStart }: { onStart(): void }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // It keeps the hero's corners when the hero is too tall for it.
+  scroller: { borderBottomLeftRadius: radius.header, borderBottomRightRadius: radius.header },
   page: { flexGrow: 1 },
   hero: {
     flexGrow: 1,

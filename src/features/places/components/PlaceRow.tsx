@@ -6,6 +6,7 @@ import { LineBadge } from '@/components/LineBadge';
 import { Row } from '@/components/Row';
 import type { Place } from '@/domain/place';
 import { useWords } from '@/stores/hooks';
+import { useFontScale } from '@/theme/ThemeProvider';
 
 const KIND_ICONS: Record<FoundPlace['kind'], IconName> = {
   station: 'subway-variant',
@@ -28,6 +29,7 @@ interface Props {
 
 export function PlaceRow({ place, onPress }: Props): ReactNode {
   const words = useWords();
+  const badgeSize = 10 + 10 * useFontScale();
   const title = words.name(place);
   // An English reader still needs the Korean name, to match the signs.
   const subtitle = [title !== place.name && place.name, words.address(place)]
@@ -44,7 +46,7 @@ export function PlaceRow({ place, onPress }: Props): ReactNode {
       {!!place.lines?.length && (
         <View role="img" aria-label={place.lines.map(words.name).join(', ')} style={styles.lines}>
           {place.lines.map(({ name, color }) => (
-            <LineBadge key={name} ride={{ kind: 'rail', line: name, color }} />
+            <LineBadge key={name} size={badgeSize} ride={{ kind: 'rail', line: name, color }} />
           ))}
         </View>
       )}

@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
     gap: space.md,
     marginVertical: -6,
   },
-  name: { flex: 1 },
+  name: { flex: 1, paddingVertical: 6 },
   packed: { textDecorationLine: 'line-through' },
 });
