@@ -61,7 +61,7 @@ test('a stop reports what is planted in the app, in the views where it shows', a
   await page.getByText('Version').evaluate((farDown) => {
     farDown.insertAdjacentHTML(
       'beforeend',
-      `<div style="opacity: 0.2">저장</div>
+      `<div style="color: #80808066">저장</div>
        <div style="width: 120px; overflow: hidden; white-space: nowrap">Fits if small</div>
        <div role="button" style="height: 44px"></div>`,
     );

@@ -37,6 +37,7 @@ tour('The editor', { home: '신림' }, async (visitor) => {
   await tap('editor.until');
   await stop('editor-until', words.date('2027-03-01', 'month'));
   await tap(words.date('2027-03-02', 'long'));
+  await toggle('checkbox', words.weekday(2, 'wide'));
   await toggle('switch', 'editor.ownMinutes');
   await type('editor.travelTime', '999');
   await type('editor.prepMinutes', '999');
@@ -74,4 +75,7 @@ tour('The editor', { home: '신림' }, async (visitor) => {
   await tap('common.close');
   await tap('editor.discard');
   await stop('detail-edited', 'detail.plan');
+  await phone.setZone('America/Los_Angeles');
+  await tap('detail.edit');
+  await stop('editor-abroad', 'editor.edit');
 });

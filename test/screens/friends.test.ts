@@ -65,4 +65,8 @@ tour('Friends', { home: '신림' }, async (visitor) => {
   await act('unblock', sample.longName);
   await phone.setAirplane(true);
   await stop('friends-offline', 'account.offline');
+  await phone.setAirplane(false);
+  await tap(actionFor('friends.options', asking));
+  await tap('friends.action.remove');
+  await sees('friends.empty');
 });

@@ -62,7 +62,6 @@ tour('Files', { home: '신림' }, async (visitor) => {
   await phone.openUrl(dayLink('2027-03-10'));
   await tap(`${long},`);
   await tap('detail.delete');
-  await phone.core((core) => core.toasts.getState().dismiss());
   await tab('Settings');
   await pickFile('importing.fromFile', file);
   await toggle('switch', 'importing.preview.restore');
@@ -81,20 +80,23 @@ tour(
       startDate: '2027-03-10T15:00+09:00',
       endDate: '2027-03-10T16:00+09:00',
     };
+    const setEvents = (events: (typeof event)[]) =>
+      phone.simulate(
+        (simulator, calendars) => simulator.phone.change({ calendars }),
+        sample.calendars.map((title, index) => ({
+          id: `${index}`,
+          title,
+          events: index ? [] : events,
+        })),
+      );
+
     await tab('Settings');
     await tap('importing.fromPhone');
     await stop('calendars-denied', 'importing.problem.denied.title');
     await phone.setPermission('calendar', 'granted');
     await stop('calendars-none', 'importing.calendars.noneTitle');
     await tap('common.back');
-    await phone.simulate(
-      (simulator, calendars) => simulator.phone.change({ calendars }),
-      sample.calendars.map((title, index) => ({
-        id: `${index}`,
-        title,
-        events: index ? [] : [event],
-      })),
-    );
+    await setEvents([event]);
     await tap('importing.fromPhone');
     await toggle('switch', sample.calendars[0]);
     await stop('calendars', 'importing.calendars.intro');
@@ -103,6 +105,16 @@ tour(
     await tap('importing.preview.import');
     await stop('calendars-done', 'importing.done.text');
     await tap('common.done');
+
+    await phone.leave();
+    await setEvents([{ ...event, location: sample.nowhere }]);
+    await phone.open();
+    await tap('importing.waiting.title');
+    await stop('waiting-moved', 'importing.waiting.moved');
+    await tap('common.back');
+    await phone.setPermission('calendar', 'denied');
+    await stop('calendars-paused', 'importing.followingPaused');
+    await phone.setPermission('calendar', 'granted');
     await tap('importing.fromPhone');
     await toggle('switch', sample.calendars[0]);
     await stop('calendars-stop', 'importing.calendars.stop');

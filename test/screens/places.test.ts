@@ -2,8 +2,20 @@ import { MAX_LINE_LENGTH } from '@/domain/quickAdd/parse';
 import { LONG_PLACE } from './support/samples';
 import { tour } from './support/tour';
 
+/** The phone looks for its position until the returned function makes it give up. */
+function stallLocating() {
+  const { location } = window.simulator!.phone.app!.platform;
+  const { getCurrentPositionAsync } = location;
+  const { promise, reject } = Promise.withResolvers<never>();
+  location.getCurrentPositionAsync = () => promise;
+  return () => {
+    Object.assign(location, { getCurrentPositionAsync });
+    reject(new Error('No signal'));
+  };
+}
+
 tour('Place search', { home: '신림', permissions: { location: 'denied' } }, async (visitor) => {
-  const { phone, sample, stop, tap, type, whileCallsTo } = visitor;
+  const { phone, page, sample, stop, tap, type, whileCallsTo } = visitor;
   await phone.core((core, place) => core.recentPlaces.remember(place), LONG_PLACE);
   await tap('common.addAppointment');
   await tap('editor.choosePlace');
@@ -28,6 +40,11 @@ tour('Place search', { home: '신림', permissions: { location: 'denied' } }, as
   await phone.setAirplane(true);
   await stop('search-offline', 'places.offline');
   await phone.setPermission('location', 'granted');
+  const failToLocate = await page.evaluateHandle(stallLocating);
+  await tap('places.current');
+  await stop('search-locating', 'places.locating');
+  await failToLocate.evaluate((it) => it());
+  await stop('search-location-failed', 'places.locationFailed');
   await tap('places.current');
   await stop('editor-offline', 'places.unnamedPosition');
 });

@@ -40,6 +40,7 @@ export function visitorOf(
   }
 
   async function press(control: Locator) {
+    await page.evaluate(clearToast, await control.textContent());
     await control.click({ clickCount: taps === 'quick' ? 2 : 1 });
     await rest();
     if (taps !== 'slow') return;
@@ -71,13 +72,12 @@ export function visitorOf(
   async function stopAt(name: string, text: string, reopen?: () => Promise<void>) {
     const subject = on(page).text(text).first();
     await subject.waitFor();
-    const letGo = await page.evaluateHandle(holdToast);
     await rest();
     await onStop(name, async () => {
       if (reopen && (await subject.count()) === 0) await reopen();
       await subject.evaluateAll(([it]) => it?.scrollIntoViewIfNeeded());
     });
-    await letGo.evaluate((it) => it());
+    await page.evaluate(clearToast, text);
   }
 
   return {
@@ -108,16 +108,13 @@ export function visitorOf(
   };
 }
 
-/** Keeps a toast up however long a stop takes. Afterwards only one with a button stays, afresh. */
-function holdToast() {
+/**
+ * Clears the toast, unless `kept` is its button. From then on none goes by itself, since a busy
+ * machine could miss it.
+ */
+function clearToast(kept: string | null) {
   const { toasts } = window.simulator!.phone.app!;
-  const stopHolding = toasts.subscribe(
-    ({ current }, before) => current ?? (before.current && toasts.setState(before)),
-  );
-  return () => {
-    stopHolding();
-    const { current, show, dismiss } = toasts.getState();
-    if (current?.action) show(current);
-    else dismiss();
-  };
+  const clear = () => toasts.setState({ current: null });
+  toasts.setState({ dismiss: () => window.event?.type === 'click' && clear() });
+  if (toasts.getState().current?.action?.label !== kept) clear();
 }
