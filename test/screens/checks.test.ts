@@ -61,14 +61,17 @@ test('a stop reports what is planted in the app, in the views where it shows', a
   await page.getByText('Version').evaluate((farDown) => {
     farDown.insertAdjacentHTML(
       'beforeend',
-      `<div style="color: #80808066">저장</div>
+      `<div>저장</div>
        <div style="width: 120px; overflow: hidden; white-space: nowrap">Fits if small</div>
        <div role="button" style="height: 44px"></div>`,
     );
     console.error('Planted');
   });
+  await page.getByText('Data sources').evaluate((farDown) => (farDown.style.color = '#80808066'));
   const found = (await inspect(page, 'en', 'planted')).join('\n');
-  expect(found).toMatch(/color-contrast: .*저장.*light-lemon.*light-navy.*dark-lemon.*dark-navy/);
+  expect(found).toMatch(
+    /color-contrast: .*sources.*light-lemon.*light-navy.*dark-lemon.*dark-navy/,
+  );
   expect(found).toMatch(/clipped: Fits if small \[390-200\S+ 320-200\S+ 430-200\S+\]/);
   expect(found).toMatch('aria-command-name');
   expect(found).toMatch('untranslated: 저장');

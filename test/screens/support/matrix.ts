@@ -9,7 +9,6 @@ import type { Language } from './samples';
 import { wordingFaults } from './wording';
 
 const HEIGHTS = { 320: 640, 390: 844, 430: 932 };
-const TALLEST = 2600;
 
 /**
  * Every width with every text size. Colour moves nothing, so each scheme meets the palest and the
@@ -84,7 +83,7 @@ export async function inspect(
     if ('axe' in view) {
       // axe skips the contrast of what is scrolled out of sight.
       if (hiddenHeight > 0 && view.axe === 'contrast') {
-        await resize(page, view.width, Math.min(TALLEST, HEIGHTS[view.width] + hiddenHeight));
+        await resize(page, view.width, HEIGHTS[view.width] + hiddenHeight);
         await picture('.whole');
       }
       const rules = view.axe === 'contrast' ? ['color-contrast'] : undefined;
