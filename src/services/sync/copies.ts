@@ -41,8 +41,11 @@ export function absorb(copy: Copy, doc: Doc, landed: boolean): { copy: Copy; ove
   const { version, data } = copy.version > doc.version ? copy : doc;
   const isOver = ({ field }: Change): boolean =>
     landed || !equal(valueAt(data, field), valueAt(copy.data, field));
+  // One that another phone's value ended may yet land, and must not pass for a later edit then.
+  const isConfirmed = (change: Change): boolean =>
+    landed || (isOver(change) && equal(valueAt(data, change.field), change.value));
   return {
-    copy: { version, data, sending: copy.sending.filter((change) => !isOver(change)) },
+    copy: { version, data, sending: copy.sending.filter((change) => !isConfirmed(change)) },
     over: copy.sending.filter(isOver),
   };
 }
