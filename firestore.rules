@@ -113,10 +113,13 @@ service cloud.firestore {
       return names is list && names.size() <= 12000 && names.join(',').matches('[A-Za-z0-9_.,-]*');
     }
 
-    function isSplit(split) {
-      return split.keys().hasOnly(['day', 'edited', 'known', 'merged'])
-        && isDay(split.day) && isNames(split.edited) && isNames(split.known)
-        && split.get('merged', false) is bool;
+    // A late copy of a part's first write must not undo what the server has merged into it.
+    function isSplitOf(keys) {
+      let before = resource == null ? {} : resource.data.get('split', {});
+      let split = request.resource.data.get('split', {});
+      return split == before || (!('merged' in before)
+        && split.keys().toSet() == keys.toSet() && isNames(split.edited)
+        && isNames(split.get('known', [])) && isDay(split.get('day', '2000-01-01')));
     }
 
     match /profiles/{uid} {
@@ -192,8 +195,7 @@ service cloud.firestore {
 
         allow read: if isUser(uid);
         allow create, update: if mayWriteAs(uid) && isId(appointmentId)
-          && writesOnly(['choices', 'dayChoices', 'edited'])
-          && isNames(request.resource.data.get('edited', []))
+          && writesOnly(['choices', 'dayChoices', 'split']) && isSplitOf(['edited'])
           && isChoices(request.resource.data.get('choices', {}))
           && isMapByDay(request.resource.data.get('dayChoices', {}));
       }
@@ -221,14 +223,14 @@ service cloud.firestore {
           && isMapByDay(after.get('exceptions', {}))
           && isMapByDay(skipped) && skipped.values().hasOnly([true])
           && skipped.keys().hasAll(before.get('skipped', {}).keys())
-          && (after.get('splitFrom', null) == null || isId(after.splitFrom));
+          && (after.get('splitFrom', null) == null || isId(after.splitFrom))
+          && isSplitOf(['day', 'edited', 'known']);
       }
 
       function isOwnersWrite(before, after) {
         return mayWriteAs(after.ownerId) && before.get('ownerId', after.ownerId) == after.ownerId
           && writesOnly(['ownerId', 'deleted', 'event', 'exceptions', 'skipped', 'splitFrom',
             'split'])
-          && (!('split' in after) || isSplit(after.split))
           && (isContentFree(after) || isLiving(before, after));
       }
 

@@ -108,7 +108,9 @@ function withWeekdayMoved(appointment: Appointment, from: Day, to: Day): Appoint
   const moved = <T>(map: Record<Day, T>): Record<Day, T> =>
     Object.fromEntries(
       Object.entries(map).map(([day, it]) => [
-        weekdayOf(day) === weekdayOf(from) ? shiftDay(day, days) : day,
+        weekdayOf(day) === weekdayOf(from) && day <= (repeat.until ?? day)
+          ? shiftDay(day, days)
+          : day,
         it,
       ]),
     );

@@ -18,8 +18,12 @@ export const splitSchema = z.object({
 });
 export type Split = z.infer<typeof splitSchema>;
 
-/** A phone keeps `split` until the server has the part. */
-export const partSchema = appointmentSchema.extend({ split: splitSchema.optional() });
+export const partSchema = appointmentSchema.extend({
+  /** Kept until the server has the part. */
+  split: splitSchema.optional(),
+  /** It came from another of the user's phones. */
+  madeElsewhere: z.boolean().optional(),
+});
 export type Part = z.infer<typeof partSchema>;
 
 const MAPS = ['exceptions', 'skipped', 'choices', 'dayChoices'] as const;
@@ -80,15 +84,17 @@ export function splitOf(
 ): Split {
   const { when, repeat } = whole.event;
   // Another phone's part can arrive before the end that it gave to this one.
-  const isRival = ({
-    deleted,
-    event: {
-      when: { day },
-    },
-  }: Appointment): boolean => !deleted && when.day < day && day <= (repeat?.until ?? day);
+  const isRival = ({ madeElsewhere, deleted, event }: Part): boolean =>
+    !!madeElsewhere &&
+    !deleted &&
+    when.day < event.when.day &&
+    event.when.day <= (repeat?.until ?? event.when.day);
+  const isUnsent = ({ id }: Appointment): boolean => id === whole.id && !!whole.split;
   return {
     day: shiftDay(ended.event.repeat?.until ?? when.day, 1),
     edited: whole.split?.edited ?? unsent,
-    known: partsOfSeries(whole, records).flatMap((part) => (isRival(part) ? [] : part.id)),
+    known: partsOfSeries(whole, records).flatMap((part) =>
+      isRival(part) || isUnsent(part) ? [] : part.id,
+    ),
   };
 }

@@ -7,9 +7,10 @@ import {
 } from '@/api/schemas/documents';
 import { changedFields } from '@/domain/seriesParts';
 import { db } from '../store';
-import { aboutWhole, lastDayOf, newsOfEdit, type News } from './changes';
+import { aboutWhole, lastDayOf, newsOfEdit, NO_LAST_DAY, type News } from './changes';
 import { NO_STATUS, readParticipants, writeParticipant } from './members';
 import type { Notifying } from './notices';
+import { dayIn } from './rivalParts';
 import { settleLateWrite, settleNewPart } from './settleParts';
 import { carryMembersOver, continuationsOf } from './splits';
 
@@ -26,6 +27,17 @@ function clearTraces(id: string, ownerId: string): Promise<void> {
   });
 }
 
+type Living = Extract<AppointmentDoc, { deleted: false }>;
+
+/** A later end is no news if settling the series has taken it back. */
+async function withoutUndoneEnd(id: string, before: Living, after: Living): Promise<Living> {
+  const [until, { repeat }] = [lastDayOf(before.event), after.event];
+  if (!repeat || lastDayOf(after.event) <= until) return after;
+  const settled = await db().doc(paths.appointment(id)).get();
+  if (settled.get('event.repeat.until') !== until) return after;
+  return { ...after, event: { ...after.event, repeat: { ...repeat, until } } };
+}
+
 async function newsOfWrite(
   id: string,
   before: AppointmentDoc,
@@ -33,7 +45,7 @@ async function newsOfWrite(
 ): Promise<News[]> {
   if (before.deleted) return [];
   if (after.deleted) return [aboutWhole('cancelled', before.event)];
-  const news = newsOfEdit(before, after);
+  const news = newsOfEdit(before, await withoutUndoneEnd(id, before, after));
   if (!news.some(({ kind }) => kind === 'ended')) return news;
 
   // A series that another takes over from has not ended, as its guests see it.
@@ -72,7 +84,14 @@ export async function handleAppointmentWritten(
     await welcomePart(id, after.ownerId, notifying);
   }
   if (before?.deleted === false && !after.deleted && after.event.repeat) {
-    await settleLateWrite(id, after.ownerId, changedFields(before, after));
+    // A phone that sets the last day knows that the dates after it are gone.
+    const written = changedFields(before, after);
+    const lastDay = written.includes('event.until') ? lastDayOf(after.event) : NO_LAST_DAY;
+    await settleLateWrite(
+      id,
+      after.ownerId,
+      written.filter((field) => (dayIn(field) ?? '') <= lastDay),
+    );
   }
   if (after.deleted && change.before.get('deleted') === false) {
     await clearTraces(id, change.before.get('ownerId'));

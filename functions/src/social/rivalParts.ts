@@ -11,7 +11,7 @@ export interface FlatPart {
 }
 
 const UNTIL = 'event.until';
-const dayIn = (field: string): Day | undefined => /\.(\d{4}-\d\d-\d\d)$/.exec(field)?.[1];
+export const dayIn = (field: string): Day | undefined => /\.(\d{4}-\d\d-\d\d)$/.exec(field)?.[1];
 
 function firstDay({ fields, split }: FlatPart): Day {
   const day = fields.get('event.day') as Day;
@@ -28,6 +28,10 @@ export const hasDays = (part: FlatPart): boolean => holds(part, firstDay(part));
 const startsIn = (part: FlatPart, other: FlatPart): boolean =>
   hasDays(part) && holds(other, firstDay(part));
 const knows = (part: FlatPart, other: FlatPart): boolean => !!part.split?.known.includes(other.id);
+const follows = (part: FlatPart, other: FlatPart): boolean =>
+  part.splitFrom === other.id || knows(part, other);
+const wereMadeApart = (a: FlatPart, b: FlatPart): boolean => !follows(a, b) && !follows(b, a);
+const areMerged = (...parts: FlatPart[]): boolean => parts.every(({ split }) => split?.merged);
 const byFirstDay = (a: FlatPart, b: FlatPart): number => firstDay(a).localeCompare(firstDay(b));
 
 function endBefore(part: FlatPart, next: FlatPart): void {
@@ -48,7 +52,8 @@ function replay(part: FlatPart, { edited }: Split, rivals: FlatPart[]): void {
   const after = rivals.slice(before.length);
   const source = before.at(-1);
   if (source) {
-    copy(source, part, (field) => !edited.includes(field));
+    const own = startsIn(part, source) ? edited : [...edited, UNTIL];
+    copy(source, part, (field) => !own.includes(field));
     part.splitFrom = source.id;
   }
   for (const rival of before) endBefore(rival, part);
@@ -66,12 +71,13 @@ function replay(part: FlatPart, { edited }: Split, rivals: FlatPart[]): void {
 }
 
 function rivalsOf(part: FlatPart, parts: FlatPart[]): FlatPart[] {
-  const rivals = parts.slice(0, parts.indexOf(part)).filter((other) => {
-    const isUnheardOf = !knows(part, other) && !knows(other, part);
-    return (isUnheardOf || other.split?.merged) && (startsIn(part, other) || startsIn(other, part));
-  });
-  // A parent that was merged may hold more than its phone knew when it cut this part off.
-  const parent = parts.find((it) => it.id === part.splitFrom && it.split?.merged && hasDays(it));
+  const isMergedUnseen = (other: FlatPart): boolean => areMerged(other) && !knows(part, other);
+  const rivals = parts
+    .slice(0, parts.indexOf(part))
+    .filter((other) => wereMadeApart(part, other) || isMergedUnseen(other))
+    .filter((other) => startsIn(part, other) || startsIn(other, part));
+  // A parent that was sent along with this part may since have taken in another phone's edit.
+  const parent = parts.find((it) => it.id === part.splitFrom && isMergedUnseen(it) && hasDays(it));
   if (parent && !rivals.some((it) => startsIn(part, it))) rivals.push(parent);
   return rivals.sort(byFirstDay);
 }
@@ -88,28 +94,43 @@ export function settleRivals(parts: FlatPart[]): void {
   }
   // A phone ends the earlier part with a write of its own, which can come after all of the above.
   for (const part of [...parts].reverse()) {
-    const wasCut = parts.some(({ split }) => split && shiftDay(split.day, -1) === lastDay(part));
+    const cutters = parts.filter(({ split }) => split && shiftDay(split.day, -1) === lastDay(part));
     for (const other of parts) {
       const keepsItsDay =
         byFirstDay(part, other) === 0 && parts.indexOf(part) <= parts.indexOf(other);
-      if (!keepsItsDay && (wasCut || (part.split?.merged && other.split?.merged)))
-        endBefore(part, other);
+      const wasCutTooLate = cutters.some(
+        (cutter) => cutter !== other && (wereMadeApart(cutter, other) || areMerged(cutter, other)),
+      );
+      if (!keepsItsDay && (wasCutTooLate || areMerged(part, other))) endBefore(part, other);
     }
   }
 }
 
-/** Gives a new part what another phone had done to single dates of the series that it was cut from. */
-export function inheritDates(part: FlatPart, parts: FlatPart[], isAsItArrived: boolean): void {
+/**
+ * Gives a new part what another phone had done to single dates of the series that it was cut from.
+ * What either of the two has come to hold since the part arrived is its own.
+ */
+export function inheritDates<P extends FlatPart>(
+  part: P,
+  parts: P[],
+  isUnwrittenSince: (it: P) => boolean,
+): void {
   const parent = parts.find(({ id }) => id === part.splitFrom);
   const { split, fields } = part;
   if (!parent || !split || split.merged) return;
-  const isOpen = (field: string): boolean => isAsItArrived || !fields.has(field);
-  copy(parent, part, (field) => !!dayIn(field) && !split.edited.includes(field) && isOpen(field));
+  copy(parent, part, (field) => {
+    const day = dayIn(field) ?? '';
+    if (day < split.day || split.edited.includes(field)) return false;
+    return (
+      (isUnwrittenSince(part) || !fields.has(field)) &&
+      (isUnwrittenSince(parent) || !holds(parent, day))
+    );
+  });
 }
 
 /** Passes on what a phone wrote to a part, not knowing that those days had gone to another. */
 export function passOn(part: FlatPart, parts: FlatPart[], written: string[]): void {
-  const others = parts.filter((it) => it !== part);
+  const others = parts.filter((it) => it !== part && it.split);
   for (const field of written) {
     const day = dayIn(field);
     if (field === UNTIL || holds(part, day ?? firstDay(part))) continue;

@@ -47,7 +47,7 @@ async function readPart(
     shared,
     plan,
     splitFrom,
-    split: split && { ...split, edited: [...split.edited, ...chosen.edited] },
+    split: split && { ...split, edited: [...split.edited, ...(chosen.split?.edited ?? [])] },
     fields: fieldsOf({ ...appointment, ...chosen }),
   };
 }
@@ -57,6 +57,7 @@ function documentsOf({
   split,
   fields,
   shared,
+  plan,
 }: StoredPart): Record<'shared' | 'plan', object> {
   const under = (name: string): Record<string, unknown> =>
     Object.fromEntries(
@@ -78,7 +79,11 @@ function documentsOf({
       splitFrom,
       ...(split && { split: { ...split, edited: shared.get('split.edited') ?? [] } }),
     },
-    plan: { choices: under('choices'), dayChoices: under('dayChoices') },
+    plan: {
+      choices: under('choices'),
+      dayChoices: under('dayChoices'),
+      ...(split?.merged && { split: { edited: plan.get('split.edited') ?? [], merged: true } }),
+    },
   };
 }
 
@@ -114,10 +119,11 @@ async function reviseSeries(
 
 export function settleNewPart(id: string, ownerId: string): Promise<void> {
   return reviseSeries(id, ownerId, (part, parts) => {
-    const isAsItArrived = [part.shared, part.plan].every(
-      ({ updateTime }) => !updateTime || updateTime <= part.shared.createTime!,
+    inheritDates(part, parts, ({ shared, plan }) =>
+      [shared, plan].every(
+        ({ updateTime }) => !updateTime || updateTime <= part.shared.createTime!,
+      ),
     );
-    inheritDates(part, parts, isAsItArrived);
     settleRivals(parts);
   });
 }

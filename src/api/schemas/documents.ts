@@ -47,8 +47,8 @@ export const blockedDocSchema = z.object({ names: namesSchema });
 export const planDocSchema = z.object({
   choices: choicesSchema.partial().default({}),
   dayChoices: appointmentSchema.shape.dayChoices.default({}),
-  /** The private half of the appointment's `split.edited`. */
-  edited: splitSchema.shape.edited.default([]),
+  /** The private half of the appointment's `split`. */
+  split: splitSchema.pick({ edited: true, merged: true }).optional(),
 });
 
 /** `guestIds` and `names` are the server's. Those who declined, left or were removed are in neither. */

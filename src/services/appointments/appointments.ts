@@ -68,7 +68,7 @@ export function createAppointments({ db, platform }: Base): Appointments {
     // A record that the server has yet to confirm has every mark, edited or not.
     const unsent = row.unsynced.includes('splitFrom') ? [] : row.unsynced;
     const split = splitOf(row.value, ended, unsent, table.values());
-    const inherited = continuedFrom(row.value, occurrence.originalDay, splitId);
+    const inherited = continuedFrom(row.value, split.day, splitId);
     return [withEditNoted(inherited, { ...record, split }), ended];
   }
 

@@ -31,6 +31,15 @@ test('an ended series names its last day', () => {
   });
 });
 
+test('a removal names the time of one appointment, and none for a series', () => {
+  const removal = (day) => noticeText({ ...notice, kind: 'removed', day }, wordsFor('ko', SEOUL));
+  expect(removal(null)).toEqual({
+    title: '민아님이 초대를 취소했어요',
+    body: '스터디 · 1월 11일 (월) 08:00 · 강남역',
+  });
+  expect(removal('9999-12-31').body).toBe('스터디 · 강남역');
+});
+
 test.each(['{{name}}', '$t(common.back)', '<b>$&</b>'])('the name %s stays text', (fromName) => {
   const { title } = noticeText({ ...notice, kind: 'invited', fromName }, wordsFor('en', SEOUL));
   expect(title).toBe(`${fromName} invited you`);

@@ -7,6 +7,7 @@ import type { Message } from '../alerts/messages';
 import type { Tray } from '../alerts/tray';
 import type { Appointments } from '../appointments/appointments';
 import type { Base } from '../base';
+import { appointmentIdOf } from '../sync/appointmentMapping';
 import type { Sync } from '../sync/sync';
 import { FRIENDS_LINK, invitationLink } from './links';
 import { noticeText } from './noticeText';
@@ -35,20 +36,21 @@ export function showNotices(base: Base, { sync, appointments, tray }: Parts): vo
   const seen = listOf('shownNotices', z.string());
   const early = listOf('earlyNotices', heardSchema);
 
+  const messageOf = (notice: NoticeDoc, link: string): Message => ({
+    ...noticeText(notice, base.words.getState()),
+    link,
+    channel: 'updates',
+  });
+
   /** Nothing, for an appointment that is over or that the user has declined. */
   async function messageFor(notice: NoticeDoc): Promise<Message | 'early' | undefined> {
     const now = clock.now();
-    const opening = (link: string, told = notice): Message => ({
-      ...noticeText(told, base.words.getState()),
-      link,
-      channel: 'updates',
-    });
-    if (!('appointmentId' in notice)) return opening(FRIENDS_LINK);
-    if (notice.kind === 'cancelled' || notice.kind === 'ended') return opening(dayLink());
+    if (!('appointmentId' in notice)) return messageOf(notice, FRIENDS_LINK);
+    if (notice.kind === 'cancelled' || notice.kind === 'ended') return messageOf(notice, dayLink());
     if (notice.kind === 'removed') {
       const { day, startMinute, durationMinutes, zone } = notice.when;
       const end = instantAt(notice.day ?? day, startMinute, zone) + durationMinutes * MINUTE;
-      return end > now ? opening(dayLink()) : undefined;
+      return end > now ? messageOf(notice, dayLink()) : undefined;
     }
     const appointment = await appointments.table.fetch(notice.appointmentId);
     if (!appointment) return 'early';
@@ -59,8 +61,29 @@ export function showNotices(base: Base, { sync, appointments, tray }: Parts): vo
     if (answer === 'declined' || !occurrence || occurrence.end <= now) return undefined;
     const { title, place, when } = occurrence;
     const link = answer === 'pending' ? invitationLink(appointment.id) : detailLink(occurrence.id);
-    return opening(link, { ...notice, title, place, when });
+    return messageOf({ ...notice, title, place, when }, link);
   }
+
+  // A host who deletes their account leaves nothing on the server that a notice could name.
+  sync.connection.onDocs(async (docs) => {
+    for (const { path } of docs.filter(({ data }) => data.ownerId === '')) {
+      const lost = await appointments.table.fetch(appointmentIdOf(path) ?? '');
+      const next = lost && nextOccurrence(lost, clock.now());
+      if (!lost?.invite || !next) continue;
+      const { title, place, when } = next;
+      const about = { appointmentId: lost.id, fromId: '', fromName: lost.invite.ownerName };
+      const notice: NoticeDoc = {
+        kind: 'cancelled',
+        day: null,
+        changes: [],
+        title,
+        place,
+        when,
+        ...about,
+      };
+      await base.track(tray.post(`notice/${lost.id}`, messageOf(notice, dayLink())));
+    }
+  }, 'first');
 
   sync.connection.onDocs(async (docs, { uid }) => {
     const folder = `${paths.notices(uid)}/`;

@@ -7,7 +7,7 @@ import {
   type AppointmentDoc,
 } from '@/api/schemas/documents';
 import type { Appointment, EventFields } from '@/domain/appointment';
-import type { Part } from '@/domain/seriesParts';
+import type { Part, Split } from '@/domain/seriesParts';
 import { defaultChoices } from '@/domain/settings';
 import type { Base } from '../base';
 import { editedRow, type Row } from '../storage/row';
@@ -49,15 +49,15 @@ function meaningfulMarks({ value, unsynced }: Row<Appointment>, isOwn: boolean):
   });
 }
 
-const editedAmong = (marks: RegExp, { split }: Part): { edited: string[] } | undefined =>
-  split && { edited: split.edited.filter((field) => marks.test(field)) };
+const editedAmong = (marks: RegExp, { edited }: Split): string[] =>
+  edited.filter((field) => marks.test(field));
 
 function ownersWrite(row: Row<Part>, ownerId: string): OwedWrite[] {
   const { id, deleted, split } = row.value;
   const changes = deleted
     ? [{ mark: 'deleted', field: 'deleted', value: true }]
     : changesOf({ ...row, unsynced: meaningfulMarks(row, true) }, SHARED);
-  const note = split && { split: { ...split, ...editedAmong(SHARED, row.value) } };
+  const note = split && { split: { ...split, edited: editedAmong(SHARED, split) } };
   const also = { ownerId, deleted, ...(deleted ? NO_CONTENT : note) };
   return writeOf(paths.appointment(id), changes, { also });
 }
@@ -86,7 +86,7 @@ function withEndKept(
   return { ...row, value: withValue(row.value, 'event.repeat.until', until) };
 }
 
-export function appointmentMapping(base: Base, table: Table<Appointment>): Mapping<Appointment> {
+export function appointmentMapping(base: Base, table: Table<Part>): Mapping<Part> {
   const rowOf = (id: string | null): Row<Appointment> | undefined =>
     id ? table.store.getState().rows.get(id) : undefined;
 
@@ -100,12 +100,12 @@ export function appointmentMapping(base: Base, table: Table<Appointment>): Mappi
     idOf: appointmentIdOf,
 
     owed(row, { uid, provider }) {
-      const { id, invite, deleted } = row.value;
+      const { id, invite, deleted, split } = row.value;
       if (deleted ? !row.sent : !provider && !invite && !wasShared(row)) return [];
       const choices = provider && !deleted ? changesOf(row, CHOSEN) : [];
       return [
         ...writeOf(paths.plan(uid, id), choices, {
-          also: editedAmong(CHOSEN, row.value),
+          also: split && { split: { edited: editedAmong(CHOSEN, split) } },
           yields: !!invite,
         }),
         ...(invite ? guestsWrite(row, uid) : ownersWrite(row, uid)),
@@ -133,7 +133,7 @@ export function appointmentMapping(base: Base, table: Table<Appointment>): Mappi
         invite = { state, ownerId, ownerName: names[ownerId] ?? '' };
       }
       const own = row?.value ?? (splitFrom ? find(splitFrom) : undefined);
-      const remote: Appointment = {
+      const remote: Part = {
         id,
         event,
         exceptions,
@@ -144,6 +144,7 @@ export function appointmentMapping(base: Base, table: Table<Appointment>): Mappi
         dayChoices: plan?.dayChoices ?? own?.dayChoices ?? {},
         deleted: false,
         savedAt: row?.value.savedAt ?? 0,
+        ...(splitFrom && !invite && (!row || row.value.madeElsewhere) && { madeElsewhere: true }),
       };
       const inherited = invite?.state === 'accepted' && own && !plan ? everyChoiceMark(remote) : [];
       const marks = row ? meaningfulMarks(row, !invite) : inherited;

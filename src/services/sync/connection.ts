@@ -18,8 +18,8 @@ type Receiver = (docs: Doc[], user: User) => Promise<void>;
 /** The listeners on a user's feeds. They are open while the app is on screen or has work to do. */
 export interface Connection {
   state: StoreApi<{ phase: Phase; user?: User }>;
-  /** Receivers run in the order in which they were added. */
-  onDocs(receiver: Receiver): void;
+  /** Receivers run in the order in which they were added. The `first` sees the records as they were. */
+  onDocs(receiver: Receiver, turn?: 'first'): void;
   /** Runs a task once the phone has all that the server knows. */
   whenCurrent<T>(task: (user: User) => Promise<T>): Promise<T>;
   close(phase?: 'lost'): void;
@@ -163,7 +163,8 @@ export function createConnection(base: Base, { cloud, session, identify }: Parts
     state,
     closeIfIdle,
     close,
-    onDocs: (receiver) => void receivers.push(receiver),
+    onDocs: (receiver, turn) =>
+      void (turn ? receivers.unshift(receiver) : receivers.push(receiver)),
     async rewind() {
       close();
       // An answer that is being stored would put the last user's cursors back.

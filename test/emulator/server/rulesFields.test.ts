@@ -192,6 +192,7 @@ const FIELDS = {
     ],
     'choices.lastTrainAlert': FLAG,
     dayChoices: [[days(1000, { mode: 'car' })], [{ someday: { mode: 'car' } }, 1]],
+    split: [[{ edited: ['choices.mode'] }], [{ edited: ['a b'] }, { merged: true }, 1]],
   },
   [SHARED]: {
     'event.title': textUpTo(MAX_TITLE),
@@ -222,6 +223,10 @@ const FIELDS = {
       [null, 'earlier'],
       ['a/b', 1],
     ],
+    split: [
+      [{ day: WHEN.day, edited: ['exceptions.2027-03-11'], known: ['earlier'] }],
+      [{ day: 'soon' }, { known: ['a/b'] }, { edited: 'all' }, { merged: true }, 1],
+    ],
   },
   [placeOf('owner')]: {
     status: oneOf(STATUSES),
@@ -243,8 +248,22 @@ describe.each(Object.entries(FIELDS))('types and bounds in %s', (path, fields) =
   });
 });
 
+it('a merged part takes edits and a delete, but not its first write again', async () => {
+  const split = { day: WHEN.day, edited: [], known: [] };
+  await world.server.doc(SHARED).update({ split: { ...split, merged: true } });
+  const outcomes = [];
+  for (const fields of [
+    { split: { ...split, merged: deleteField() } },
+    { event: EVENT },
+    DELETION,
+  ]) {
+    outcomes.push(await world.mayWrite('owner', SHARED, fields));
+  }
+  expect(outcomes).toEqual([false, true, true]);
+});
+
 it('the rules know every setting and choice that the app has', () => {
   const choices = Object.keys(defaultChoices(DEFAULT_SETTINGS)).map((key) => `choices.${key}`);
   expect(Object.keys(FIELDS[SETTINGS]).sort()).toEqual(Object.keys(DEFAULT_SETTINGS).sort());
-  expect(Object.keys(FIELDS[PLAN]).sort()).toEqual([...choices, 'dayChoices'].sort());
+  expect(Object.keys(FIELDS[PLAN]).sort()).toEqual([...choices, 'dayChoices', 'split'].sort());
 });
