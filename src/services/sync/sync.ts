@@ -135,7 +135,9 @@ export function createSync(base: Base, { cloud, session, appointments, statuses 
 
   const exchange = (): Promise<void> =>
     attempt(async () => {
-      await Promise.all([statusSender.send(), flush(), ...extraTasks.map(connection.whenCurrent)]);
+      const catchUp = (user: User): Promise<unknown> =>
+        Promise.all([flush(), ...extraTasks.map((task) => task(user))]);
+      await Promise.all([statusSender.send(), connection.whenCurrent(catchUp)]);
       retryDelay = FIRST_RETRY;
     });
 
