@@ -4,7 +4,13 @@ import { collection, getDocs, query, where } from 'firebase/firestore';
 import { describe, expect, test } from 'vitest';
 import { paths } from '@/api/schemas/documents';
 import { runChaos } from '../../support/sync/chaos';
-import { namedPhone, newPhone, OVER_GRPC, twoFriends } from '../../support/sync/emulatorPhones';
+import {
+  eventually,
+  namedPhone,
+  newPhone,
+  OVER_GRPC,
+  twoFriends,
+} from '../../support/sync/emulatorPhones';
 import { share } from '../../support/sync/syncPhone';
 
 async function signedIn(login: string) {
@@ -160,7 +166,12 @@ describe('accounts', OVER_GRPC, () => {
     await first.core.settings.change({ nightReminder: false });
     await first.phone.settled();
     const pause = () => setTimeout(4);
-    const records = await runChaos([first, await signedIn(login)], { seed, steps: 80, pause });
+    const records = await runChaos([first, await signedIn(login)], {
+      seed,
+      steps: 80,
+      pause,
+      eventually,
+    });
     expect(await (await signedIn(login)).records()).toEqual(records);
   });
 });

@@ -1,11 +1,26 @@
-import { deleteApp } from 'firebase/app';
-import { onTestFinished } from 'vitest';
+import { deleteApp, onLog } from 'firebase/app';
+import { afterEach, beforeEach, onTestFinished, vi } from 'vitest';
 import { FUNCTIONS_PATH } from '../../../dev/stack';
 import { newClient, stack } from '../stack';
 import { befriend, SyncPhone, type SyncPhoneOptions } from './syncPhone';
 
-/** The Firestore emulator now and then garbles a gRPC stream, which only the SDK's Node build uses. */
-export const OVER_GRPC = { retry: 2 };
+// The Firestore emulator now and then garbles a gRPC stream, which only the SDK's Node build uses.
+// The SDK logs that and waits a minute, so the test's own error does not name the cause.
+const GARBLED = /Received message larger than max/;
+let garbling: string | undefined;
+onLog(({ message }) => {
+  if (GARBLED.test(message)) garbling = message;
+});
+beforeEach(() => void (garbling = undefined));
+afterEach(({ task }) => {
+  if (garbling && task.result?.state === 'fail') throw new Error(garbling);
+});
+
+/** Repeats a failed test only if that happened. Vitest 4.1 drops a condition that is a function. */
+export const OVER_GRPC = { retry: { count: 2, condition: GARBLED } };
+
+/** Repeats a check until it passes, since nothing says when the emulator's triggers are done. */
+export const eventually = <T>(check: () => Promise<T>) => vi.waitFor(check, { timeout: 30_000 });
 
 /** A newly installed app on the emulators. Its Firebase user outlives a kill, as on a phone. */
 export function newPhone(options: SyncPhoneOptions = {}) {

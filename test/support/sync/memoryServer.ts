@@ -1,68 +1,98 @@
+import { randomUUID } from 'node:crypto';
 import { ApiError } from '@/api/client';
-import { appointmentDocSchema } from '@/api/schemas/documents';
 import { REFUSED, type Cloud, type Doc, type Feed, type Fields } from '@/services/sync/cloud';
 import { withValue } from '@/services/sync/fields';
+import { Emitter } from '../../../dev/phone/emitter';
+import { mayRead, mayWrite } from './memoryRules';
 
-function isIn({ collection, isGroup, where }: Feed, { path, data }: Doc) {
+export function isIn({ collection, isGroup, where }: Feed, { path, data }: Doc) {
   const folder = path.slice(0, path.lastIndexOf('/'));
   if (isGroup ? !folder.endsWith(`/${collection}`) : folder !== collection) return false;
   return !where || [data[where[0]]].flat().includes(where[2]);
 }
 
-/** What the rules say about an appointment: it is whole, and nothing deleted comes back. */
-function isAllowed(before: Fields, after: Fields) {
-  if (after.deleted) return !('event' in after);
-  const keepsSkips = Object.keys(before.skipped ?? {}).every((day) => day in Object(after.skipped));
-  return !before.deleted && keepsSkips && appointmentDocSchema.safeParse(after).success;
+interface User {
+  uid: string;
+  isAnonymous: boolean;
+  appleId?: string;
 }
+export type StoredDoc = Doc & { createdAt: number };
+export type MemoryServer = ReturnType<typeof createMemoryServer>;
 
-function unsupported(): never {
-  throw new Error('The in-memory server has one account and no friends');
-}
-
-/** One account's documents, for tests that need thousands of exchanges. */
+/** Firestore and Auth, for tests that need thousands of exchanges. */
 export function createMemoryServer() {
-  const docs = new Map<string, Doc>();
-  const followers = new Set<(doc: Doc) => void>();
+  const docs = new Map<string, StoredDoc>();
+  const users = new Map<string, User>();
+  const commits = new Emitter<{ path: string; before?: StoredDoc; after?: StoredDoc }[]>();
+  const dataAt = (path: string) => docs.get(path)?.data;
+  const matching = (feed: Feed) => [...docs.values()].filter((doc) => isIn(feed, doc));
   let version = 0;
 
-  const server = {
-    docs,
-    refusedPaths: new Set<string>(),
-    /** A phone's way in. It remembers being signed in, as Firebase does across restarts. */
-    connect(): Cloud {
-      let user: Awaited<ReturnType<Cloud['user']>> = null;
-      return {
-        available: true,
-        user: async () => user,
-        call: async (_name, _request, answer) => answer!.parse({ uid: 'me', customToken: 'me' }),
-        signInWithToken: async (uid) => void (user = { uid, isAnonymous: false }),
-        signOut: async () => void (user = null),
-        signInAnonymously: unsupported,
-        signInWithApple: unsupported,
-        watch: unsupported,
-        read: async (path) => docs.get(path),
-        async write({ path, fields }) {
-          const before = docs.get(path)?.data ?? {};
-          const data = Object.entries(fields).reduce(
-            (merged, [field, value]) => withValue(merged, field, structuredClone(value)),
-            before,
-          );
-          const breaksRules = path.startsWith('appointments/') && !isAllowed(before, data);
-          if (breaksRules || server.refusedPaths.has(path)) throw new ApiError(REFUSED);
-          version += 700_000;
-          docs.set(path, { path, version, data });
-          followers.forEach((tell) => tell({ path, version, data }));
-        },
-        follow(feed, after, { next }) {
-          const tell = (doc: Doc) => isIn(feed, doc) && next([doc]);
-          followers.add(tell);
-          const newer = [...docs.values()].filter((doc) => isIn(feed, doc) && doc.version > after);
-          next(newer.sort((a, b) => a.version - b.version));
-          return () => void followers.delete(tell);
-        },
-      };
-    },
-  };
+  /** Undefined deletes a document. */
+  function commit(writes: Map<string, Fields | undefined>) {
+    version += 700_000;
+    const changes = [...writes].map(([path, data]) => {
+      const before = docs.get(path);
+      if (data) docs.set(path, { path, version, data, createdAt: before?.createdAt ?? version });
+      else docs.delete(path);
+      return { path, before, after: docs.get(path) };
+    });
+    commits.emit(changes);
+  }
+
+  /** A phone's way in. It remembers being signed in, as Firebase does across restarts. */
+  function connect(): Cloud {
+    let uid = '';
+    const become = (user: User) => void users.set((uid = user.uid), user);
+    return {
+      available: true,
+      user: async () => users.get(uid) ?? null,
+      signInAnonymously: async () => become({ uid: randomUUID(), isAnonymous: true }),
+      signInWithToken: async (token) => become({ uid: token, isAnonymous: false }),
+      async signInWithApple({ idToken }, beforeSwitch) {
+        const appleId = JSON.parse(idToken).sub;
+        const known = [...users.values()].find((user) => user.appleId === appleId);
+        const wasAnonymous = users.get(uid)?.isAnonymous;
+        if (known && wasAnonymous) await beforeSwitch();
+        become(known ?? { uid: wasAnonymous ? uid : randomUUID(), isAnonymous: false, appleId });
+      },
+      signOut: async () => void (uid = ''),
+      call: (name, request) => server.answer(name, request, users.get(uid)),
+      read: async (path) => (mayRead(uid, path, dataAt) ? docs.get(path) : undefined),
+      async write({ path, fields }) {
+        const before = dataAt(path) ?? {};
+        const after = Object.entries(fields).reduce(
+          (merged, [field, value]) => withValue(merged, field, structuredClone(value)),
+          before,
+        );
+        const isClosed = !docs.has(path) && docs.has(`closedAccounts/${uid}`);
+        if (isClosed || !mayWrite(uid, path, before, after) || server.refusedPaths.has(path)) {
+          throw new ApiError(REFUSED);
+        }
+        commit(new Map([[path, after]]));
+      },
+      follow(feed, after, { next }) {
+        const newer = matching(feed).filter((doc) => doc.version > after);
+        next(newer.sort((a, b) => a.version - b.version));
+        return commits.on((changes) => {
+          const found = changes.flatMap((it) => (it.after && isIn(feed, it.after) ? it.after : []));
+          if (found.length > 0) next(found);
+        });
+      },
+      watch(collection, { next, lost }) {
+        const report = () =>
+          mayRead(uid, collection, dataAt) ? next(matching({ collection })) : queueMicrotask(lost);
+        report();
+        return commits.on((changes) => {
+          if (changes.some(({ path }) => path.startsWith(collection))) report();
+        });
+      },
+    };
+  }
+
+  /** Without the real functions, every sign-in is to one account. */
+  const answer: (name: string, request: object, user?: User) => Promise<never> = async () =>
+    ({ uid: 'me', customToken: 'me' }) as never;
+  const server = { docs, users, commits, commit, connect, answer, refusedPaths: new Set<string>() };
   return server;
 }

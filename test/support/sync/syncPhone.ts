@@ -1,8 +1,9 @@
 import { ApiError } from '@/api/client';
 import type { Provider } from '@/api/schemas/account';
-import { occurrenceOn } from '@/domain/occurrences';
+import { occurrenceOn, occurrencesBetween } from '@/domain/occurrences';
 import type { Edit, Scope } from '@/domain/seriesEdits';
 import type { Status } from '@/domain/status';
+import { DAY, instantAt, SEOUL } from '@/domain/time';
 import type { Base } from '@/services/base';
 import { createCore, type Core } from '@/services/core';
 import type { Platform } from '@/services/platform';
@@ -62,6 +63,10 @@ export class SyncPhone {
   liveAt = (station: string) => this.core.settings.change({ home: stationPlace(station) });
   record = (id: string) => this.core.appointments.table.get(id);
   occurrence = (id: string, day = TODAY) => occurrenceOn(this.record(id)!, day)!;
+  occurrencesOn(day: string) {
+    const living = this.core.appointments.table.values().filter(({ deleted }) => !deleted);
+    return occurrencesBetween(living, instantAt(day, 0, SEOUL), instantAt(day, 0, SEOUL) + DAY);
+  }
   contacts = () => this.social.friends.contacts.getState().map((it) => `${it.name} ${it.standing}`);
   company = (id: string, day?: string) =>
     this.social.rosters.store
@@ -80,8 +85,8 @@ export class SyncPhone {
     return this.core.appointments.edit(this.occurrence(id, day), whole, scope);
   }
 
-  async setStatus(id: string, status: Status) {
-    const plan = await this.core.plans.find(this.occurrence(id).id);
+  async setStatus(id: string, status: Status, day?: string) {
+    const plan = await this.core.plans.find(this.occurrence(id, day).id);
     await this.core.statuses.advance(plan!, status);
   }
 
@@ -96,7 +101,9 @@ export class SyncPhone {
   async records() {
     await this.core.appointments.table.loadAll();
     const living = this.core.appointments.table.values().filter(({ deleted }) => !deleted);
-    return Object.fromEntries(living.map(({ savedAt, ...record }) => [record.id, record]));
+    return Object.fromEntries(
+      living.map(({ savedAt, madeElsewhere, ...record }) => [record.id, record]),
+    );
   }
 
   /** Leaves the app and comes back, which sends everything and fetches everything. */
