@@ -60,7 +60,7 @@ export class DemoActor {
 
   async accept(appointmentId: string): Promise<void> {
     const { social, appointments } = this.core;
-    await social.exchange();
+    await social.sync.exchange();
     for (let waited = 0; !appointments.table.get(appointmentId); waited += POLL) {
       if (waited >= PATIENCE) throw new Error('the invitation did not arrive');
       await new Promise((resolve) => setTimeout(resolve, POLL));

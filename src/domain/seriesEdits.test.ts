@@ -117,7 +117,10 @@ test('a delete removes its scope, and undo restores it', () => {
       expect(expand(deleted).map(({ originalDay }) => originalDay)).toEqual(
         days.filter((_, index) => !isIn(scope, index, chosen)),
       );
-      expect(undoDelete(deleted, record, days[chosen])).toEqual(record);
+      expect(undoDelete(deleted, record, days[chosen], scope)).toEqual(record);
+      const repeat = { ...record.event.repeat, until: '2020-01-01' };
+      const endedElsewhere = { ...deleted, event: { ...deleted.event, repeat } };
+      expect(undoDelete(endedElsewhere, record, days[chosen], scope).event.repeat).toEqual(repeat);
     }),
   );
 });

@@ -214,13 +214,17 @@ export function applyDelete(appointment: Appointment, day: Day, scope: Scope): A
 }
 
 /** Takes back one delete, and nothing that has changed since. */
-export function undoDelete(current: Appointment, before: Appointment, day: Day): Appointment {
-  return {
-    ...current,
-    deleted: false,
-    skipped: keep(current.skipped, (date) => date !== day),
-    event: { ...current.event, repeat: before.event.repeat },
-  };
+export function undoDelete(
+  current: Appointment,
+  before: Appointment,
+  day: Day,
+  scope: Scope,
+): Appointment {
+  const { deleted, skipped, event } = applyDelete(before, day, scope);
+  if (deleted) return { ...current, deleted: false };
+  if (skipped[day]) return { ...current, skipped: keep(current.skipped, (date) => date !== day) };
+  if (!equal(current.event.repeat, event.repeat)) return current;
+  return { ...current, event: { ...current.event, repeat: before.event.repeat } };
 }
 
 export function isEmptyEdit({ event, choices }: Edit): boolean {

@@ -46,7 +46,7 @@ export function createCore(
   const base = createBase(platform);
   const links = createLinkStore(base);
   const appointments = createAppointments(base);
-  const recentPlaces = createRecentPlaces(base);
+  const recentPlaces = createRecentPlaces(base, appointments);
   const routes = createRoutes(base);
   const plans = createPlans(base, appointments, routes);
   const statuses = createStatuses(base, plans, routes);
@@ -71,7 +71,7 @@ export function createCore(
 
   const openLink = (waiting: string): void => links.setState({ waiting });
   const respond = createResponder(base, { plans, statuses, tray, openLink });
-  const { exchange } = social;
+  const { exchange } = social.sync;
   const wake = connectLifecycle(base, { planner, permissions, geofences, respond, exchange });
 
   return {

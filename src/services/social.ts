@@ -25,8 +25,6 @@ export interface Social {
   sharing: Sharing;
   rosters: Rosters;
   sync: Sync;
-  /** Sends the queue and picks up friends' edits, within the time that a background run has. */
-  exchange(): Promise<void>;
 }
 
 interface Parts {
@@ -53,6 +51,5 @@ export function createSocial(base: Base, given: Parts): Social {
     sharing,
     rosters: createRosters(base, parts),
     sync,
-    exchange: sync.exchange,
   };
 }

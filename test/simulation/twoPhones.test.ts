@@ -43,7 +43,36 @@ test.each(Array.from({ length: Number(process.env.SEEDS ?? 200) }, (_, index) =>
   },
 );
 
+test('a new phone offers each place of its restored appointments once', async () => {
+  const old = await signedIn();
+  for (const place of ['강남', '잠실', '강남']) await old.add({ place });
+  await old.reopen();
+  const offered = (await signedIn()).core.recentPlaces.store.getState();
+  expect(offered.map(({ name }) => name).sort()).toEqual(['강남역', '잠실역']);
+});
+
 describe('the queue', () => {
+  test('of two ends that cross on their way, the earlier stands', async () => {
+    const [phone, tablet] = [await signedIn(), await signedIn()];
+    const id = await phone.add({ repeat: { rule: 'daily' } });
+    const { repeat } = phone.record(id).event;
+    for (const user of [phone, tablet]) await user.reopen();
+    tablet.wire.hold();
+    await tablet.edit(id, { event: { repeat: { ...repeat, until: '2027-03-20' } } });
+    tablet.social.sync.endUndo();
+    void tablet.social.sync.exchange();
+    await setImmediate();
+    await phone.edit(id, { event: { repeat: { ...repeat, until: '2027-03-15' } } });
+    await phone.reopen();
+    tablet.wire.release();
+    await tablet.reopen();
+    expect(stored(id).event.repeat.until).toBe('2027-03-15');
+
+    await tablet.edit(id, { event: { repeat } });
+    await tablet.reopen();
+    expect(stored(id).event.repeat.until).toBeNull();
+  });
+
   test('a replay does not undo an edit that another phone made in between', async () => {
     const [phone, tablet] = [await signedIn(), await signedIn()];
     const id = await phone.add();

@@ -105,7 +105,7 @@ export function createAppointments({ db, platform }: Base): Appointments {
           stamped(withEditNoted(current, how(current))),
         );
       await change((current) => applyDelete(current, originalDay, scope));
-      return () => change((current) => undoDelete(current, appointment, originalDay));
+      return () => change((current) => undoDelete(current, appointment, originalDay, scope));
     },
     purge: () =>
       table.reviseRows([], (rows) =>

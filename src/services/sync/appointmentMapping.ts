@@ -6,12 +6,13 @@ import {
   planDocSchema,
   type AppointmentDoc,
 } from '@/api/schemas/documents';
-import type { Appointment, EventFields } from '@/domain/appointment';
+import type { Appointment, EventFields, Repeat } from '@/domain/appointment';
 import type { Part, Split } from '@/domain/seriesParts';
 import { defaultChoices } from '@/domain/settings';
 import type { Base } from '../base';
 import { editedRow, type Row } from '../storage/row';
 import type { Table } from '../storage/table';
+import type { Write } from './cloud';
 import { changesOf, overlaid, type Copies } from './copies';
 import { valueAt, withValue } from './fields';
 import { writeOf, type Mapping, type OwedWrite } from './mirror';
@@ -19,6 +20,7 @@ import { writeOf, type Mapping, type OwedWrite } from './mirror';
 // One record is up to three documents: what guests see, the user's own choices, and their answer.
 const SHARED = /^(event\.|exceptions\.|skipped\.|splitFrom$)/;
 const CHOSEN = /^(choices|dayChoices)\./;
+const RULE = 'event.repeat';
 const ANSWER = 'invite.state';
 const DELETION = /^(deleted$|skipped\.)/;
 const RECORD_ID = /^(?:appointments|profiles\/[^/]+\/plans)\/([^/]+)/;
@@ -71,19 +73,30 @@ function guestsWrite({ value, unsynced }: Row<Appointment>, uid: string): OwedWr
 
 /** A series that another phone has just ended, or split, stays ended under this one's unsent rule. */
 function withEndKept(
-  row: Row<Appointment>,
-  remote: Appointment,
+  id: string,
+  unsent: Repeat | null,
+  remote: EventFields,
   earlier: Copies,
-): Row<Appointment> {
-  const { event } = row.value;
-  const [was, until] = [sharedDocIn(earlier, remote.id), remote.event.repeat?.until];
-  if (!until || !event.repeat || was?.deleted !== false) return row;
-  const runsOn = ({ repeat }: EventFields): boolean => !repeat?.until || repeat.until > until;
-  const isOwnDoing = earlier[paths.appointment(remote.id)].sending.some(({ value }) =>
-    equal(value, remote.event.repeat),
-  );
-  if (isOwnDoing || !runsOn(was.event) || !runsOn(event)) return row;
-  return { ...row, value: withValue(row.value, 'event.repeat.until', until) };
+): Repeat | undefined {
+  const [was, until] = [sharedDocIn(earlier, id), remote.repeat?.until];
+  if (!until || !unsent || was?.deleted !== false) return undefined;
+  const runsOn = (repeat: Repeat | null): boolean => !repeat?.until || repeat.until > until;
+  const { sending } = earlier[paths.appointment(id)];
+  const isOwnDoing = sending.some(({ value }) => equal(value, remote.repeat));
+  return !isOwnDoing && runsOn(was.event.repeat) && runsOn(unsent)
+    ? { ...unsent, until }
+    : undefined;
+}
+
+/** The other phone's end can also land while this one's rule is on its way. */
+function keepingEnd({ path, fields }: Write, earlier: Copies): Write['amend'] {
+  const [id, unsent] = [appointmentIdOf(path), fields[RULE] as Repeat | undefined];
+  if (!id || !unsent || !sharedDocIn(earlier, id)) return undefined;
+  return (current) => {
+    const remote = appointmentDocSchema.safeParse(current).data;
+    const kept = remote?.deleted === false && withEndKept(id, unsent, remote.event, earlier);
+    return kept ? { [RULE]: kept } : undefined;
+  };
 }
 
 export function appointmentMapping(base: Base, table: Table<Part>): Mapping<Part> {
@@ -98,6 +111,7 @@ export function appointmentMapping(base: Base, table: Table<Part>): Mapping<Part
     name: 'appointmentCopies',
     table,
     idOf: appointmentIdOf,
+    amendmentOf: keepingEnd,
 
     owed(row, { uid, provider }) {
       const { id, invite, deleted, split } = row.value;
@@ -148,7 +162,9 @@ export function appointmentMapping(base: Base, table: Table<Part>): Mapping<Part
       };
       const inherited = invite?.state === 'accepted' && own && !plan ? everyChoiceMark(remote) : [];
       const marks = row ? meaningfulMarks(row, !invite) : inherited;
-      return withEndKept(overlaid(remote, row?.value, marks), remote, earlier);
+      const merged = overlaid(remote, row?.value, marks);
+      const kept = withEndKept(id, merged.value.event.repeat, event, earlier);
+      return kept ? { ...merged, value: withValue(merged.value, RULE, kept) } : merged;
     },
   };
 }

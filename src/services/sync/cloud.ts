@@ -14,6 +14,8 @@ export interface Write {
   path: string;
   /** By dotted path. Undefined removes a field, and fields that are not named stay as they are. */
   fields: Fields;
+  /** Fields that replace those, given the document as it is at the moment of writing. */
+  amend?(current: Fields): Fields | undefined;
 }
 
 export interface Feed {

@@ -17,9 +17,10 @@ import {
   type FirestoreError,
   type Query,
   type QueryDocumentSnapshot,
+  type Transaction,
 } from 'firebase/firestore';
 import { ApiError } from '@/api/client';
-import { REFUSED, UNREACHABLE, type Doc, type Documents, type Observer } from './cloud';
+import { REFUSED, UNREACHABLE, type Doc, type Documents, type Observer, type Write } from './cloud';
 import { withValue } from './fields';
 
 const MICROSECONDS = 1_000_000;
@@ -78,22 +79,25 @@ export function firestoreDocuments(firestore: () => Firestore): Documents {
     };
   }
 
+  async function put(transaction: Transaction, { path, fields, amend }: Write): Promise<void> {
+    const target = doc(firestore(), path);
+    const amended = amend?.((await transaction.get(target)).data() ?? {});
+    const entries = Object.entries({ ...fields, ...amended, updatedAt: serverTimestamp() });
+    const data = entries.reduce(
+      (nested, [field, value]) =>
+        withValue(nested, field, value === undefined ? deleteField() : value),
+      {},
+    );
+    transaction.set(target, data, { mergeFields: entries.map(([field]) => field) });
+  }
+
   return {
     // A transaction fails when offline, where setDoc would wait in a second queue that nobody can
     // cancel and that a restart forgets.
-    async write({ path, fields }) {
-      const entries = Object.entries({ ...fields, updatedAt: serverTimestamp() });
-      const data = entries.reduce(
-        (nested, [field, value]) =>
-          withValue(nested, field, value === undefined ? deleteField() : value),
-        {},
-      );
-      const mergeFields = entries.map(([field]) => field);
-      await runTransaction(
-        firestore(),
-        async (transaction) => transaction.set(doc(firestore(), path), data, { mergeFields }),
-        { maxAttempts: 1 },
-      ).catch((error: FirestoreError) => {
+    async write(write) {
+      await runTransaction(firestore(), (transaction) => put(transaction, write), {
+        maxAttempts: 1,
+      }).catch((error: FirestoreError) => {
         throw new ApiError(isRefusal(error) ? REFUSED : UNREACHABLE);
       });
     },

@@ -31,6 +31,8 @@ export interface Mapping<T> {
   idOf(path: string, user: User): string | undefined;
   /** What a row has to tell the server, in order. */
   owed(row: Row<T>, user: User): OwedWrite[];
+  /** For a write that has to allow for what the server has taken in since these copies. */
+  amendmentOf?(write: Write, copies: Copies): Write['amend'];
   mustWait?(row: Row<T>): boolean;
   goesFirst?(row: Row<T>): boolean;
   /** The row as it should now be. `find` sees the records that arrived with it. */
@@ -154,7 +156,11 @@ export function createMirror<T>({ db }: Base, parts: MirrorParts, mapping: Mappi
         if (!row || mapping.mustWait?.(row)) return [];
         const owed = owedBy(row, user).filter((write) => !writer.wasRefused(write));
         if (owed.length === 0) return [];
-        writes.set(id, owed);
+        const held = copies.get(id) ?? {};
+        writes.set(
+          id,
+          owed.map((it) => ({ ...it, amend: mapping.amendmentOf?.(it, held) })),
+        );
         return [[id, { ...row, sent: true }]];
       }),
     );

@@ -12,9 +12,9 @@ export interface Writer {
 export function createWriter(cloud: Cloud): Writer {
   const refused = new Map<string, Fields>();
   return {
-    async put({ path, fields }) {
+    async put({ path, fields, amend }) {
       try {
-        await cloud.write({ path, fields });
+        await cloud.write({ path, fields, amend });
         refused.delete(path);
         return true;
       } catch (error) {

@@ -59,9 +59,9 @@ export function createMemoryServer() {
       signOut: async () => void (uid = ''),
       call: (name, request) => server.answer(name, request, users.get(uid)),
       read: async (path) => (mayRead(uid, path, dataAt) ? docs.get(path) : undefined),
-      async write({ path, fields }) {
+      async write({ path, fields, amend }) {
         const before = dataAt(path) ?? {};
-        const after = Object.entries(fields).reduce(
+        const after = Object.entries({ ...fields, ...amend?.(before) }).reduce(
           (merged, [field, value]) => withValue(merged, field, structuredClone(value)),
           before,
         );
