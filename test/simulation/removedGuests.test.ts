@@ -28,3 +28,17 @@ test('a former friend hears only of the appointments that were still ahead of th
   ]);
   expect([await jun.records(), jun.phone.state.pending]).toEqual([{}, []]);
 });
+
+test('a guest who is removed from one part of a split series is out of the others', async () => {
+  const world = memoryWorld();
+  const { mina, jun } = await new Cast(world).friends();
+  const id = await mina.add({ repeat: { rule: 'daily' } });
+  await share(id, mina, jun);
+  const later = await mina.edit(id, { event: { title: 'Supper' } }, 'following', '2027-03-12');
+  await world.settled();
+  expect(Object.keys(await jun.records())).toHaveLength(2);
+
+  await mina.social.sharing.uninvite(later.id, jun.uid);
+  await world.settled();
+  expect([await jun.records(), jun.phone.state.pending]).toEqual([{}, []]);
+});

@@ -14,13 +14,14 @@ import { DAY, type Instant } from '@/domain/time';
 import type { Appointments } from '../appointments/appointments';
 import type { Statuses } from '../appointments/statuses';
 import type { Base } from '../base';
-import { appointmentIdOf, everyChoiceMark } from '../sync/appointmentMapping';
+import { appointmentIdOf, everyChoiceMark, sharedDocIn } from '../sync/appointmentMapping';
 import { UNREACHABLE, type Cloud } from '../sync/cloud';
 import type { Sync } from '../sync/sync';
 
 export interface Sharing {
   /** Uploads the appointment if need be, then invites. It needs a connection. */
   invite(appointmentId: string, friendIds: string[]): Promise<void>;
+  /** From every part into which edits have split a series. */
   uninvite(appointmentId: string, friendId: string): Promise<void>;
   /** Answers are stored at once, and sent when they can be. */
   accept(appointmentId: string, choices?: Partial<Choices>): Promise<void>;
@@ -81,13 +82,25 @@ export function createSharing(base: Base, { cloud, sync, appointments, statuses 
     );
   }
 
-  async function leave(id: string): Promise<void> {
-    const left = await table.fetch(id);
-    const parts = left ? partsOfSeries(left, table.values()) : [];
-    await answer(
-      parts.map((part) => part.id),
-      'declined',
-    );
+  async function partsOf(id: string): Promise<string[]> {
+    const record = await table.fetch(id);
+    return record ? partsOfSeries(record, table.values()).map((part) => part.id) : [];
+  }
+
+  async function uninvite(id: string, friendId: string): Promise<void> {
+    const remove = (appointmentId: string): Promise<unknown> =>
+      cloud.call('sharing', {
+        action: 'uninvite',
+        appointmentId,
+        friendId,
+      } satisfies SharingRequest);
+    await sync.identify();
+    for (const other of (await partsOf(id)).filter((part) => part !== id)) {
+      const shared = sharedDocIn(await sync.copies.fetch(other), other);
+      if (shared?.deleted === false && shared.guestIds.includes(friendId)) await remove(other);
+    }
+    // Last, so that after a failure the guest is still there to be removed again.
+    await remove(id);
   }
 
   // Someone who is on the way stays so when that date moves to another part of its series.
@@ -116,13 +129,9 @@ export function createSharing(base: Base, { cloud, sync, appointments, statuses 
       const request: SharingRequest = { action: 'invite', appointmentId, friendIds };
       await cloud.call('sharing', request);
     },
-    async uninvite(appointmentId, friendId) {
-      await sync.identify();
-      const request: SharingRequest = { action: 'uninvite', appointmentId, friendId };
-      await cloud.call('sharing', request);
-    },
+    uninvite,
     accept: (id, choices) => answer([id], 'accepted', choices),
     decline: (id) => answer([id], 'declined'),
-    leave,
+    leave: async (id) => answer(await partsOf(id), 'declined'),
   };
 }
