@@ -9,6 +9,7 @@ import { obeyAirplaneMode } from './airplane';
 import { browserDisk } from './disk';
 import { launchApp } from './launch';
 import { Person } from './person';
+import { clickLikeAFinger } from './touch';
 import { changeTraffic, clock } from './world';
 
 declare global {
@@ -54,6 +55,7 @@ export class Simulator {
     this.demo = new DemoActor(phone);
 
     obeyAirplaneMode(phone);
+    clickLikeAFinger();
     phone.changes.on(() => (this.saveTimer ??= setTimeout(() => this.save(phone.state))));
     phone.changes.on(() => {
       if (phone.state.app === 'active' && this.person.inSettings) this.person.showSettings(false);

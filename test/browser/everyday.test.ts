@@ -123,8 +123,10 @@ test('a missed train is replaced by the next one, and help goes on offline after
   await phone.add({ title: 'Meeting', place: '강남', start: '15:00' });
   await phone.setClock('14:45');
   await app.heading('Leave now').waitFor();
+  const card = await app.button(/^Meeting · .* Train /).innerText();
   await app.button(/^Meeting · /).click();
   const ride = await phone.page.getByText(/^Line 2 from Sillim, /).innerText();
+  expect(card).toContain(`Train\n${ride.slice(-5)}`);
   expect(ride.slice(-5) > '14:45' && ride.slice(-5) < '15:00').toBe(true);
   await app.sees(/^\d+ min late$/);
 

@@ -47,3 +47,10 @@ test('a late train is still met when it was due', async () => {
   expect(ride.notes).toContain('14:40');
   expect(rideText(route.legs[1], words)).toContain('14:40');
 });
+
+test('a drive gives the minutes allowed, and those that lead to its arrival', () => {
+  const [leaveAt, arriveAt] = [at('14:06'), at('14:47')];
+  const legs = [{ kind: 'drive', departAt: leaveAt, arriveAt }];
+  const [, leave] = stepsAlong({ travelMinutes: 54, leaveAt, arriveAt, legs } as Route);
+  expect(leave.notes).toContain('54 min · usually 41 min');
+});

@@ -41,9 +41,11 @@ function leavingNotes(plan: Plan, words: Words): string {
       stop: words.name(first.to),
       duration: duration(legMinutes(first)),
     });
+  const usual = first?.kind === 'drive' && minutesBetween(plan.leaveAt, plan.arriveAt);
   const road = first?.line && words.name({ name: first.line, nameEn: first.lineEn });
   return notesOf(
     wayText(plan, words),
+    !!usual && usual < plan.travelMinutes && t('detail.usually', { duration: duration(usual) }),
     distanceText(first?.meters),
     road && t('detail.via', { road }),
   );

@@ -18,11 +18,14 @@ import { UpNextCard } from '../components/UpNextCard';
 
 export function CalendarScreen(): ReactNode {
   const { t, date } = useWords();
-  const today = useToday();
-  const [month, setMonth] = useState(monthOf(today));
+  const thisMonth = monthOf(useToday());
+  // A pick lasts until the real month turns.
+  const [picked, setPicked] = useState({ during: thisMonth, month: thisMonth });
+  const month = picked.during === thisMonth ? picked.month : thisMonth;
+  const setMonth = (next: Day): void => setPicked({ during: thisMonth, month: next });
   const near = useMemo(
-    () => [shiftMonth(month, 1), shiftMonth(month, -1), monthOf(today)],
-    [month, today],
+    () => [shiftMonth(month, 1), shiftMonth(month, -1), thisMonth],
+    [month, thisMonth],
   );
   const { appointments } = useDeferredInputs();
   const draw = useCallback(
@@ -34,12 +37,12 @@ export function CalendarScreen(): ReactNode {
     <Screen
       header={
         <LargeTitle title={date(month, 'month')}>
-          {month !== monthOf(today) && (
+          {month !== thisMonth && (
             <IconButton
               icon="calendar-today"
               size={22}
               label={t('calendar.thisMonth')}
-              onPress={() => setMonth(monthOf(today))}
+              onPress={() => setMonth(thisMonth)}
             />
           )}
           <MonthArrows month={month} onChange={setMonth} />

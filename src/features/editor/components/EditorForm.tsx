@@ -1,4 +1,4 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { CommonActions, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 import { Button } from '@/components/Button';
@@ -11,10 +11,11 @@ import { Screen } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
 import { draftErrors, type Draft } from '@/domain/draft';
 import type { Occurrence } from '@/domain/occurrences';
-import { dayOf } from '@/domain/time';
+import type { Plan } from '@/domain/plan';
+import { dayOf, instantAt, type Day } from '@/domain/time';
 import { QuickAddField } from '@/features/quick-add';
 import { HomeRevealNotice } from '@/features/sharing';
-import type { StackProps } from '@/navigation/routes';
+import type { StackProps, TabRoutes } from '@/navigation/routes';
 import { useToday, useWords } from '@/stores/hooks';
 import { SWATCHES } from '@/theme/palette';
 import { useDraft } from '../hooks/useDraft';
@@ -31,6 +32,18 @@ interface Props {
   navigation: StackProps<'Editor'>['navigation'];
 }
 
+function placeOnToday(
+  { occurrence, prepStartAt }: Plan,
+  today: Day,
+  zone: string,
+): TabRoutes['Today'] {
+  const day = dayOf(occurrence.start, zone);
+  return {
+    day: day === today ? undefined : day,
+    focusAt: Math.max(prepStartAt, instantAt(day, 0, zone)),
+  };
+}
+
 export function EditorForm({ initial, editing, navigation }: Props): ReactNode {
   const { t, zone } = useWords();
   const today = useToday();
@@ -40,13 +53,18 @@ export function EditorForm({ initial, editing, navigation }: Props): ReactNode {
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(form.isDirty && !saved, ({ data }) => setLeaving(data.action));
 
-  const showSaved = useEffectEvent((occurrence?: Occurrence) => {
-    if (editing && occurrence) return navigation.popTo('Detail', { occurrenceId: occurrence.id });
-    const day = occurrence && dayOf(occurrence.start, zone);
-    const params = { day: day === today ? undefined : day, focusAt: occurrence?.start };
-    navigation.popTo('Tabs', { screen: 'Today', params });
+  const showSaved = useEffectEvent((plan?: Plan) => {
+    const onToday = {
+      screen: 'Today',
+      params: plan ? placeOnToday(plan, today, zone) : {},
+    } as const;
+    if (!editing || !plan) return navigation.popTo('Tabs', onToday);
+    const [tabs] = navigation.getState().routes;
+    const isOverToday = !tabs.state?.index;
+    if (isOverToday) navigation.dispatch({ ...CommonActions.setParams(onToday), source: tabs.key });
+    navigation.popTo('Detail', { occurrenceId: plan.occurrence.id });
   });
-  useEffect(() => saved && showSaved(saved.occurrence), [saved]);
+  useEffect(() => saved && showSaved(saved.plan), [saved]);
 
   function saveOrShowErrors(): void {
     if (save()) return;

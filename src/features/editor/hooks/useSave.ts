@@ -14,8 +14,8 @@ interface Saving {
   /** Set while the user must say which dates of a series to change. */
   scopes?: Scope[];
   cancelScope(): void;
-  /** Set once it is stored. `occurrence` is the date that the editor was showing. */
-  saved?: { occurrence?: Occurrence };
+  /** Set once it is stored. `plan` is for the date that the editor was showing. */
+  saved?: { plan?: Plan };
 }
 
 export function useSave(form: DraftForm, editing: Occurrence | undefined): Saving {
@@ -39,7 +39,7 @@ export function useSave(form: DraftForm, editing: Occurrence | undefined): Savin
     );
     if (clash)
       toast({ text: `${words.t('editor.savedWithConflict')} ${conflictText(clash, words)}` });
-    setSaved({ occurrence: own?.occurrence });
+    setSaved({ plan: own });
 
     if (editing && own) {
       void track(statuses.carryOver(editing.id, own.occurrence.id));

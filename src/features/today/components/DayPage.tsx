@@ -1,9 +1,9 @@
-import { memo, useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { PageState } from '@/components/calendar/Pages';
 import { EmptyState } from '@/components/EmptyState';
 import type { Plan, PlanInputs } from '@/domain/plan';
-import { HOUR, spanOfDay, type Day, type Instant } from '@/domain/time';
+import { spanOfDay, type Day, type Instant } from '@/domain/time';
 import { useToday, useWords } from '@/stores/hooks';
 import { useDayPlans } from '../hooks/useDayPlans';
 import { useTimeScale } from '../hooks/useTimeScale';
@@ -41,12 +41,9 @@ export function DayPage({ day, inputs, isShown, isSettled, focusAt, scrollTo }: 
   const blocks = useMemo(() => layOutDay(plans, dayStart, dayEnd), [plans, dayStart, dayEnd]);
   const scale = useTimeScale(blocks, dayStart, dayEnd, focusAt);
 
-  const hasFocus = plans.some(({ occurrence }) => occurrence.start === focusAt);
-  const hour = scale.now && Math.floor(scale.now / HOUR);
-  const showWhatMatters = useEffectEvent(() => scrollTo(scale.focusY));
   useEffect(() => {
-    if (isShown) showWhatMatters();
-  }, [isShown, focusAt, hasFocus, hour, plans.length, scale.first]);
+    if (isShown) scrollTo(scale.focusY);
+  }, [isShown, scale.focusY, scrollTo]);
 
   return blocks.length > 0 ? (
     <Timeline blocks={blocks} scale={scale} isSettled={isSettled} isPast={day < today} />

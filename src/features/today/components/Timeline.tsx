@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useHasRoomForHero } from '@/components/Headers';
 import { HOUR, type Instant } from '@/domain/time';
 import { useAnswersTogether } from '@/stores/planHooks';
 import { space } from '@/theme/tokens';
@@ -11,7 +12,7 @@ import { HourRules, NowLine, useGutter } from './HourRules';
 import { PlacedBlock } from './PlacedBlock';
 
 const GAP = 3;
-/** The header and the tab bar take at least this much of the screen's height. */
+/** A pinned header and the tab bar take at least this much of the screen's height. */
 const LEAST_CHROME = 360;
 
 /** Asks the server about trips beyond the alert window. */
@@ -36,10 +37,8 @@ export const Timeline = memo(function Timeline({
   const gutter = useGutter();
   const screen = useWindowDimensions();
   const { hours, now, yOf, timeAt, focusY } = scale;
-  const inView: [Instant, Instant] = [
-    timeAt(focusY - space.xl),
-    timeAt(focusY + screen.height - LEAST_CHROME),
-  ];
+  const viewHeight = screen.height - (useHasRoomForHero() ? LEAST_CHROME : 0);
+  const inView: [Instant, Instant] = [timeAt(focusY - space.xl), timeAt(focusY + viewHeight)];
   const drawn = useDrawnBlocks(blocks, inView, isSettled);
   const moments = [...inView, ...drawn.flatMap(({ from, to }) => [from, to])];
   const isRuled = (hour: Instant): boolean =>

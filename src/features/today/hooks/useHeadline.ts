@@ -1,8 +1,10 @@
-import { minutesBetween } from '@/domain/late';
+import { minutesBetween, type Departure } from '@/domain/late';
 import type { NextStep } from '@/domain/nextStep';
-import type { Plan } from '@/domain/plan';
+import { firstRide, type Plan } from '@/domain/plan';
 import { dayOf, HOUR, type Day, type Instant } from '@/domain/time';
+import type { Leg } from '@/domain/travel';
 import { useArrival } from '@/features/trip';
+import { dueAt } from '@/i18n/trips';
 import type { Words } from '@/i18n/words';
 import { useNow, useToday, useWords } from '@/stores/hooks';
 import { useNextStep } from '@/stores/planHooks';
@@ -50,9 +52,17 @@ function waitingTitle(plan: Plan, now: Instant, { t, clock, duration }: Words): 
     : t(`today.${step}At`, { time: clock(plan.prepStartAt) });
 }
 
+function rideTime(ride: Leg, { t, clock }: Words): { label: string; time: string } {
+  const label = t(ride.kind === 'bus' ? 'today.nextBus' : 'today.nextTrain');
+  return {
+    label: ride.approximate ? t('today.roughly', { label }) : label,
+    time: clock(dueAt(ride)),
+  };
+}
+
 function stepHeadline(
   { plan, phase }: NextStep,
-  arriveAt: Instant | undefined,
+  arrival: Departure | undefined,
   day: Day,
   now: Instant,
   words: Words,
@@ -61,8 +71,14 @@ function stepHeadline(
   const card = plannedCard(plan, day, words);
   if (phase === 'waiting') return { title: waitingTitle(plan, now, words), card };
   const left = { duration: duration(Math.max(0, minutesBetween(now, plan.leaveAt))) };
-  const arriving = arriveAt && { label: t('today.arriving'), time: clock(arriveAt) };
-  const times = arriving ? [arriving, ...card.times.slice(-1)] : card.times;
+  const ride = phase === 'leave' ? firstRide(arrival?.route) : undefined;
+  const times = arrival
+    ? [
+        ...(ride ? [rideTime(ride, words)] : []),
+        { label: t('today.arriving'), time: clock(arrival.arriveAt) },
+        ...card.times.slice(-1),
+      ]
+    : card.times;
   return { title: t(`today.${phase}`, left), card: { ...card, times, opens: 'Trip' } };
 }
 
@@ -87,7 +103,7 @@ export function useHeadline(day: Day, plans: Plan[]): Headline | null {
   }
   if (step === null) return null;
   if (step && dayOf(step.plan.prepStartAt - TONIGHT, zone) <= today) {
-    return stepHeadline(step, arrival?.arriveAt, day, now, words);
+    return stepHeadline(step, arrival, day, now, words);
   }
   const running = plans.findLast(
     ({ occurrence }) => occurrence.start <= now && now < occurrence.end,

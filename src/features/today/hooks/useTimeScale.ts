@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useHasRoomForHero } from '@/components/Headers';
 import { HOUR, MINUTE, type Instant } from '@/domain/time';
@@ -7,7 +7,6 @@ import { useFontScale } from '@/theme/ThemeProvider';
 import type { Block } from '../layout';
 
 export interface TimeScale {
-  first: Instant;
   hours: Instant[];
   /** Undefined on other days. */
   now?: Instant;
@@ -27,21 +26,25 @@ function nowOrNextBlock(blocks: Block[], now: Instant): Instant {
   return next && (next.to < now || next.from - now > NEAR) ? next.from : now;
 }
 
+/** It moves once an hour, so that the day does not slide away under a reader. */
+function usePresent(blocks: Block[], now: Instant | undefined): Instant | undefined {
+  const hour = now && blocks.length > 0 ? Math.floor(now / HOUR) : undefined;
+  const fresh = { hour, at: now && nowOrNextBlock(blocks, now) };
+  const [held, setHeld] = useState(fresh);
+  if (held.hour !== hour) setHeld(fresh);
+  return held.at;
+}
+
 interface Frame {
   dayStart: Instant;
   dayEnd: Instant;
   now?: Instant;
-  focusAt?: Instant;
+  focus?: Instant;
   perMinute: number;
-  /** On a short screen the header scrolls away with the day, so the day opens at its top. */
-  pinsHeader: boolean;
 }
 
 /** Whole hours around the day's blocks, at one even scale. */
-function timeScale(
-  blocks: Block[],
-  { dayStart, dayEnd, now, focusAt, perMinute, pinsHeader }: Frame,
-): TimeScale {
+function timeScale(blocks: Block[], { dayStart, dayEnd, now, focus, perMinute }: Frame): TimeScale {
   const moments = [
     ...blocks.flatMap(({ from, to }) => [from, to]),
     now ?? blocks[0]?.from ?? dayStart,
@@ -55,10 +58,8 @@ function timeScale(
   const yOf = (instant: Instant): number => ((instant - first) / MINUTE) * perMinute;
   const timeAt = (y: number): Instant => first + (y / perMinute) * MINUTE;
 
-  const saved = blocks.find(({ plan }) => plan.occurrence.start === focusAt);
-  const focus = saved?.from ?? (now === undefined ? first : nowOrNextBlock(blocks, now));
-  const focusY = pinsHeader ? Math.max(0, yOf(focus - LEAD_IN)) : 0;
-  return { first, hours, now, yOf, timeAt, focusY };
+  const focusY = Math.max(0, yOf((focus ?? first) - LEAD_IN));
+  return { hours, now, yOf, timeAt, focusY };
 }
 
 export function useTimeScale(
@@ -72,9 +73,12 @@ export function useTimeScale(
   const now = useStore(useCore().device, (device) => ifOnDay(device.now));
   const focusAt = ifOnDay(asked);
   const perMinute = POINTS_PER_MINUTE * Math.max(1, useFontScale());
+  const present = usePresent(blocks, now);
+  // On a short screen, scrolling to the present would take the headline out of view.
   const pinsHeader = useHasRoomForHero();
+  const focus = focusAt ?? (pinsHeader ? present : undefined);
   return useMemo(
-    () => timeScale(blocks, { dayStart, dayEnd, now, focusAt, perMinute, pinsHeader }),
-    [blocks, dayStart, dayEnd, now, focusAt, perMinute, pinsHeader],
+    () => timeScale(blocks, { dayStart, dayEnd, now, focus, perMinute }),
+    [blocks, dayStart, dayEnd, now, focus, perMinute],
   );
 }

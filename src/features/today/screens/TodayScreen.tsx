@@ -1,5 +1,5 @@
-import { useCallback, useMemo, useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { HeroStatusBar, useHasRoomForHero } from '@/components/Headers';
 import type { TabProps } from '@/navigation/routes';
 import { filledWith } from '@/theme/sharedStyle';
@@ -8,21 +8,14 @@ import { AddButton } from '../components/AddButton';
 import { DayPages } from '../components/DayPages';
 import { TodayHeader } from '../components/TodayHeader';
 import { TodayNotices } from '../components/TodayNotices';
-import { createShownDay, ShownDayContext } from '../hooks/useShownDay';
+import { useDayScroll } from '../hooks/useDayScroll';
+import { ShownDayContext, useShownDayStore } from '../hooks/useShownDay';
 
 export function TodayScreen({ route }: TabProps<'Today'>): ReactNode {
   const { background } = usePalette();
   const pinsHeader = useHasRoomForHero();
-  const shownDay = useMemo(() => createShownDay(route.params), [route.params]);
-  const scroller = useRef<ScrollView>(null);
-  const openedAt = useRef(0);
-  const scrollTo = useCallback((y: number) => {
-    openedAt.current = y;
-    scroller.current?.scrollTo({ y, animated: false });
-  }, []);
-  const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent: { contentOffset } }) => {
-    if (Math.abs(contentOffset.y - openedAt.current) > 1) shownDay.setState({ isScrolled: true });
-  };
+  const shownDay = useShownDayStore(route.params);
+  const { scrollTo, scroller, onHeaderLayout } = useDayScroll(shownDay, pinsHeader);
   const top = (
     <>
       <TodayHeader />
@@ -34,14 +27,8 @@ export function TodayScreen({ route }: TabProps<'Today'>): ReactNode {
     <ShownDayContext value={shownDay}>
       <View style={[styles.screen, filledWith(background)]}>
         {pinsHeader ? top : <HeroStatusBar />}
-        <ScrollView
-          ref={scroller}
-          tabIndex={0}
-          onScroll={onScroll}
-          scrollEventThrottle={100}
-          contentContainerStyle={styles.content}
-        >
-          {!pinsHeader && top}
+        <ScrollView {...scroller} tabIndex={0} contentContainerStyle={styles.content}>
+          {!pinsHeader && <View onLayout={onHeaderLayout}>{top}</View>}
           <DayPages scrollTo={scrollTo} />
         </ScrollView>
         <AddButton />
