@@ -1,10 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Instant } from '@/domain/time';
+import { dayOf, type Day, type Instant } from '@/domain/time';
 import type { Platform } from '@/services/platform';
 
 export interface DeviceState {
   /** Moves once a minute. It is for drawing; anything that is recorded reads the clock. */
   now: Instant;
+  today: Day;
   zone: string;
   languageCode: string;
   fontScale: number;
@@ -17,8 +18,12 @@ export interface DeviceState {
 
 export function createDeviceStore(platform: Platform): StoreApi<DeviceState> {
   const { clock, appState, network } = platform;
-  const surroundings = (): Pick<DeviceState, 'now' | 'zone' | 'languageCode' | 'fontScale'> => ({
+  const surroundings = (): Pick<
+    DeviceState,
+    'now' | 'today' | 'zone' | 'languageCode' | 'fontScale'
+  > => ({
     now: clock.now(),
+    today: dayOf(clock.now(), clock.zone()),
     zone: clock.zone(),
     languageCode: platform.languageCode(),
     fontScale: platform.fontScale(),

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import type { Settings } from '@/domain/settings';
-import { dayOf, type Day, type Instant } from '@/domain/time';
+import type { Day, Instant } from '@/domain/time';
 import type { Words } from '@/i18n/words';
 import type { Core } from '@/services/core';
 import type { ToastState } from './toasts';
@@ -17,6 +17,6 @@ export function useCore(): Core {
 export const useWords = (): Words => useStore(useCore().words);
 export const useSettings = (): Settings => useStore(useCore().settings.store);
 export const useNow = (): Instant => useStore(useCore().device, ({ now }) => now);
-export const useToday = (): Day => useStore(useCore().device, ({ now, zone }) => dayOf(now, zone));
+export const useToday = (): Day => useStore(useCore().device, ({ today }) => today);
 export const useOnline = (): boolean => useStore(useCore().device, ({ online }) => online);
 export const useToast = (): ToastState['show'] => useStore(useCore().toasts, ({ show }) => show);

@@ -36,19 +36,27 @@ const BackToToday = memo(function BackToToday(): ReactNode {
 
 const DATE_AND_BUTTONS_WIDTH = 290;
 
-export function DateRow(): ReactNode {
+function ShownDate(): ReactNode {
   const words = useWords();
-  const today = useToday();
-  const { day } = useShownDay();
-  const showDay = useShowDay();
+  const { day, today } = useShownDay();
   const { header } = usePalette();
-  const maxScale = useScaleThatFits(DATE_AND_BUTTONS_WIDTH);
   return (
-    <View style={styles.row}>
-      <Text color={header.muted} maxScale={maxScale} style={styles.date}>
+    <>
+      <Text color={header.muted} maxScale={1.4} style={styles.date}>
         {dayTitle(day, words)}
       </Text>
       {day !== today && <BackToToday />}
+    </>
+  );
+}
+
+export function DateRow(): ReactNode {
+  const words = useWords();
+  const showDay = useShowDay();
+  const { header } = usePalette();
+  return (
+    <View style={styles.row}>
+      <ShownDate />
       <IconButton
         repeats
         icon="chevron-left"

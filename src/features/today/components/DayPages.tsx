@@ -2,14 +2,13 @@ import { useCallback, useMemo, type ReactNode } from 'react';
 import { Pages, type PageState } from '@/components/calendar/Pages';
 import { weekOf } from '@/domain/months';
 import { shiftDay, type Day } from '@/domain/time';
-import { useToday } from '@/stores/hooks';
 import { useDeferredInputs } from '@/stores/planHooks';
 import { DayPage } from './DayPage';
-import { useShownDay } from '../hooks/useShownDay';
+import { useFocusAt, useShownDay } from '../hooks/useShownDay';
 
 export function DayPages({ scrollTo }: { scrollTo(y: number): void }): ReactNode {
-  const { day, focusAt } = useShownDay();
-  const today = useToday();
+  const { day, today } = useShownDay();
+  const focusAt = useFocusAt();
   const inputs = useDeferredInputs();
   const near = useMemo(
     () => [shiftDay(day, 1), shiftDay(day, 7), ...weekOf(day), today, shiftDay(day, -7)],

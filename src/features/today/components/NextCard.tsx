@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Tap } from '@/components/Press';
@@ -12,6 +12,28 @@ import { radius, space } from '@/theme/tokens';
 import type { Headline } from '../hooks/useHeadline';
 
 const NO_TIME = '--:--';
+
+const CardTime = memo(function CardTime({
+  label,
+  time,
+  isHalf,
+}: {
+  label: string;
+  time: string;
+  isHalf: boolean;
+}): ReactNode {
+  const { header } = usePalette();
+  return (
+    <View style={isHalf && styles.half}>
+      <Text variant="caption" maxScale={1.3} color={header.muted}>
+        {label}
+      </Text>
+      <Text variant="title" maxScale={1.1} color={time === NO_TIME ? header.muted : header.text}>
+        {time}
+      </Text>
+    </View>
+  );
+});
 
 /** It keeps its size on an empty day, so that the date strip stays under the thumb. */
 export function NextCard({ card, day }: { card: Headline['card']; day: Day }): ReactNode {
@@ -52,14 +74,7 @@ export function NextCard({ card, day }: { card: Headline['card']; day: Day }): R
       </View>
       <View style={[styles.row, styles.times]}>
         {times.map(({ label, time }, index) => (
-          <View key={index} style={times.length < 3 && styles.half}>
-            <Text variant="caption" maxScale={1.3} color={header.muted}>
-              {label}
-            </Text>
-            <Text variant="title" maxScale={1.1} color={card ? header.text : header.muted}>
-              {time}
-            </Text>
-          </View>
+          <CardTime key={index} label={label} time={time} isHalf={times.length < 3} />
         ))}
       </View>
     </Tap>

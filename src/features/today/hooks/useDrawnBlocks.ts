@@ -5,7 +5,8 @@ import type { Instant } from '@/domain/time';
 import { blocksAround, type Block } from '../layout';
 import { ShownDayContext } from './useShownDay';
 
-const BLOCKS_A_FRAME = 6;
+const FIRST_MARGIN = 3;
+const BLOCKS_A_FRAME = 9;
 /** A day with no more blocks than this is drawn whole without waiting for a scroll. */
 const LIGHT_DAY = 18;
 
@@ -16,7 +17,7 @@ export function useDrawnBlocks(
   isSettled: boolean,
 ): Block[] {
   const isScrolled = useStore(use(ShownDayContext), (shown) => isSettled && !!shown.isScrolled);
-  const margin = useSteps<number>(BLOCKS_A_FRAME, (current) => {
+  const margin = useSteps<number>(FIRST_MARGIN, (current) => {
     const isWanted = isSettled && (isScrolled || blocks.length <= LIGHT_DAY);
     const isGrowing = isWanted && blocksAround(blocks, from, to, current).length < blocks.length;
     return isGrowing ? current + BLOCKS_A_FRAME : undefined;

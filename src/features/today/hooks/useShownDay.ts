@@ -1,6 +1,6 @@
 import { createContext, use, useEffect, useMemo } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
-import { dayOf, HOUR, type Day, type Instant } from '@/domain/time';
+import { HOUR, type Day, type Instant } from '@/domain/time';
 import type { TabRoutes } from '@/navigation/routes';
 import { useCore, useToday } from '@/stores/hooks';
 
@@ -19,9 +19,9 @@ export function useShownDayStore(asked: TabRoutes['Today']): ShownDayStore {
   useEffect(
     () =>
       device.subscribe((next, before) => {
-        const today = dayOf(next.now, next.zone);
+        const { today } = next;
         const { day = today } = store.getState();
-        const isNewDay = today !== dayOf(before.now, before.zone);
+        const isNewDay = today !== before.today;
         const isNewHour = Math.floor(next.now / HOUR) !== Math.floor(before.now / HOUR);
         if (isNewDay ? day <= today : isNewHour && day === today) store.setState({}, true);
       }),
@@ -30,14 +30,15 @@ export function useShownDayStore(asked: TabRoutes['Today']): ShownDayStore {
   return store;
 }
 
-export function useShownDay(): { day: Day; focusAt?: Instant } {
+const dayIn = ({ day }: Shown): Day | undefined => day;
+
+export function useShownDay(): { day: Day; today: Day } {
   const today = useToday();
-  const store = use(ShownDayContext);
-  return {
-    day: useStore(store, ({ day }) => day ?? today),
-    focusAt: useStore(store, ({ focusAt }) => focusAt),
-  };
+  return { day: useStore(use(ShownDayContext), dayIn) ?? today, today };
 }
+
+export const useFocusAt = (): Instant | undefined =>
+  useStore(use(ShownDayContext), ({ focusAt }) => focusAt);
 
 export function useShowDay(): (choose: (shown: Day) => Day) => void {
   const today = useToday();
