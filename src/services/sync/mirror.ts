@@ -5,6 +5,7 @@ import type { Row } from '../storage/row';
 import type { Table } from '../storage/table';
 import type { Cloud, Doc, Fields, Write } from './cloud';
 import { absorb, copiesSchema, NO_COPY, withoutMarks, type Change, type Copies } from './copies';
+import { valueAt } from './fields';
 import { isReadable } from './readable';
 import { allFinished, type Writer } from './writer';
 
@@ -76,6 +77,17 @@ export function writeOf(
   if (changes.length === 0) return [];
   const fields = Object.fromEntries(changes.map(({ field, value }) => [field, value]));
   return [{ path, changes, yields, fields: { ...fields, ...also } }];
+}
+
+/** The server may hold a document that no feed has shown in a readable form. */
+function yielding({ path, changes, yields }: OwedWrite, held: Copies): Write['amend'] {
+  if (!yields || held[path]) return undefined;
+  return (current) =>
+    Object.fromEntries(
+      changes
+        .map(({ field }) => [field, valueAt(current, field)])
+        .filter(([, value]) => value !== undefined),
+    );
 }
 
 /** Keeps a table and its documents alike. The rows' own marks are the queue. */
@@ -159,7 +171,10 @@ export function createMirror<T>({ db }: Base, parts: MirrorParts, mapping: Mappi
         const held = copies.get(id) ?? {};
         writes.set(
           id,
-          owed.map((it) => ({ ...it, amend: mapping.amendmentOf?.(it, held) })),
+          owed.map((it) => ({
+            ...it,
+            amend: yielding(it, held) ?? mapping.amendmentOf?.(it, held),
+          })),
         );
         return [[id, { ...row, sent: true }]];
       }),

@@ -114,12 +114,15 @@ export function createSync(base: Base, { cloud, session, appointments, statuses 
     }),
   );
 
+  function retryNow(): void {
+    clearTimeout(retryTimer);
+    retryTimer = undefined;
+    if (device.getState().active) void exchange();
+  }
+
   function retryLater(): void {
     if (retryTimer || !device.getState().active) return;
-    retryTimer = setTimeout(() => {
-      retryTimer = undefined;
-      if (device.getState().active) void exchange();
-    }, retryDelay);
+    retryTimer = setTimeout(retryNow, retryDelay);
     retryDelay = Math.min(2 * retryDelay, MINUTE);
   }
 
@@ -155,7 +158,11 @@ export function createSync(base: Base, { cloud, session, appointments, statuses 
       void attempt(statusSender.send);
     });
   }
-  connection.state.subscribe(({ phase }) => phase === 'lost' && retryLater());
+  connection.state.subscribe(({ phase }) => {
+    if (phase === 'lost') retryLater();
+    // The screens now say that all is well, so what failed must not wait out its timer.
+    else if (phase === 'live' && retryTimer) retryNow();
+  });
   session.store.subscribe(({ uid }, before) => {
     if (uid !== before.uid) writer.forgetRefusals();
     if (!uid) connection.close();
