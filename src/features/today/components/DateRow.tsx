@@ -40,9 +40,10 @@ function ShownDate(): ReactNode {
   const words = useWords();
   const { day, today } = useShownDay();
   const { header } = usePalette();
+  const maxScale = useScaleThatFits(DATE_AND_BUTTONS_WIDTH);
   return (
     <>
-      <Text color={header.muted} maxScale={1.4} style={styles.date}>
+      <Text color={header.muted} maxScale={maxScale} style={styles.date}>
         {dayTitle(day, words)}
       </Text>
       {day !== today && <BackToToday />}
