@@ -65,9 +65,7 @@ export function connectLifecycle(base: Base, parts: Parts): Wake {
     );
     if (gained) void track(planner.run());
   });
-  db.state.subscribe(({ phase }, before) => {
-    if (phase === 'open' && before.phase !== 'open') void track(planner.run());
-  });
+  db.onOpen(() => void track(planner.run()));
 
   void track(db.open());
   void track(permissions.refresh());

@@ -4,6 +4,7 @@ import { minutesBetween } from '@/domain/late';
 import { hasNoJourney, isEstimate, isRide, type Plan } from '@/domain/plan';
 import type { Instant } from '@/domain/time';
 import type { Leg } from '@/domain/travel';
+import { dotted } from '@/i18n/dotted';
 import { directionText, dueAt, lineText, originText, wayText } from '@/i18n/trips';
 import type { Words } from '@/i18n/words';
 import type { ToneName } from '@/theme/palette';
@@ -16,8 +17,6 @@ export interface Step {
   notes: string;
 }
 
-const notesOf = (...notes: (string | false | undefined)[]): string =>
-  notes.filter(Boolean).join(' · ');
 const legMinutes = (leg: Leg, until = leg.arriveAt): number =>
   Math.max(1, minutesBetween(Date.parse(leg.departAt), Date.parse(until)));
 
@@ -31,7 +30,7 @@ function leavingNotes(plan: Plan, words: Words): string {
   const [first, second] = plan.route?.legs ?? [];
   if (first?.kind === 'walk' && second && isRide(second)) {
     const minutes = duration(minutesBetween(plan.leaveAt, dueAt(second)));
-    return notesOf(
+    return dotted(
       t(second.kind === 'rail' ? 'detail.toPlatform' : 'detail.toStop', { duration: minutes }),
       first.to.exit && t('detail.exit', { exit: first.to.exit }),
     );
@@ -43,7 +42,7 @@ function leavingNotes(plan: Plan, words: Words): string {
     });
   const usual = first?.kind === 'drive' && minutesBetween(plan.leaveAt, plan.arriveAt);
   const road = first?.line && words.name({ name: first.line, nameEn: first.lineEn });
-  return notesOf(
+  return dotted(
     wayText(plan, words),
     !!usual && usual < plan.travelMinutes && t('detail.usually', { duration: duration(usual) }),
     distanceText(first?.meters),
@@ -59,7 +58,7 @@ function rideStep(ride: Leg, words: Words): Step {
     approximate: ride.approximate,
     mark: { ride },
     title: t('detail.board', { line: lineText(ride, words), stop: name(ride.from) }),
-    notes: notesOf(
+    notes: dotted(
       directionText(ride, words),
       !!ride.stops &&
         t(ride.kind === 'rail' ? 'detail.stations' : 'detail.stops', { count: ride.stops }),
@@ -87,7 +86,7 @@ function alightStep(ride: Leg, after: Leg[], words: Words): Step {
     mark: { icon: isChange ? 'swap-horizontal' : 'walk', tone: 'neutral' },
     title: t(isChange ? 'detail.change' : 'detail.getOff', { stop: words.name(ride.to) }),
     notes: minutes
-      ? notesOf(
+      ? dotted(
           onward.from.exit && t('detail.exit', { exit: onward.from.exit }),
           t(onward.kind === 'walk' ? 'detail.walk' : 'detail.estimatedRest', minutes),
         )
@@ -105,7 +104,7 @@ export function stepsOf(plan: Plan, words: Words): Step[] {
     at: plan.prepStartAt,
     mark: { icon: 'hanger', tone: 'warning' },
     title: t('detail.getReady'),
-    notes: notesOf(t(`common.level.${choices.level}`), duration(plan.prepMinutes)),
+    notes: dotted(t(`common.level.${choices.level}`), duration(plan.prepMinutes)),
   };
   const fiveLeft: Step = {
     at: plan.leaveAt - LEAVE_WARNING,

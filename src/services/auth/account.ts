@@ -112,9 +112,8 @@ export function createAccount(base: Base, parts: Parts): Account {
     }
   }
 
-  db.state.subscribe(({ phase }, before) => {
-    const hasOpened = phase === 'open' && before.phase !== 'open';
-    if (hasOpened && session.get().erasing) void base.track(emptyPhone());
+  db.onOpen(() => {
+    if (session.get().erasing) void base.track(emptyPhone());
   });
 
   return {

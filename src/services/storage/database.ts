@@ -26,6 +26,8 @@ export interface Database {
   cell<T>(options: TableOptions<T> & { initial: T }): Cell<T>;
   /** Reads what is near. After a failure nothing is written, and the next call tries again. */
   open(): Promise<void>;
+  /** Also after a failure that a retry has got past. */
+  onOpen(listener: () => void): void;
   erase(): Promise<void>;
 }
 
@@ -75,6 +77,10 @@ export function createDatabase(platform: Pick<Platform, 'storage' | 'clock'>): D
     state,
     table,
     open,
+    onOpen: (listener) =>
+      void state.subscribe(({ phase }, before) => {
+        if (phase === 'open' && before.phase !== 'open') listener();
+      }),
     cell({ initial, ...options }) {
       const single = table(options);
       return {

@@ -168,8 +168,8 @@ export function createSync(base: Base, { cloud, session, appointments, statuses 
     if (!uid) connection.close();
     takeStock();
   });
-  base.db.state.subscribe(({ phase }, before) => {
-    if (phase !== 'open' || before.phase === 'open' || !device.getState().active) return;
+  base.db.onOpen(() => {
+    if (!device.getState().active) return;
     void exchange();
     // A delete that a kill left waiting needs its timer again.
     sendChanges();

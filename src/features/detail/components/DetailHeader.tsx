@@ -6,14 +6,12 @@ import { Hero } from '@/components/Headers';
 import { HeroFacts } from '@/components/HeroFacts';
 import type { Occurrence } from '@/domain/occurrences';
 import { dayOf } from '@/domain/time';
+import { dotted } from '@/i18n/dotted';
 import { repeatText } from '@/i18n/repeats';
 import { useWords } from '@/stores/hooks';
 import { usePalette } from '@/theme/ThemeProvider';
 import { space } from '@/theme/tokens';
 import { DeleteButton } from './DeleteButton';
-
-const dotted = (...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
 
 export function DetailHeader({
   occurrence,

@@ -5,6 +5,7 @@ import { Hero } from '@/components/Headers';
 import { HeroFacts } from '@/components/HeroFacts';
 import { Text } from '@/components/Text';
 import type { Occurrence } from '@/domain/occurrences';
+import { dotted } from '@/i18n/dotted';
 import { repeatText } from '@/i18n/repeats';
 import { startText } from '@/services/friends/noticeText';
 import { useWords } from '@/stores/hooks';
@@ -39,7 +40,7 @@ export function InvitationHero({ occurrence, onBack }: Props): ReactNode {
         title={title}
         facts={[
           ['clock-outline', `${startText(start, words)}–${clock(end)}`],
-          ['map-marker-outline', [name(place), address(place)].filter(Boolean).join(' · ')],
+          ['map-marker-outline', dotted(name(place), address(place))],
           ['repeat', repeat ? repeatText(repeat, words) : ''],
         ]}
       />

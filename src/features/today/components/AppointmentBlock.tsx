@@ -10,11 +10,10 @@ import { markColor } from '@/theme/palette';
 import { filledWith, sharedStyle } from '@/theme/sharedStyle';
 import { useFontScale, usePalette } from '@/theme/ThemeProvider';
 import { space } from '@/theme/tokens';
-import type { BlockProps } from './blockProps';
+import { NARROW, type BlockProps } from './blockProps';
 
 /** The heights, at normal text size, at which another line fits. */
 const ROOM_FOR = { time: 44, chips: 84, wrapping: 140, secondTitle: 400 };
-const NARROW = 110;
 const STRIPE = 5;
 const SECOND_LINES_HEIGHT = 40;
 const CHIP_ROW_HEIGHT = 30;

@@ -10,7 +10,7 @@ import type { Words } from '@/i18n/words';
 import { useWords } from '@/stores/hooks';
 import { filledWith } from '@/theme/sharedStyle';
 import { useFontScale, usePalette } from '@/theme/ThemeProvider';
-import type { BlockProps } from './blockProps';
+import { NARROW, type BlockProps } from './blockProps';
 
 function prepTexts({ occurrence, prepMinutes }: Plan, { t, duration }: Words): [string, string] {
   return [
@@ -55,7 +55,7 @@ export function LeadInBlock({
     <Tap
       aria-label={`${title}, ${detail}`}
       onPress={onPress}
-      style={[styles.block, filledWith(soft), width < 110 && styles.tight, frame]}
+      style={[styles.block, filledWith(soft), width < NARROW && styles.tight, frame]}
     >
       {height >= 13 && width >= 30 && (
         <>
@@ -68,7 +68,7 @@ export function LeadInBlock({
               color={text}
             />
           )}
-          {width >= 110 && (
+          {width >= NARROW && (
             <View style={[styles.texts, !isStacked && styles.inline]}>
               <Text
                 variant={isSlim ? 'tiny' : 'label'}
